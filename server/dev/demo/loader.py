@@ -1,0 +1,32 @@
+"""Builds the demo company through the service functions, with dates relative to today. All names are invented."""
+
+from sqlalchemy import select
+
+from dev.demo.billing import load_billing
+from dev.demo.customers import load_customers
+from dev.demo.expenses import load_expenses
+from dev.demo.leads import load_leads
+from dev.demo.team import create_demo_team, get_demo_email
+from dev.environment import DevEnvironment
+from dev.gateways import build_dev_gateways
+from triveni.auth.models import User
+from triveni.companies.models import Role
+from triveni.runtime.resources import Runtime
+
+LOADERS = [
+    load_customers,
+    load_leads,
+    load_billing,
+    load_expenses,
+]
+
+
+def load_demo_data(environment: DevEnvironment) -> None:
+    """Load the demo company unless the database already has it."""
+    runtime = Runtime(environment.build_settings(), build_dev_gateways(environment))
+    with runtime.begin_transaction() as context:
+        if not context.session.scalar(select(User.id).where(User.email.in_([get_demo_email(role) for role in Role]))):
+            team = create_demo_team(context)
+            for load_feature in LOADERS:
+                load_feature(team)
+    runtime.engine.dispose()

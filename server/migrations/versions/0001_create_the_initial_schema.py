@@ -1,0 +1,639 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    create_tables()
+    create_ledger_triggers()
+
+
+def create_tables() -> None:
+    op.create_table(
+        "otp_challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_otp_challenges")),
+        sa.UniqueConstraint("identifier", name=op.f("uq_otp_challenges_identifier")),
+    )
+    op.create_table(
+        "outbox_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_jobs")),
+    )
+    op.create_index(op.f("ix_outbox_jobs_lease_expires_at"), "outbox_jobs", ["lease_expires_at"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("needs_new_password", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "workspaces",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
+    )
+    op.create_table(
+        "applied_mutations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mutation_id", sa.Uuid(), nullable=False),
+        sa.Column("status", sa.Integer(), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_applied_mutations_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "mutation_id", name=op.f("pk_applied_mutations")),
+    )
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("gstin", sa.Text(), nullable=True),
+        sa.Column("state_code", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("modes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("gst_rates", postgresql.ARRAY(sa.Numeric(precision=5, scale=2)), nullable=False),
+        sa.Column("invoice_prefix", sa.Text(), nullable=False),
+        sa.Column("rounds_total", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["workspace_id"], ["workspaces.id"], name=op.f("fk_companies_workspace_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_index(op.f("ix_companies_workspace_id"), "companies", ["workspace_id"], unique=False)
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+    )
+    op.create_index(op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("gstin", sa.Text(), nullable=True),
+        sa.Column("state_code", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("dob", sa.Date(), nullable=True),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || coalesce(gstin, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("consents", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sort_name", sa.Text(), sa.Computed("lower(name)", persisted=True), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name=op.f("ck_customers_reachable")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_customers_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_customers_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_customers_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_created_at_id"), "customers", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_customers_company_id_phone"), "customers", ["company_id", "phone"], unique=False)
+    op.create_index(
+        op.f("ix_customers_company_id_sort_name_id"), "customers", ["company_id", "sort_name", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_updated_at_id"), "customers", ["company_id", "updated_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_customers_search_text"),
+        "customers",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "document_counters",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("financial_year", sa.Integer(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_document_counters_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "kind", "financial_year", name=op.f("pk_document_counters")),
+    )
+    op.create_table(
+        "expenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("gst_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("cash", "upi", "bank", "cheque", "card", name="paymentmode", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("supplier_name", sa.Text(), nullable=True),
+        sa.Column("supplier_gstin", sa.Text(), nullable=True),
+        sa.Column("bill_no", sa.Text(), nullable=True),
+        sa.Column("claims_input_credit", sa.Boolean(), nullable=False),
+        sa.Column("input_credit", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(category || ' ' || coalesce(note, '') || ' ' || coalesce(supplier_name, '') || ' ' || coalesce(bill_no, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("gst_amount >= 0 AND gst_amount < amount", name=op.f("ck_expenses_gst_within_amount")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_expenses_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_expenses_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_expenses_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_expenses_company_id_created_by_id_date_created_at_id"),
+        "expenses",
+        ["company_id", "created_by_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_company_id_date_created_at_id"),
+        "expenses",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expenses_search_text"),
+        "expenses",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "manager", "agent", "accountant", "support", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_memberships_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("user_id", "company_id", name=op.f("uq_memberships_user_id_company_id")),
+    )
+    op.create_index(op.f("ix_memberships_company_id"), "memberships", ["company_id"], unique=False)
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("invoice", name="invoicekind", native_enum=False, length=40), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "issued", "partial", "paid", "cancelled", name="invoicestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("place_of_supply", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("terms", sa.Text(), nullable=True),
+        sa.Column("tax_groups", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("taxable", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("cgst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("sgst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("igst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("round_off", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("paid", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("seller", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("buyer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(status = 'draft') = (number IS NULL)", name=op.f("ck_invoices_numbered_when_issued")),
+        sa.CheckConstraint("paid BETWEEN 0 AND total", name=op.f("ck_invoices_paid_within_total")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_invoices_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_invoices_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_invoices_customer_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("company_id", "kind", "number", name=op.f("uq_invoices_company_id_kind_number")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_invoices_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_date_created_at_id"),
+        "invoices",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_due_date_id"), "invoices", ["company_id", "due_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_status_date_created_at_id"),
+        "invoices",
+        ["company_id", "status", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_invoices_customer_id"), "invoices", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_number"),
+        "invoices",
+        ["number"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"number": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_invoices_unpaid",
+        "invoices",
+        ["company_id", "due_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('issued', 'partial')"),
+    )
+    op.create_table(
+        "leads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "facebook",
+                "instagram",
+                "linkedin",
+                "directory",
+                "messenger",
+                "manual",
+                name="leadsource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "new",
+                "contacted",
+                "qualified",
+                "proposal",
+                "won",
+                "lost",
+                name="leadstage",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("value", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("next_follow_up", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "sort_value",
+            sa.Numeric(precision=16, scale=2),
+            sa.Computed("coalesce(value, 0)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "sort_follow_up",
+            sa.DateTime(timezone=True),
+            sa.Computed("coalesce(next_follow_up, '9000-01-01 00:00:00+00')", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("lower(name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("consents", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("sort_name", sa.Text(), sa.Computed("lower(name)", persisted=True), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name=op.f("ck_leads_reachable")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id", "company_id"],
+            ["memberships.user_id", "memberships.company_id"],
+            name=op.f("fk_leads_assignee_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_leads_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_leads_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_leads_customer_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_leads_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_leads_company_id_assignee_id_created_at_id"),
+        "leads",
+        ["company_id", "assignee_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leads_company_id_created_at_id"), "leads", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_leads_company_id_sort_follow_up_id"), "leads", ["company_id", "sort_follow_up", "id"], unique=False
+    )
+    op.create_index(op.f("ix_leads_company_id_sort_name_id"), "leads", ["company_id", "sort_name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_leads_company_id_sort_value_id"), "leads", ["company_id", "sort_value", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_leads_company_id_stage_created_at_id"),
+        "leads",
+        ["company_id", "stage", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_leads_customer_id"), "leads", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_leads_search_text"),
+        "leads",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("account", sa.Text(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("debit", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("credit", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column(
+            "source_type",
+            sa.Enum(
+                "lead", "customer", "invoice", "payment", "expense", name="recordtype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "(debit > 0 AND credit = 0) OR (credit > 0 AND debit = 0)", name=op.f("ck_ledger_entries_one_sided")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_ledger_entries_company_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_ledger_entries_customer_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_company_id_account_date_id"),
+        "ledger_entries",
+        ["company_id", "account", "date", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ledger_entries_customer_id"), "ledger_entries", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False)
+    op.create_table(
+        "activities",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "created",
+                "updated",
+                "converted",
+                "issued",
+                "cancelled",
+                "reversed",
+                name="action",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "lead", "customer", "invoice", "payment", "expense", name="recordtype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("expense_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_activities_actor_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_activities_company_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_activities_customer_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["expense_id", "company_id"],
+            ["expenses.id", "expenses.company_id"],
+            name=op.f("fk_activities_expense_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_activities_invoice_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id", "company_id"],
+            ["leads.id", "leads.company_id"],
+            name=op.f("fk_activities_lead_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+    )
+    op.create_index(
+        op.f("ix_activities_company_id_created_at_id"), "activities", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_activities_customer_id_created_at_id"),
+        "activities",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("customer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_activities_expense_id_created_at_id"),
+        "activities",
+        ["expense_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("expense_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_activities_invoice_id_created_at_id"),
+        "activities",
+        ["invoice_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("invoice_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_activities_lead_id_created_at_id"),
+        "activities",
+        ["lead_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("lead_id IS NOT NULL"),
+    )
+    op.create_table(
+        "invoice_lines",
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("desc", sa.Text(), nullable=False),
+        sa.Column("hsn_sac", sa.Text(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("rate", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("gst_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_invoice_lines_invoice_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("invoice_id", "line_index", name=op.f("pk_invoice_lines")),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tds_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("cash", "upi", "bank", "cheque", "card", name="paymentmode", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("ref", sa.Text(), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "amount >= 0 AND tds_amount >= 0 AND amount + tds_amount > 0", name=op.f("ck_payments_positive")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payments_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_payments_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_payments_invoice_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_date_created_at_id"),
+        "payments",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
+
+
+def create_ledger_triggers() -> None:
+    op.execute("""
+        CREATE FUNCTION check_ledger_balance() RETURNS trigger LANGUAGE plpgsql AS $$
+        DECLARE unbalanced_id uuid;
+        BEGIN
+            SELECT transaction_id INTO unbalanced_id FROM inserted_entries
+            GROUP BY transaction_id HAVING sum(debit) <> sum(credit);
+            IF FOUND THEN
+                RAISE check_violation USING MESSAGE = 'transaction_id=' || unbalanced_id || ' is not balanced';
+            END IF;
+            RETURN NULL;
+        END $$
+    """)
+    op.execute("""
+        CREATE TRIGGER ledger_entries_balanced AFTER INSERT ON ledger_entries
+        REFERENCING NEW TABLE AS inserted_entries FOR EACH STATEMENT EXECUTE FUNCTION check_ledger_balance()
+    """)
+    op.execute("""
+        CREATE FUNCTION refuse_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+            RAISE check_violation USING MESSAGE = 'ledger_entries is append-only';
+        END $$
+    """)
+    op.execute("""
+        CREATE TRIGGER ledger_entries_append_only BEFORE UPDATE OR DELETE ON ledger_entries
+        FOR EACH ROW EXECUTE FUNCTION refuse_ledger_change()
+    """)

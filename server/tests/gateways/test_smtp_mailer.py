@@ -1,0 +1,57 @@
+import socket
+
+import pytest
+from aiosmtpd.controller import Controller
+
+from dev.inbox import Inbox
+from dev.smtp_sink import run_smtp_sink
+from tests.support.server import generate_email
+from triveni.gateways.protocols import PermanentDeliveryError, TemporaryDeliveryError
+from triveni.gateways.smtp_mailer import SmtpMailer
+
+
+class RefusingHandler:
+    def __init__(self, reply):
+        self.reply = reply
+
+    async def handle_RCPT(self, *arguments):  # noqa: N802
+        return self.reply
+
+
+def send_email(settings, to="sunita@example.com", timeout_seconds=10):
+    SmtpMailer(settings, timeout_seconds).send(to, "आपका कोड", "नमस्ते")
+
+
+def test_hindi_email_arrives_unchanged(environment, settings):
+    recipient = generate_email()
+    with run_smtp_sink(environment):
+        send_email(settings, recipient)
+
+    [message] = Inbox(environment).list_messages(recipient)
+    assert (message.subject, message.body) == ("आपका कोड", "नमस्ते")
+
+
+def test_email_is_not_sent_in_clear_text_when_starttls_is_missing(environment, settings):
+    with run_smtp_sink(environment), pytest.raises(TemporaryDeliveryError):
+        send_email(settings.model_copy(update={"smtp_security": "starttls"}))
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_error"),
+    [("450 Try later", TemporaryDeliveryError), ("550 No such user", PermanentDeliveryError)],
+)
+def test_refusal_is_classified_by_reply_code(settings, request, reply, expected_error):
+    controller = Controller(RefusingHandler(reply), hostname="127.0.0.1", port=settings.smtp_port)
+    controller.start()
+    request.addfinalizer(controller.stop)
+
+    with pytest.raises(expected_error):
+        send_email(settings)
+
+
+def test_timeout_is_a_temporary_failure(settings):
+    with (
+        socket.create_server(("127.0.0.1", settings.smtp_port)),
+        pytest.raises(TemporaryDeliveryError, match="Timeout"),
+    ):
+        send_email(settings, timeout_seconds=0.05)

@@ -1,0 +1,40 @@
+import datetime as dt
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from triveni.activity.models import Action, RecordType
+from triveni.core.pagination import PageQuery
+from triveni.core.schemas import Schema
+
+
+class ActivityQuery(PageQuery):
+    lead_id: UUID | None = None
+    customer_id: UUID | None = None
+    invoice_id: UUID | None = None
+    expense_id: UUID | None = None
+    actor_id: UUID | None = None
+    record_type: RecordType | None = None
+
+
+class FieldChange(Schema):
+    field: str
+    old_value: Any
+    new_value: Any
+
+
+class ActivityRead(Schema):
+    id: int
+    created_at: dt.datetime
+    actor_id: UUID
+    actor_name: str
+    action: Action
+    record_type: RecordType
+    record_id: UUID
+    title: str | None
+    amount: Decimal | None
+    changes: list[FieldChange]
+    lead_id: UUID | None
+    customer_id: UUID | None
+    invoice_id: UUID | None
+    expense_id: UUID | None

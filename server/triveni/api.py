@@ -1,0 +1,55 @@
+import asyncio
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from triveni.activity.router import router as activity_router
+from triveni.auth.router import router as auth_router
+from triveni.billing.router import router as billing_router
+from triveni.companies.router import router as companies_router
+from triveni.core.body_limit import BodyLimitMiddleware
+from triveni.core.error_responses import ErrorBody, register_error_handlers
+from triveni.core.settings import Settings
+from triveni.customer_overview.router import router as customer_overview_router
+from triveni.customers.router import router as customers_router
+from triveni.dashboard.router import router as dashboard_router
+from triveni.expenses.router import router as expenses_router
+from triveni.gateways.protocols import Gateways
+from triveni.leads.router import router as leads_router
+from triveni.runtime.resources import Runtime
+from triveni.sync.router import router as sync_router
+
+ROUTERS = [
+    activity_router,
+    auth_router,
+    billing_router,
+    companies_router,
+    customer_overview_router,
+    customers_router,
+    dashboard_router,
+    expenses_router,
+    leads_router,
+    sync_router,
+]
+
+
+async def check_health() -> dict[str, str]:
+    return {"status": "ok"}
+
+
+def create_api(settings: Settings, gateways: Gateways) -> FastAPI:
+    api = FastAPI(
+        title="Triveni",
+        version=version("triveni"),
+        # The generated client takes its function names from the operation ids.
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorBody}},
+    )
+    api.state.runtime = Runtime(settings, gateways)
+    api.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    api.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(api)
+    api.add_api_route("/health", check_health, tags=["health"])
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

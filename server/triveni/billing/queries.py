@@ -1,0 +1,87 @@
+import datetime as dt
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, Select, func, select, union
+from sqlalchemy.orm import selectinload
+
+from triveni.billing.models import UNPAID_STATUSES, Invoice, Payment
+from triveni.billing.schemas import Dues, InvoiceQuery, InvoiceSort, PaymentQuery
+from triveni.billing.visibility import select_visible_invoices, select_visible_payments
+from triveni.companies.context import CompanyContext
+from triveni.core.money import ZERO
+from triveni.core.pagination import RowPage, SortOrder, fetch_page
+from triveni.core.records import get_record, lock_record
+from triveni.core.text_search import match_search_text
+from triveni.customers.models import Customer
+
+INVOICE_SORT_ORDERS = {
+    InvoiceSort.NEWEST: SortOrder(Invoice.date, Invoice.created_at, Invoice.id, descending=True),
+    InvoiceSort.DUE_DATE: SortOrder(Invoice.due_date, Invoice.id),
+}
+PAYMENT_SORT_ORDER = SortOrder(Payment.date, Payment.created_at, Payment.id, descending=True)
+
+
+def select_invoices_with_lines(context: CompanyContext) -> Select[Invoice]:
+    return select_visible_invoices(context).options(selectinload(Invoice.lines))
+
+
+def get_invoice(context: CompanyContext, invoice_id: UUID) -> Invoice:
+    return get_record(context, select_invoices_with_lines(context), invoice_id)
+
+
+def lock_invoice(context: CompanyContext, invoice_id: UUID) -> Invoice:
+    return lock_record(context, select_invoices_with_lines(context), invoice_id)
+
+
+def select_matching_invoice_ids(context: CompanyContext, search_text: str) -> CompoundSelect[UUID]:
+    """Match by number or by customer. A union, unlike OR, lets each branch use its own index."""
+    invoice_ids = select(Invoice.id).where(Invoice.company_id == context.company.id)
+    return union(
+        invoice_ids.where(Invoice.number.icontains(search_text, autoescape=True)),
+        invoice_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
+    )
+
+
+def list_invoices(context: CompanyContext, query: InvoiceQuery) -> RowPage[Invoice]:
+    invoices = select_invoices_with_lines(context)
+    if query.q:
+        invoices = invoices.where(Invoice.id.in_(select_matching_invoice_ids(context, query.q)))
+    if query.status:
+        invoices = invoices.where(Invoice.status.in_(query.status))
+    if query.customer_id:
+        invoices = invoices.where(Invoice.customer_id == query.customer_id)
+    if query.due_by:
+        invoices = invoices.where(Invoice.status.in_(UNPAID_STATUSES), Invoice.due_date <= query.due_by)
+    return fetch_page(context.session, invoices, INVOICE_SORT_ORDERS[query.sort], query)
+
+
+def list_payments(context: CompanyContext, query: PaymentQuery) -> RowPage[Payment]:
+    payments = select_visible_payments(context)
+    if query.q:
+        payments = payments.where(Payment.invoice_id.in_(select_matching_invoice_ids(context, query.q)))
+    if query.invoice_id:
+        payments = payments.where(Payment.invoice_id == query.invoice_id)
+    if query.start_date:
+        payments = payments.where(Payment.date >= query.start_date)
+    if query.end_date:
+        payments = payments.where(Payment.date <= query.end_date)
+    return fetch_page(context.session, payments, PAYMENT_SORT_ORDER, query)
+
+
+def summarize_dues(context: CompanyContext, customer_id: UUID | None = None) -> Dues:
+    invoices = select_visible_invoices(context).where(Invoice.status.in_(UNPAID_STATUSES))
+    if customer_id:
+        invoices = invoices.where(Invoice.customer_id == customer_id)
+    amount_due = func.sum(Invoice.total - Invoice.paid)
+    invoice_count, amount, overdue_amount = context.session.execute(
+        invoices.with_only_columns(func.count(), amount_due, amount_due.filter(Invoice.due_date < context.today))
+    ).one()
+    return Dues(invoice_count=invoice_count, amount=amount or ZERO, overdue_amount=overdue_amount or ZERO)
+
+
+def sum_payments(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> Decimal:
+    payments = select_visible_payments(context).where(
+        Payment.date.between(start_date, end_date), Payment.reversed_at.is_(None)
+    )
+    return context.session.scalar(payments.with_only_columns(func.sum(Payment.amount))) or ZERO

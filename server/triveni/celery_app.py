@@ -1,0 +1,51 @@
+import datetime as dt
+from collections.abc import Callable
+from typing import NamedTuple
+from uuid import UUID
+
+from celery import Celery
+
+from triveni.auth import jobs as auth_jobs
+from triveni.core.settings import Settings
+from triveni.gateways.protocols import Gateways
+from triveni.runtime.broker import RUN_JOB_TASK
+from triveni.runtime.job_runner import JobHandler, run_job, sweep_outbox
+from triveni.runtime.resources import Runtime
+
+RUN_SCHEDULED_JOB_TASK = "schedule.run_job"
+
+
+class ScheduledJob(NamedTuple):
+    """`function` selects its work by state, so a missed or repeated run is harmless."""
+
+    function: Callable[[Runtime], None]
+    interval: dt.timedelta
+
+
+JOB_HANDLERS: dict[str, JobHandler] = {
+    **auth_jobs.JOB_HANDLERS,
+}
+
+SCHEDULED_JOBS = {
+    "sweep_outbox": ScheduledJob(sweep_outbox, dt.timedelta(seconds=15)),
+    "purge_expired_credentials": ScheduledJob(auth_jobs.purge_expired_credentials, dt.timedelta(hours=1)),
+}
+
+
+def create_celery(settings: Settings, gateways: Gateways) -> Celery:
+    runtime = Runtime(settings, gateways)
+    celery = runtime.celery
+
+    @celery.task(name=RUN_JOB_TASK, shared=False)
+    def run_outbox_job(job_id: str) -> None:
+        run_job(runtime, JOB_HANDLERS, UUID(job_id))
+
+    @celery.task(name=RUN_SCHEDULED_JOB_TASK, shared=False)
+    def run_scheduled_job(name: str) -> None:
+        SCHEDULED_JOBS[name].function(runtime)
+
+    celery.conf.beat_schedule = {
+        name: {"task": RUN_SCHEDULED_JOB_TASK, "args": (name,), "schedule": job.interval}
+        for name, job in SCHEDULED_JOBS.items()
+    }
+    return celery

@@ -1,0 +1,58 @@
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Numeric, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from triveni.auth.models import User
+from triveni.core.database import Record
+
+
+class Mode(StrEnum):
+    SALES = auto()
+    INSURANCE = auto()
+    RENTAL = auto()
+
+
+class Role(StrEnum):
+    ADMIN = auto()
+    MANAGER = auto()
+    AGENT = auto()
+    ACCOUNTANT = auto()
+    SUPPORT = auto()
+
+
+class Workspace(Record):
+    __tablename__ = "workspaces"
+
+    name: Mapped[str]
+
+
+class Company(Record):
+    __tablename__ = "companies"
+
+    workspace_id: Mapped[UUID] = mapped_column(ForeignKey("workspaces.id"), index=True)
+    name: Mapped[str]
+    gstin: Mapped[str | None]
+    state_code: Mapped[str]
+    address: Mapped[str | None]
+    modes: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    time_zone: Mapped[str] = mapped_column(default="Asia/Kolkata")
+    gst_rates: Mapped[list[Decimal]] = mapped_column(ARRAY(Numeric(5, 2)))
+    invoice_prefix: Mapped[str] = mapped_column(default="INV")
+    rounds_total: Mapped[bool] = mapped_column(default=False)
+
+
+class Membership(Record):
+    __tablename__ = "memberships"
+    __table_args__ = (UniqueConstraint("user_id", "company_id"),)
+
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    role: Mapped[Role]
+    active: Mapped[bool] = mapped_column(default=True)
+
+    company: Mapped[Company] = relationship(lazy="raise")
+    user: Mapped[User] = relationship(lazy="raise")

@@ -1,0 +1,30 @@
+"""The role table. `/me` returns each membership's permissions, so the app holds no copy of it."""
+
+from enum import StrEnum, auto
+
+from triveni.companies.models import Role
+
+
+class Permission(StrEnum):
+    COMPANY_MANAGE = auto()
+    LEAD_ACCESS = auto()
+    LEAD_ACCESS_ALL = auto()
+    INVOICE_WRITE = auto()
+    PAYMENT_CREATE = auto()
+    BOOKS_MANAGE = auto()
+    EXPENSE_ACCESS_ALL = auto()
+
+
+# Every member may also read and write customers, read invoices and payments, and keep their own expenses.
+PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
+    Role.ADMIN: set(Permission),
+    Role.MANAGER: set(Permission) - {Permission.COMPANY_MANAGE},
+    Role.AGENT: {Permission.LEAD_ACCESS, Permission.INVOICE_WRITE, Permission.PAYMENT_CREATE},
+    Role.ACCOUNTANT: {
+        Permission.INVOICE_WRITE,
+        Permission.PAYMENT_CREATE,
+        Permission.BOOKS_MANAGE,
+        Permission.EXPENSE_ACCESS_ALL,
+    },
+    Role.SUPPORT: set(),
+}

@@ -1,0 +1,37 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+
+from triveni.auth.dependencies import UserDep
+from triveni.auth.schemas import UserRead
+from triveni.companies import memberships, service
+from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep
+from triveni.companies.schemas import AccountRead, CompanyCreate, CompanyRead, MemberRead, MembershipRead, WorkspaceRead
+from triveni.core.pagination import Page, PageQuery
+from triveni.runtime.dependencies import ContextDep
+
+router = APIRouter(tags=["companies"])
+
+
+@router.get("/me")
+def get_account(user: UserDep, context: ContextDep) -> AccountRead:
+    user_memberships = memberships.list_user_memberships(context, user.id)
+    return AccountRead(
+        **UserRead.model_validate(user).model_dump(),
+        memberships=[MembershipRead.model_validate(membership) for membership in user_memberships],
+    )
+
+
+@router.post("/workspaces", status_code=201)
+def create_workspace(user: UserDep, context: ContextDep, payload: CompanyCreate, response: Response) -> WorkspaceRead:
+    company = service.find_replayed_company(context, user.id, payload.id)
+    if company:
+        response.status_code = 200
+    else:
+        company = service.create_workspace(context, user, payload)
+    return WorkspaceRead(id=company.workspace_id, company=CompanyRead.model_validate(company))
+
+
+@router.get(f"{COMPANY_PATH}/members")
+def list_members(context: CompanyContextDep, query: Annotated[PageQuery, Query()]) -> Page[MemberRead]:
+    return Page[MemberRead].model_validate(memberships.list_members(context, query))

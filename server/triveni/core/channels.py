@@ -1,0 +1,7 @@
+from enum import StrEnum, auto
+
+
+class Channel(StrEnum):
+    CHAT = auto()
+    EMAIL = auto()
+    SMS = auto()

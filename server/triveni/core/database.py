@@ -1,0 +1,82 @@
+import datetime as dt
+import enum
+from decimal import Decimal
+from uuid import UUID, uuid4
+
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Engine,
+    Enum,
+    ForeignKey,
+    ForeignKeyConstraint,
+    MetaData,
+    Numeric,
+    Text,
+    create_engine,
+    make_url,
+)
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            Decimal: Numeric(16, 2),
+            dt.datetime: DateTime(timezone=True),
+            # Stored as text, so that a new member needs no migration.
+            enum.StrEnum: Enum(enum.StrEnum, native_enum=False, length=40, values_callable=list_enum_values),
+        },
+    )
+
+
+class Record(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-2)
+    created_at: Mapped[dt.datetime]
+
+
+class CompanyRecord(Record):
+    __abstract__ = True
+
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), sort_order=-1)
+    created_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+
+
+def build_company_foreign_key(column_name: str, table_name: str, ondelete: str | None = None) -> ForeignKeyConstraint:
+    """Return a foreign key that includes `company_id`, so that it cannot refer to another company's row."""
+    return ForeignKeyConstraint(
+        [column_name, "company_id"], [f"{table_name}.id", f"{table_name}.company_id"], ondelete=ondelete
+    )
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )

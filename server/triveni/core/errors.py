@@ -1,0 +1,101 @@
+"""Refusals that the API reports as `{code, message, fields}`."""
+
+from enum import StrEnum, auto
+
+
+class ErrorCode(StrEnum):
+    """Stable error identifiers. The app has a translated text for each."""
+
+    BATCH_TOO_LARGE = auto()
+    BODY_TOO_LARGE = auto()
+    EMAIL_TAKEN = auto()
+    ID_CONFLICT = auto()
+    IDENTIFIER_TAKEN = auto()
+    INTERNAL_ERROR = auto()
+    INVALID_CREDENTIALS = auto()
+    INVALID_INPUT = auto()
+    INVALID_OTP = auto()
+    INVALID_TOKEN = auto()
+    INVOICE_HAS_PAYMENTS = auto()
+    INVOICE_NOT_DRAFT = auto()
+    INVOICE_NOT_ISSUED = auto()
+    LEAD_CONVERTED = auto()
+    MEMBERSHIP_REQUIRED = auto()
+    NOT_ATTEMPTED = auto()
+    NOT_FOUND = auto()
+    NUMBER_TOO_LONG = auto()
+    OVERPAYMENT = auto()
+    PERMISSION_DENIED = auto()
+    RATE_LIMITED = auto()
+    SMS_UNAVAILABLE = auto()
+
+
+class FieldErrorCode(StrEnum):
+    """Stable identifiers of what is wrong with one request field."""
+
+    AMOUNT_INVALID = auto()
+    CONTACT_REQUIRED = auto()
+    DATE_INVALID = auto()
+    DISCOUNT_TOO_LARGE = auto()
+    DUE_DATE_TOO_EARLY = auto()
+    EMAIL_INVALID = auto()
+    GST_AMOUNT_TOO_LARGE = auto()
+    GST_RATE_NOT_ALLOWED = auto()
+    GSTIN_INVALID = auto()
+    GSTIN_STATE_MISMATCH = auto()
+    INVALID = auto()
+    MEMBER_INVALID = auto()
+    PASSWORD_INCORRECT = auto()
+    PHONE_INVALID = auto()
+    REQUIRED = auto()
+    STATE_INVALID = auto()
+    TOO_LONG = auto()
+    TOO_SHORT = auto()
+    TOTAL_TOO_LARGE = auto()
+
+
+class ApiError(Exception):
+    def __init__(self, status: int, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.status = status
+        self.code = code
+        self.message = message
+        self.fields: dict[str, FieldErrorCode] | None = None
+        self.headers: dict[str, str] = {}
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(401, code, message)
+        self.headers = {"WWW-Authenticate": "Bearer"}
+
+
+class ForbiddenError(ApiError):
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(403, code, message)
+
+
+class NotFoundError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(404, ErrorCode.NOT_FOUND, message)
+
+
+class ConflictError(ApiError):
+    """A business rule refuses the request."""
+
+    def __init__(self, code: ErrorCode, message: str) -> None:
+        super().__init__(409, code, message)
+
+
+class InvalidInputError(ApiError):
+    """`fields` maps a dotted camelCase path, such as `lines.0.gstPct`, to its error."""
+
+    def __init__(self, fields: dict[str, FieldErrorCode], message: str) -> None:
+        super().__init__(422, ErrorCode.INVALID_INPUT, message)
+        self.fields = fields
+
+
+class RateLimitError(ApiError):
+    def __init__(self, limit: str, retry_after_seconds: int) -> None:
+        super().__init__(429, ErrorCode.RATE_LIMITED, f"limit={limit!r} exceeded; retry in {retry_after_seconds} s")
+        self.headers = {"Retry-After": str(retry_after_seconds)}

@@ -1,0 +1,37 @@
+"""Work that must follow a commit. PostgreSQL holds the job; Celery only carries its id."""
+
+import datetime as dt
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, Session, mapped_column
+
+from triveni.core.context import Context
+from triveni.core.database import Record
+
+LEASE_DURATION = dt.timedelta(seconds=30)
+
+
+class OutboxJob(Record):
+    __tablename__ = "outbox_jobs"
+
+    kind: Mapped[str]
+    payload: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    failure_count: Mapped[int] = mapped_column(default=0)
+    # The sweep dispatches the job again if its row still exists at this time.
+    lease_expires_at: Mapped[dt.datetime] = mapped_column(index=True)
+
+
+def get_enqueued_job_ids(session: Session) -> list[UUID]:
+    """Return the mutable list of jobs to dispatch after `session` commits."""
+    job_ids: list[UUID] = session.info.setdefault("enqueued_job_ids", [])
+    return job_ids
+
+
+def enqueue_job(context: Context, kind: str, payload: dict[str, Any]) -> None:
+    job = OutboxJob(
+        id=uuid4(), kind=kind, payload=payload, created_at=context.now, lease_expires_at=context.now + LEASE_DURATION
+    )
+    context.session.add(job)
+    get_enqueued_job_ids(context.session).append(job.id)

@@ -1,0 +1,36 @@
+from typing import Literal, Self
+
+from pydantic import Field, SecretStr, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class Settings(BaseSettings):
+    """Server configuration, read from environment variables. No secret has a default."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    database_pool_size: int = Field(default=16, ge=1, le=32)
+    redis_url: str
+    redis_key_prefix: str = "triveni"
+    secret_key: SecretStr = Field(min_length=32)
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str
+
+    messenger_url: str | None = None
+    messenger_secret: SecretStr | None = None
+
+    auth_limit_per_address: str = "60/10 minutes"
+    login_limit_per_account: str = "10/15 minutes"
+    otp_limit_per_identifier: str = "5/hour"
+
+    @model_validator(mode="after")
+    def check_messenger_secret(self) -> Self:
+        if self.messenger_url and not self.messenger_secret:
+            raise ValueError("MESSENGER_SECRET is required when MESSENGER_URL is set")
+        return self

@@ -1,0 +1,12 @@
+from decimal import Decimal
+
+from triveni.billing.schemas import Dues
+from triveni.core.schemas import Schema
+
+
+class CustomerOverview(Schema):
+    dues: Dues
+    billed_amount: Decimal
+    paid_amount: Decimal
+    invoice_count: int
+    lead_count: int

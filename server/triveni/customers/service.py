@@ -1,0 +1,80 @@
+from uuid import UUID
+
+from triveni.activity.models import Action, RecordType
+from triveni.activity.service import Subject, log_activity, log_update
+from triveni.companies.context import CompanyContext
+from triveni.core.gstin import check_gstin_state
+from triveni.core.pagination import RowPage, SortOrder, fetch_page
+from triveni.core.records import CreateResult, apply_changes, find_replay, get_record, lock_record
+from triveni.core.text_search import match_search_text
+from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact, update_contact
+from triveni.customers.models import Contact, Customer
+from triveni.customers.schemas import CustomerCreate, CustomerFields, CustomerQuery, CustomerSort, CustomerUpdate
+from triveni.customers.visibility import select_visible_customers
+
+SORT_ORDERS = {
+    CustomerSort.NAME: SortOrder(Customer.sort_name, Customer.id),
+    CustomerSort.NEWEST: SortOrder(Customer.created_at, Customer.id, descending=True),
+}
+
+
+def describe_customer(customer: Customer) -> Subject:
+    return Subject(RecordType.CUSTOMER, customer.id, customer.name, customer_id=customer.id)
+
+
+def resolve_state_code(payload: CustomerFields, default_state_code: str) -> str:
+    return payload.state_code or (payload.gstin[:2] if payload.gstin else default_state_code)
+
+
+def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[Customer]:
+    customers = select_visible_customers(context)
+    if query.q:
+        customers = customers.where(match_search_text(Customer.search_text, query.q))
+    if query.phone:
+        customers = customers.where(Customer.phone == query.phone)
+    if query.has_gstin is not None:
+        customers = customers.where(Customer.gstin.is_not(None) if query.has_gstin else Customer.gstin.is_(None))
+    return fetch_page(context.session, customers, SORT_ORDERS[query.sort], query)
+
+
+def get_customer(context: CompanyContext, customer_id: UUID) -> Customer:
+    return get_record(context, select_visible_customers(context), customer_id)
+
+
+def create_customer(context: CompanyContext, payload: CustomerCreate) -> CreateResult[Customer]:
+    if replay := find_replay(context, select_visible_customers(context), payload.id):
+        return replay
+    customer = Customer(**payload.model_dump(exclude=CONTACT_FIELD_NAMES), updated_at=context.now)
+    initialize_contact(context, customer, payload)
+    customer.state_code = resolve_state_code(payload, context.company.state_code)
+    check_gstin_state(customer.gstin, customer.state_code)
+    context.insert_record(customer)
+    log_activity(context, Action.CREATED, describe_customer(customer))
+    return CreateResult(customer)
+
+
+def create_customer_from_contact(context: CompanyContext, contact: Contact) -> Customer:
+    """Create a customer with the contact's addresses and its original consent records."""
+    customer = Customer(
+        name=contact.name,
+        phone=contact.phone,
+        email=contact.email,
+        consents=contact.consents,
+        state_code=context.company.state_code,
+        tags=[],
+        updated_at=context.now,
+    )
+    context.insert_record(customer)
+    log_activity(context, Action.CREATED, describe_customer(customer))
+    return customer
+
+
+def update_customer(context: CompanyContext, customer_id: UUID, payload: CustomerUpdate) -> Customer:
+    customer = lock_record(context, select_visible_customers(context), customer_id)
+    values = payload.model_dump(exclude=CONTACT_FIELD_NAMES, exclude_unset=True)
+    values["state_code"] = resolve_state_code(payload, customer.state_code)
+    changes = apply_changes(customer, values) | update_contact(context, customer, payload)
+    check_gstin_state(customer.gstin, customer.state_code)
+    customer.updated_at = context.now
+    log_update(context, describe_customer(customer), changes)
+    return customer

@@ -1,0 +1,12 @@
+from sqlalchemy import Select, select
+
+from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.expenses.models import Expense
+
+
+def select_visible_expenses(context: CompanyContext) -> Select[Expense]:
+    expenses = select(Expense).where(Expense.company_id == context.company.id)
+    if context.has_permission(Permission.EXPENSE_ACCESS_ALL):
+        return expenses
+    return expenses.where(Expense.created_by_id == context.user_id)

@@ -1,0 +1,61 @@
+import datetime as dt
+from uuid import UUID
+
+from sqlalchemy import func
+
+from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.core.money import ZERO
+from triveni.core.pagination import RowPage, SortOrder, fetch_page
+from triveni.core.records import get_record
+from triveni.core.text_search import match_search_text
+from triveni.leads.models import OPEN_STAGES, Lead, LeadStage
+from triveni.leads.schemas import LeadQuery, LeadSort, Pipeline, StageTotal
+from triveni.leads.visibility import select_visible_leads
+
+SORT_ORDERS = {
+    LeadSort.NEWEST: SortOrder(Lead.created_at, Lead.id, descending=True),
+    LeadSort.FOLLOW_UP: SortOrder(Lead.sort_follow_up, Lead.id),
+    LeadSort.VALUE: SortOrder(Lead.sort_value, Lead.id, descending=True),
+    LeadSort.NAME: SortOrder(Lead.sort_name, Lead.id),
+}
+
+
+def get_lead(context: CompanyContext, lead_id: UUID) -> Lead:
+    context.require_permission(Permission.LEAD_ACCESS)
+    return get_record(context, select_visible_leads(context), lead_id)
+
+
+def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[Lead]:
+    context.require_permission(Permission.LEAD_ACCESS)
+    leads = select_visible_leads(context)
+    if query.q:
+        leads = leads.where(match_search_text(Lead.search_text, query.q))
+    if query.stage:
+        leads = leads.where(Lead.stage.in_(query.stage))
+    if query.source:
+        leads = leads.where(Lead.source.in_(query.source))
+    if query.assignee_id:
+        leads = leads.where(Lead.assignee_id == query.assignee_id)
+    if query.customer_id:
+        leads = leads.where(Lead.customer_id == query.customer_id)
+    if query.follow_up_due:
+        end_of_today = dt.datetime.combine(context.today, dt.time.max, context.time_zone)
+        leads = leads.where(Lead.stage.in_(OPEN_STAGES), Lead.sort_follow_up <= end_of_today)
+    return fetch_page(context.session, leads, SORT_ORDERS[query.sort], query)
+
+
+def summarize_pipeline(context: CompanyContext) -> Pipeline:
+    rows = context.session.execute(
+        select_visible_leads(context)
+        .with_only_columns(Lead.stage, func.count(), func.sum(Lead.value))
+        .group_by(Lead.stage)
+    )
+    totals = {stage: StageTotal(stage=stage, count=0, value=ZERO) for stage in LeadStage}
+    for stage, count, value in rows:
+        totals[stage] = StageTotal(stage=stage, count=count, value=value or ZERO)
+    return Pipeline(
+        stages=list(totals.values()),
+        open_count=sum(totals[stage].count for stage in OPEN_STAGES),
+        open_value=sum((totals[stage].value for stage in OPEN_STAGES), ZERO),
+    )

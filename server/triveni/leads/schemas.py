@@ -1,0 +1,74 @@
+import datetime as dt
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import Field
+
+from triveni.core.money import Money
+from triveni.core.pagination import SearchQuery
+from triveni.core.schemas import OMITTED, CreateSchema, Instant, Name, Schema
+from triveni.customers.schemas import ContactFields, ContactRead
+from triveni.leads.models import LeadSource, LeadStage
+
+
+class LeadFields(ContactFields):
+    source: LeadSource = LeadSource.MANUAL
+    stage: LeadStage = LeadStage.NEW
+    assignee_id: UUID | None = None
+    value: Money | None = None
+    next_follow_up: Instant | None = None
+
+
+class LeadCreate(LeadFields, CreateSchema):
+    """`assigneeId` defaults to the caller; an explicit null leaves the lead unassigned."""
+
+    name: Name
+
+
+class LeadUpdate(LeadFields):
+    name: Name = OMITTED
+
+
+class LeadConversion(Schema):
+    """`customerId` chooses among the customers who share the lead's phone; the default is the oldest."""
+
+    customer_id: UUID | None = None
+
+
+class LeadRead(ContactRead):
+    source: LeadSource
+    stage: LeadStage
+    assignee_id: UUID | None = None
+    assignee_name: str | None = None
+    value: Decimal | None = None
+    next_follow_up: dt.datetime | None = None
+    customer_id: UUID | None = None
+
+
+class LeadSort(StrEnum):
+    NEWEST = auto()
+    FOLLOW_UP = auto()
+    VALUE = auto()
+    NAME = auto()
+
+
+class LeadQuery(SearchQuery):
+    stage: list[LeadStage] = Field(default_factory=list)
+    source: list[LeadSource] = Field(default_factory=list)
+    assignee_id: UUID | None = None
+    customer_id: UUID | None = None
+    follow_up_due: bool = Field(default=False, description="Only open leads to follow up today or earlier.")
+    sort: LeadSort = LeadSort.NEWEST
+
+
+class StageTotal(Schema):
+    stage: LeadStage
+    count: int
+    value: Decimal
+
+
+class Pipeline(Schema):
+    stages: list[StageTotal]
+    open_count: int
+    open_value: Decimal

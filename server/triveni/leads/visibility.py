@@ -1,0 +1,14 @@
+from sqlalchemy import Select, false, select
+
+from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.leads.models import Lead
+
+
+def select_visible_leads(context: CompanyContext) -> Select[Lead]:
+    leads = select(Lead).where(Lead.company_id == context.company.id)
+    if context.has_permission(Permission.LEAD_ACCESS_ALL):
+        return leads
+    if context.has_permission(Permission.LEAD_ACCESS):
+        return leads.where(Lead.assignee_id == context.user_id)
+    return leads.where(false())

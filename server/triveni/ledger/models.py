@@ -1,0 +1,61 @@
+import datetime as dt
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from triveni.activity.models import RecordType
+from triveni.core.database import Base, build_company_foreign_key
+
+
+class Account(StrEnum):
+    """The fixed accounts. Each expense category also has one, named `expense:<category>`."""
+
+    CASH = auto()
+    BANK = auto()
+    RECEIVABLES = auto()
+    TDS_RECEIVABLE = auto()
+    INPUT_CGST = auto()
+    INPUT_SGST = auto()
+    INPUT_IGST = auto()
+    OUTPUT_CGST = auto()
+    OUTPUT_SGST = auto()
+    OUTPUT_IGST = auto()
+    SALES = auto()
+    ROUND_OFF = auto()
+
+
+class PaymentMode(StrEnum):
+    CASH = auto()
+    UPI = auto()
+    BANK = auto()
+    CHEQUE = auto()
+    CARD = auto()
+
+    @property
+    def account(self) -> Account:
+        return Account.CASH if self is PaymentMode.CASH else Account.BANK
+
+
+class LedgerEntry(Base):
+    """Database triggers keep this table append-only and each `transaction_id` balanced."""
+
+    __tablename__ = "ledger_entries"
+    __table_args__ = (
+        build_company_foreign_key("customer_id", "customers"),
+        CheckConstraint("(debit > 0 AND credit = 0) OR (credit > 0 AND debit = 0)", name="one_sided"),
+        Index(None, "company_id", "account", "date", "id"),
+    )
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    transaction_id: Mapped[UUID]
+    date: Mapped[dt.date]
+    account: Mapped[str]
+    customer_id: Mapped[UUID | None] = mapped_column(index=True)
+    debit: Mapped[Decimal]
+    credit: Mapped[Decimal]
+    source_type: Mapped[RecordType]
+    source_id: Mapped[UUID] = mapped_column(index=True)

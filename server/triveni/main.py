@@ -1,0 +1,8 @@
+"""Production API entry: `uvicorn triveni.main:api`."""
+
+from triveni.api import create_api
+from triveni.core.settings import Settings
+from triveni.gateways.production import build_gateways
+
+settings = Settings()
+api = create_api(settings, build_gateways(settings))

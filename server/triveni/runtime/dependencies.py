@@ -1,0 +1,42 @@
+"""FastAPI dependencies. Those that do not block are `async`, which saves a thread switch each."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
+
+from triveni.core.context import Context
+from triveni.runtime.resources import Runtime
+
+
+async def get_runtime(request: Request) -> Runtime:
+    runtime: Runtime = request.app.state.runtime
+    return runtime
+
+
+async def reserve_connection(request: Request) -> AsyncIterator[Runtime]:
+    """Wait on the event loop for a free database connection.
+
+    Waiting in a thread instead would deadlock: waiters would fill the thread pool that the holders need to finish.
+    """
+    async with request.app.state.connection_semaphore:
+        yield await get_runtime(request)
+
+
+RuntimeDep = Annotated[Runtime, Depends(get_runtime)]
+ReservedRuntimeDep = Annotated[Runtime, Depends(reserve_connection, scope="function")]
+
+
+async def open_transaction(runtime: ReservedRuntimeDep) -> AsyncIterator[Context]:
+    context = runtime.create_context()
+    try:
+        yield context
+    except BaseException:
+        await run_in_threadpool(context.session.close)
+        raise
+    await run_in_threadpool(runtime.commit_transaction, context)
+
+
+# scope="function" commits before the response is sent, so a failed commit is never reported as a success.
+ContextDep = Annotated[Context, Depends(open_transaction, scope="function")]
