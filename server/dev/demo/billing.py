@@ -5,7 +5,6 @@ from triveni.billing.issuing import issue_invoice
 from triveni.billing.payments import record_payment
 from triveni.billing.schemas import InvoiceCreate, InvoiceLineWrite, PaymentCreate
 from triveni.companies.models import Role
-from triveni.core.money import round_money
 
 MAINTENANCE = InvoiceLineWrite(desc="Annual maintenance", hsn_sac="998713", qty=1, rate=24000, gst_pct=18)
 PRINTER = InvoiceLineWrite(desc="Laser printer", hsn_sac="844332", qty=1, rate=12000, gst_pct=18)
@@ -36,7 +35,7 @@ def load_billing(team: DemoTeam) -> None:
         invoice = issue_invoice(context, draft.record.id)
         if paid_pct:
             context = team.build_context(Role.ACCOUNTANT, days_ago * 0.6)
-            amount = round_money(invoice.total * paid_pct / 100)
+            amount = round(invoice.total * paid_pct / 100)
             ref = None if mode == "cash" else f"6012448{days_ago:02d}"
             record_payment(
                 context, PaymentCreate(invoice_id=invoice.id, amount=amount, date=context.today, mode=mode, ref=ref)

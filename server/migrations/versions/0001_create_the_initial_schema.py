@@ -97,6 +97,62 @@ def create_tables() -> None:
     )
     op.create_index(op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False)
     op.create_table(
+        "activities",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "created",
+                "updated",
+                "converted",
+                "issued",
+                "cancelled",
+                "reversed",
+                name="action",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "customer", "expense", "invoice", "lead", "payment", name="recordtype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_activities_actor_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_activities_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+    )
+    op.create_index(
+        op.f("ix_activities_company_id_created_at_id"), "activities", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_activities_customer_id"),
+        "activities",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text("customer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_activities_parent_id"),
+        "activities",
+        ["parent_id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_activities_record_id"), "activities", ["record_id"], unique=False)
+    op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -433,7 +489,7 @@ def create_tables() -> None:
         sa.Column(
             "source_type",
             sa.Enum(
-                "lead", "customer", "invoice", "payment", "expense", name="recordtype", native_enum=False, length=40
+                "customer", "expense", "invoice", "lead", "payment", name="recordtype", native_enum=False, length=40
             ),
             nullable=False,
         ),
@@ -457,101 +513,6 @@ def create_tables() -> None:
     )
     op.create_index(op.f("ix_ledger_entries_customer_id"), "ledger_entries", ["customer_id"], unique=False)
     op.create_index(op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False)
-    op.create_table(
-        "activities",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("actor_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column(
-            "action",
-            sa.Enum(
-                "created",
-                "updated",
-                "converted",
-                "issued",
-                "cancelled",
-                "reversed",
-                name="action",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "record_type",
-            sa.Enum(
-                "lead", "customer", "invoice", "payment", "expense", name="recordtype", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
-        sa.Column("record_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=True),
-        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=True),
-        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("lead_id", sa.Uuid(), nullable=True),
-        sa.Column("customer_id", sa.Uuid(), nullable=True),
-        sa.Column("invoice_id", sa.Uuid(), nullable=True),
-        sa.Column("expense_id", sa.Uuid(), nullable=True),
-        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_activities_actor_id")),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_activities_company_id")),
-        sa.ForeignKeyConstraint(
-            ["customer_id", "company_id"],
-            ["customers.id", "customers.company_id"],
-            name=op.f("fk_activities_customer_id_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["expense_id", "company_id"],
-            ["expenses.id", "expenses.company_id"],
-            name=op.f("fk_activities_expense_id_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["invoice_id", "company_id"],
-            ["invoices.id", "invoices.company_id"],
-            name=op.f("fk_activities_invoice_id_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["lead_id", "company_id"],
-            ["leads.id", "leads.company_id"],
-            name=op.f("fk_activities_lead_id_company_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
-    )
-    op.create_index(
-        op.f("ix_activities_company_id_created_at_id"), "activities", ["company_id", "created_at", "id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_activities_customer_id_created_at_id"),
-        "activities",
-        ["customer_id", "created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("customer_id IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_activities_expense_id_created_at_id"),
-        "activities",
-        ["expense_id", "created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("expense_id IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_activities_invoice_id_created_at_id"),
-        "activities",
-        ["invoice_id", "created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("invoice_id IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_activities_lead_id_created_at_id"),
-        "activities",
-        ["lead_id", "created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("lead_id IS NOT NULL"),
-    )
     op.create_table(
         "invoice_lines",
         sa.Column("invoice_id", sa.Uuid(), nullable=False),

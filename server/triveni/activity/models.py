@@ -9,15 +9,8 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from triveni.auth.models import User
-from triveni.core.database import Base, build_company_foreign_key
-
-
-class RecordType(StrEnum):
-    LEAD = auto()
-    CUSTOMER = auto()
-    INVOICE = auto()
-    PAYMENT = auto()
-    EXPENSE = auto()
+from triveni.core.database import Base
+from triveni.records.models import RecordType
 
 
 class Action(StrEnum):
@@ -29,24 +22,15 @@ class Action(StrEnum):
     REVERSED = auto()
 
 
-def build_timeline_index(column_name: str) -> Index:
-    return Index(None, column_name, "created_at", "id", postgresql_where=text(f"{column_name} IS NOT NULL"))
-
-
 class Activity(Base):
     """Who did what to which record."""
 
     __tablename__ = "activities"
     __table_args__ = (
-        build_company_foreign_key("lead_id", "leads", ondelete="CASCADE"),
-        build_company_foreign_key("customer_id", "customers", ondelete="CASCADE"),
-        build_company_foreign_key("invoice_id", "invoices", ondelete="CASCADE"),
-        build_company_foreign_key("expense_id", "expenses", ondelete="CASCADE"),
         Index(None, "company_id", "created_at", "id"),
-        build_timeline_index("lead_id"),
-        build_timeline_index("customer_id"),
-        build_timeline_index("invoice_id"),
-        build_timeline_index("expense_id"),
+        Index(None, "record_id"),
+        Index(None, "parent_id", postgresql_where=text("parent_id IS NOT NULL")),
+        Index(None, "customer_id", postgresql_where=text("customer_id IS NOT NULL")),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
@@ -61,10 +45,8 @@ class Activity(Base):
     amount: Mapped[Decimal | None]
     changes: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
 
-    # The timelines that show this entry. It is visible only to members who can see all of them.
-    lead_id: Mapped[UUID | None]
+    # The other timelines that show this entry, such as those of a payment's invoice and customer.
+    parent_id: Mapped[UUID | None]
     customer_id: Mapped[UUID | None]
-    invoice_id: Mapped[UUID | None]
-    expense_id: Mapped[UUID | None]
 
     actor_name: Mapped[str] = column_property(select(User.name).where(User.id == actor_id).scalar_subquery())

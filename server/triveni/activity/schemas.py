@@ -3,16 +3,16 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from triveni.activity.models import Action, RecordType
+from triveni.activity.models import Action
 from triveni.core.pagination import PageQuery
 from triveni.core.schemas import Schema
+from triveni.records.models import RecordType
 
 
 class ActivityQuery(PageQuery):
-    lead_id: UUID | None = None
-    customer_id: UUID | None = None
-    invoice_id: UUID | None = None
-    expense_id: UUID | None = None
+    """With `recordType` and `recordId`, one record's timeline. Without `recordId`, the audit log."""
+
+    record_id: UUID | None = None
     actor_id: UUID | None = None
     record_type: RecordType | None = None
 
@@ -34,7 +34,3 @@ class ActivityRead(Schema):
     title: str | None
     amount: Decimal | None
     changes: list[FieldChange]
-    lead_id: UUID | None
-    customer_id: UUID | None
-    invoice_id: UUID | None
-    expense_id: UUID | None

@@ -4,9 +4,9 @@ from decimal import Decimal
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import or_
+from sqlalchemy import ColumnElement, or_
 
-from triveni.activity.models import Action, Activity, RecordType
+from triveni.activity.models import Action, Activity
 from triveni.activity.schemas import ActivityQuery, FieldChange
 from triveni.activity.visibility import select_visible_activities
 from triveni.companies.context import CompanyContext
@@ -15,6 +15,8 @@ from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import Change
 from triveni.leads.models import Lead
 from triveni.leads.visibility import select_visible_leads
+from triveni.records.models import RecordType
+from triveni.records.visibility import require_visible_record
 
 NEWEST_FIRST = SortOrder(Activity.created_at, Activity.id, descending=True)
 
@@ -27,10 +29,8 @@ class Subject:
     record_id: UUID
     title: str | None
     amount: Decimal | None = None
-    lead_id: UUID | None = None
+    parent_id: UUID | None = None
     customer_id: UUID | None = None
-    invoice_id: UUID | None = None
-    expense_id: UUID | None = None
 
 
 def log_activity(
@@ -57,15 +57,25 @@ def log_update(context: CompanyContext, subject: Subject, changes: Mapping[str, 
         log_activity(context, Action.UPDATED, subject, changes)
 
 
-def list_activities(context: CompanyContext, query: ActivityQuery) -> RowPage[Activity]:
-    """Return one record's timeline or, for an admin, the company's audit log."""
-    if not (query.lead_id or query.customer_id or query.invoice_id or query.expense_id):
-        context.require_permission(Permission.COMPANY_MANAGE)
-    equality_filters = query.model_dump(exclude={"limit", "cursor", "customer_id"}, exclude_none=True)
-    activities = select_visible_activities(context).filter_by(**equality_filters)
-    if query.customer_id:
+def match_timeline(context: CompanyContext, record_type: RecordType, record_id: UUID) -> ColumnElement[bool]:
+    require_visible_record(context, record_type, record_id)
+    record_ids = [record_id]
+    if record_type == RecordType.CUSTOMER:
         # Entries stay on a lead after conversion, so a customer's timeline includes those of its leads.
-        customer_leads = select_visible_leads(context).where(Lead.customer_id == query.customer_id)
-        lead_ids = context.session.scalars(customer_leads.with_only_columns(Lead.id)).all()
-        activities = activities.where(or_(Activity.customer_id == query.customer_id, Activity.lead_id.in_(lead_ids)))
+        customer_leads = select_visible_leads(context).where(Lead.customer_id == record_id)
+        record_ids += context.session.scalars(customer_leads.with_only_columns(Lead.id))
+    return or_(
+        Activity.record_id.in_(record_ids), Activity.parent_id.in_(record_ids), Activity.customer_id == record_id
+    )
+
+
+def list_activities(context: CompanyContext, query: ActivityQuery) -> RowPage[Activity]:
+    activities = select_visible_activities(context)
+    if query.record_type and query.record_id:
+        activities = activities.where(match_timeline(context, query.record_type, query.record_id))
+    else:
+        context.require_permission(Permission.COMPANY_MANAGE)
+        activities = activities.filter_by(**query.model_dump(include={"record_type", "record_id"}, exclude_none=True))
+    if query.actor_id:
+        activities = activities.where(Activity.actor_id == query.actor_id)
     return fetch_page(context.session, activities, NEWEST_FIRST, query)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic_core import to_jsonable_python
 
-from triveni.activity.models import Action, RecordType
+from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.billing.gst import PricedLine, calculate_line_amount, calculate_totals
 from triveni.billing.models import Invoice, InvoiceLine, InvoiceStatus
@@ -17,24 +17,18 @@ from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, Invali
 from triveni.core.money import MAX_AMOUNT, ZERO
 from triveni.core.records import Change, CreateResult, apply_changes, find_replay
 from triveni.customers.service import get_customer
+from triveni.records.models import RecordType
 
 DEFAULT_PAYMENT_TERM = dt.timedelta(days=15)
 
 
 def describe_invoice(invoice: Invoice) -> Subject:
-    return Subject(
-        RecordType.INVOICE,
-        invoice.id,
-        invoice.number,
-        invoice.total,
-        customer_id=invoice.customer_id,
-        invoice_id=invoice.id,
-    )
+    return Subject(RecordType.INVOICE, invoice.id, invoice.number, invoice.total, customer_id=invoice.customer_id)
 
 
 def describe_draft(invoice: Invoice) -> Subject:
     """A draft can still move to another customer, so it stays out of customer timelines."""
-    return Subject(RecordType.INVOICE, invoice.id, invoice.customer_name, invoice.total, invoice_id=invoice.id)
+    return Subject(RecordType.INVOICE, invoice.id, invoice.customer_name, invoice.total)
 
 
 def require_draft(invoice: Invoice) -> None:

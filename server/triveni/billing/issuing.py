@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from triveni.activity.models import Action, RecordType
+from triveni.activity.models import Action
 from triveni.activity.service import log_activity
 from triveni.billing.drafts import describe_invoice, recalculate_draft, require_draft
 from triveni.billing.models import Invoice, InvoiceStatus
@@ -16,6 +16,7 @@ from triveni.core.errors import ConflictError, ErrorCode
 from triveni.customers.service import get_customer
 from triveni.ledger.models import Account
 from triveni.ledger.service import Posting, post_transaction, reverse_postings
+from triveni.records.models import RecordType
 
 
 def build_invoice_postings(invoice: Invoice) -> list[Posting]:

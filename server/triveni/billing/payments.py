@@ -1,7 +1,7 @@
 from decimal import Decimal
 from uuid import UUID
 
-from triveni.activity.models import Action, RecordType
+from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity
 from triveni.billing.models import Invoice, Payment
 from triveni.billing.schemas import PaymentCreate
@@ -13,6 +13,7 @@ from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, Invali
 from triveni.core.records import CreateResult, find_replay, lock_record
 from triveni.ledger.models import Account
 from triveni.ledger.service import Posting, post_transaction, reverse_postings
+from triveni.records.models import RecordType
 
 
 def describe_payment(payment: Payment, invoice: Invoice) -> Subject:
@@ -22,7 +23,7 @@ def describe_payment(payment: Payment, invoice: Invoice) -> Subject:
         invoice.number,
         payment.amount,
         customer_id=invoice.customer_id,
-        invoice_id=invoice.id,
+        parent_id=invoice.id,
     )
 
 

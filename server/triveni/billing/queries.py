@@ -56,6 +56,10 @@ def list_invoices(context: CompanyContext, query: InvoiceQuery) -> RowPage[Invoi
     return fetch_page(context.session, invoices, INVOICE_SORT_ORDERS[query.sort], query)
 
 
+def get_payment(context: CompanyContext, payment_id: UUID) -> Payment:
+    return get_record(context, select_visible_payments(context), payment_id)
+
+
 def list_payments(context: CompanyContext, query: PaymentQuery) -> RowPage[Payment]:
     payments = select_visible_payments(context)
     if query.q:

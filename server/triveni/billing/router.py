@@ -62,6 +62,11 @@ def create_payment(context: CompanyContextDep, payload: PaymentCreate, response:
     return PaymentRead.model_validate(result.record)
 
 
+@router.get("/payments/{id}")
+def get_payment(context: CompanyContextDep, payment_id: RecordId) -> PaymentRead:
+    return PaymentRead.model_validate(queries.get_payment(context, payment_id))
+
+
 @router.post("/payments/{id}/reverse")
 def reverse_payment(context: CompanyContextDep, payment_id: RecordId) -> PaymentRead:
     return PaymentRead.model_validate(payments.reverse_payment(context, payment_id))

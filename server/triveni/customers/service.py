@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from triveni.activity.models import Action, RecordType
+from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
 from triveni.core.gstin import check_gstin_state
@@ -11,6 +11,7 @@ from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact, 
 from triveni.customers.models import Contact, Customer
 from triveni.customers.schemas import CustomerCreate, CustomerFields, CustomerQuery, CustomerSort, CustomerUpdate
 from triveni.customers.visibility import select_visible_customers
+from triveni.records.models import RecordType
 
 SORT_ORDERS = {
     CustomerSort.NAME: SortOrder(Customer.sort_name, Customer.id),
@@ -19,7 +20,7 @@ SORT_ORDERS = {
 
 
 def describe_customer(customer: Customer) -> Subject:
-    return Subject(RecordType.CUSTOMER, customer.id, customer.name, customer_id=customer.id)
+    return Subject(RecordType.CUSTOMER, customer.id, customer.name)
 
 
 def resolve_state_code(payload: CustomerFields, default_state_code: str) -> str:

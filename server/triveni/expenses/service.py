@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from triveni.activity.models import Action, RecordType
+from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
 from triveni.core.errors import FieldErrorCode, InvalidInputError
@@ -10,10 +10,11 @@ from triveni.expenses.postings import POSTED_FIELD_NAMES, build_expense_postings
 from triveni.expenses.schemas import ExpenseCreate, ExpenseUpdate
 from triveni.expenses.visibility import select_visible_expenses
 from triveni.ledger.service import post_transaction, reverse_postings
+from triveni.records.models import RecordType
 
 
 def describe_expense(expense: Expense) -> Subject:
-    return Subject(RecordType.EXPENSE, expense.id, expense.category, expense.amount, expense_id=expense.id)
+    return Subject(RecordType.EXPENSE, expense.id, expense.category, expense.amount)
 
 
 def check_gst_amount(expense: Expense) -> None:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from triveni.activity.models import Action, RecordType
+from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
 from triveni.companies.memberships import is_permitted_member
@@ -11,10 +11,11 @@ from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact, 
 from triveni.leads.models import Lead, LeadStage
 from triveni.leads.schemas import LeadCreate, LeadUpdate
 from triveni.leads.visibility import select_visible_leads
+from triveni.records.models import RecordType
 
 
 def describe_lead(lead: Lead) -> Subject:
-    return Subject(RecordType.LEAD, lead.id, lead.name, lead_id=lead.id)
+    return Subject(RecordType.LEAD, lead.id, lead.name)
 
 
 def lock_lead(context: CompanyContext, lead_id: UUID) -> Lead:

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from triveni.activity.models import RecordType
 from triveni.core.database import Base, build_company_foreign_key
+from triveni.records.models import RecordType
 
 
 class Account(StrEnum):

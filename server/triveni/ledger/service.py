@@ -7,10 +7,10 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import func, insert, select
 
-from triveni.activity.models import RecordType
 from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
 from triveni.ledger.models import LedgerEntry
+from triveni.records.models import RecordType
 
 # The balance trigger runs per statement. RETURNING and render_nulls make SQLAlchemy send all rows in one.
 INSERT_ENTRIES = insert(LedgerEntry).returning(LedgerEntry.id).execution_options(render_nulls=True)

@@ -1,0 +1,46 @@
+"""Lets a row that refers to a record of any type take that record's visibility."""
+
+from collections.abc import Callable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, false
+
+from triveni.billing.visibility import select_visible_invoices, select_visible_payments
+from triveni.companies.context import CompanyContext
+from triveni.core.records import get_record, get_selected_model
+from triveni.customers.visibility import select_visible_customers
+from triveni.expenses.visibility import select_visible_expenses
+from triveni.leads.visibility import select_visible_leads
+from triveni.records.models import RecordType
+
+VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]] = {
+    RecordType.CUSTOMER: select_visible_customers,
+    RecordType.EXPENSE: select_visible_expenses,
+    RecordType.INVOICE: select_visible_invoices,
+    RecordType.LEAD: select_visible_leads,
+    RecordType.PAYMENT: select_visible_payments,
+}
+
+
+def require_visible_record(context: CompanyContext, record_type: RecordType, record_id: UUID) -> None:
+    get_record(context, VISIBLE_ROW_SELECTORS[record_type](context), record_id)
+
+
+def is_record_visible(
+    context: CompanyContext,
+    type_column: SQLColumnExpression[RecordType | None],
+    id_column: SQLColumnExpression[UUID | None],
+) -> ColumnElement[bool]:
+    """Return the condition that the record named by the two columns is visible to the member."""
+    conditions = []
+    for record_type, select_visible_rows in VISIBLE_ROW_SELECTORS.items():
+        visible_rows = select_visible_rows(context)
+        record_id = get_selected_model(visible_rows).id
+        conditions.append(
+            (
+                type_column == record_type,
+                visible_rows.with_only_columns(record_id).where(record_id == id_column).exists(),
+            )
+        )
+    return case(*conditions, else_=false())
