@@ -1,0 +1,17 @@
+export { default as activity } from './activity.json';
+export { default as auth } from './auth.json';
+export { default as billing } from './billing.json';
+export { default as common } from './common.json';
+export { default as companies } from './companies.json';
+export { default as customers } from './customers.json';
+export { default as errors } from './errors.json';
+export { default as expenses } from './expenses.json';
+export { default as fieldErrors } from './field-errors.json';
+export { default as fields } from './fields.json';
+export { default as home } from './home.json';
+export { default as leads } from './leads.json';
+export { default as more } from './more.json';
+export { default as records } from './records.json';
+export { default as states } from './states.json';
+export { default as sync } from './sync.json';
+export { default as team } from './team.json';

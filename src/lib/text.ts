@@ -1,0 +1,25 @@
+/** Joins the parts that are present: `Facebook · 90000 00001`. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map((word) => [...word][0] ?? '')
+    .join('')
+    .toUpperCase();
+}
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? '';
+}
+
+/** Returns a predicate for lower-case text that has every word of `searchText`, or the phone number that it spells. */
+export function createTextMatcher(searchText: string): (lowerCaseText: string) => boolean {
+  const query = searchText.trim().toLowerCase();
+  const words = query.split(/\s+/);
+  const isPhoneFragment = /^[\d+()\s-]+$/.test(query) && /\d{3}/.test(query);
+  const phoneFragment = query.replace(/\D/g, '').replace(/^0/, '+91');
+  return (text) => words.every((word) => text.includes(word)) || (isPhoneFragment && text.includes(phoneFragment));
+}

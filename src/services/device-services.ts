@@ -1,0 +1,43 @@
+import { createContext, use, type ComponentType, type Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+
+export interface TokenStorage {
+  readTokens(): Promise<string | null>;
+  writeTokens(serializedTokens: string): Promise<void>;
+  deleteTokens(): Promise<void>;
+}
+
+export interface CrashReporter {
+  setUserId(userId: string | null): void;
+  recordError(error: Error): void;
+}
+
+/** The picker opens when it mounts. */
+export interface DatePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  colorScheme: 'light' | 'dark';
+  colors: { card: string; backdrop: string; info: string };
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+/** What the phone itself provides. */
+export interface PlatformServices {
+  tokenStorage: TokenStorage;
+  DatePicker: ComponentType<DatePickerProps>;
+  SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+}
+
+/** Everything that an entry point hands to `AppRoot`. */
+export interface DeviceServices extends PlatformServices {
+  crashReporter: CrashReporter;
+}
+
+export const ServicesContext = createContext<DeviceServices | null>(null);
+
+export function useServices(): DeviceServices {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}
