@@ -1,0 +1,94 @@
+import { createContext, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { PAGE_GUTTER, useTheme } from './theme';
+import { Touchable } from './touchable';
+
+const TAB_BAR_HEIGHT = 66;
+const TAB_BAR_MARGIN = 12;
+
+/** True inside a screen that is a tab: it has the tab bar under it and no back button. */
+export const IsTabScreenContext = createContext(false);
+
+/** The space that scrolling content leaves at its end to clear the tab bar or the system's navigation bar. */
+export function useBottomPadding(): number {
+  const tabBarSpace = use(IsTabScreenContext) ? TAB_BAR_HEIGHT + TAB_BAR_MARGIN : 0;
+  return useSafeAreaInsets().bottom + tabBarSpace + PAGE_GUTTER;
+}
+
+export interface Tab {
+  name: string;
+  label: string;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+interface TabBarProps {
+  tabs: Tab[];
+  activeName: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
+  const { colors, tints } = useTheme();
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_MARGIN;
+  const barStyle = {
+    bottom,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    boxShadow: `0 8px 18px ${colors.shadow}`,
+  };
+  return (
+    <Row role="tablist" gap={0} align="stretch" style={[styles.bar, barStyle]}>
+      {tabs.map(({ name, label, icon, activeIcon }) => {
+        const isActive = name === activeName;
+        const color = isActive ? 'info' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isActive}
+            label={label}
+            onPress={() => onSelect(name)}
+            style={styles.tab}
+          >
+            {isActive && <View style={[styles.mark, { backgroundColor: colors.info }]} />}
+            <Column
+              align="center"
+              justify="center"
+              style={[styles.iconBox, isActive && { backgroundColor: tints.info }]}
+            >
+              <Icon name={isActive ? activeIcon : icon} color={color} size={22} />
+            </Column>
+            <Text
+              size={12}
+              weight={isActive ? 'bold' : 'medium'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: TAB_BAR_MARGIN,
+    right: TAB_BAR_MARGIN,
+    height: TAB_BAR_HEIGHT,
+    borderRadius: 20,
+    borderWidth: 1,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  mark: { position: 'absolute', top: 0, width: 24, height: 3, borderBottomLeftRadius: 3, borderBottomRightRadius: 3 },
+  iconBox: { width: 40, height: 32, borderRadius: 10 },
+});

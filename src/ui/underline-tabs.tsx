@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import type { SingleChoiceProps } from './chips';
+import { Text } from './text';
+import { PAGE_GUTTER, useTheme } from './theme';
+import { Touchable } from './touchable';
+
+const SLIDE_TIMING = { duration: 180 };
+
+export function UnderlineTabs<Value extends string>({ options, value, onChange }: SingleChoiceProps<Value>) {
+  const { colors } = useTheme();
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const { x, width } = layouts[value ?? ''] ?? { x: PAGE_GUTTER, width: 0 };
+  const underlineStyle = useAnimatedStyle(() => ({
+    left: withTiming(x, SLIDE_TIMING),
+    width: withTiming(width, SLIDE_TIMING),
+  }));
+  return (
+    <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}>
+      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              label={option.label}
+              onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setLayouts((current) => ({ ...current, [option.value]: layout }))
+              }
+            >
+              <Text
+                size={14}
+                weight={isSelected ? 'bold' : 'medium'}
+                color={isSelected ? 'info' : 'muted'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+        <Animated.View style={[styles.underline, { backgroundColor: colors.info }, underlineStyle]} />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  tabs: { gap: 22, paddingHorizontal: PAGE_GUTTER, minHeight: 46 },
+  underline: { position: 'absolute', bottom: 0, height: 3 },
+});
