@@ -1,0 +1,16 @@
+import { TextInput } from 'react-native';
+import type { PlatformServices } from '@/services/device-services';
+import { BrowserDatePicker } from './browser-date-picker';
+
+const TOKEN_KEY = 'triveni.tokens';
+
+/** Stand-ins for the native modules that throw or do nothing in a browser. */
+export const browserServices: PlatformServices = {
+  tokenStorage: {
+    readTokens: async () => localStorage.getItem(TOKEN_KEY),
+    writeTokens: async (value) => localStorage.setItem(TOKEN_KEY, value),
+    deleteTokens: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  DatePicker: BrowserDatePicker,
+  SheetTextInput: TextInput,
+};

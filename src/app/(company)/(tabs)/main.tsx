@@ -1,0 +1,1 @@
+export { MainListScreen as default } from '@/features/shell/main-list';

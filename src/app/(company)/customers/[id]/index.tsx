@@ -1,0 +1,1 @@
+export { CustomerOverviewScreen as default } from '@/features/customer-overview/customer-overview-screen';

@@ -1,0 +1,1 @@
+export { LeadListScreen as default } from '@/features/leads/lead-list-screen';

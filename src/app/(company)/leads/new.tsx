@@ -1,0 +1,1 @@
+export { LeadFormScreen as default } from '@/features/leads/lead-form-screen';

@@ -1,0 +1,1 @@
+export { CorrectPaymentScreen as default } from '@/features/billing/payments/payment-form-screen';

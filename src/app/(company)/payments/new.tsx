@@ -1,0 +1,1 @@
+export { NewPaymentScreen as default } from '@/features/billing/payments/payment-form-screen';

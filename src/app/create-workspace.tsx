@@ -1,0 +1,1 @@
+export { CreateWorkspaceScreen as default } from '@/features/companies/create-workspace-screen';

@@ -1,0 +1,1 @@
+export { OneTimeCodeScreen as default } from '@/features/auth/one-time-code-screen';

@@ -1,0 +1,1 @@
+export { YourNameScreen as default } from '@/features/auth/your-name-screen';

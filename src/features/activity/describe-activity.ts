@@ -1,0 +1,50 @@
+import type { Action, ActivityRead, FieldChange, LeadStage, RecordType } from '@/api/generated';
+import { i18n } from '@/i18n';
+import { fields } from '@/i18n/en';
+import { formatMoney } from '@/lib/money';
+import type { IconName } from '@/ui/icon';
+import type { Tone } from '@/ui/theme';
+import { RECORD_TYPES } from '../records/record-types';
+
+interface ActivityDescription {
+  title: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+const ACTION_STYLES: Partial<Record<Action, { icon: IconName; tone: Tone }>> = {
+  updated: { icon: 'create', tone: 'muted' },
+  converted: { icon: 'trophy', tone: 'success' },
+  cancelled: { icon: 'close-circle', tone: 'danger' },
+  reversed: { icon: 'arrow-undo', tone: 'danger' },
+};
+
+function isKnownField(name: string): name is keyof typeof fields {
+  return name in fields;
+}
+
+export function getFieldLabel(name: string): string {
+  return isKnownField(name) ? i18n.t(`fields.${name}`) : i18n.t('activity.otherDetails');
+}
+
+function describeChanges(recordType: RecordType, changes: FieldChange[]): string {
+  const [firstChange] = changes;
+  if (recordType === 'lead' && changes.length === 1 && firstChange?.field === 'stage') {
+    return i18n.t('activity.movedToStage', { stage: i18n.t(`leads.stages.${firstChange.newValue as LeadStage}`) });
+  }
+  const labels = new Set(changes.map((change) => getFieldLabel(change.field)));
+  return i18n.t('activity.changedFields', { fields: [...labels].join(', ') });
+}
+
+function getActivityTitle({ recordType, action, amount, changes }: ActivityRead): string {
+  if (action === 'updated' && changes.length > 0) return describeChanges(recordType, changes);
+  const values = { record: i18n.t(`records.types.${recordType}`), amount: formatMoney(amount ?? 0) };
+  if (recordType === 'payment' && action === 'created') return i18n.t('activity.paymentReceived', values);
+  if (recordType === 'invoice' && action === 'issued') return i18n.t('activity.invoiceIssued', values);
+  return i18n.t(`activity.actions.${action}`, values);
+}
+
+export function describeActivity(activity: ActivityRead): ActivityDescription {
+  const { icon, tone } = ACTION_STYLES[activity.action] ?? RECORD_TYPES[activity.recordType];
+  return { title: getActivityTitle(activity), icon, tone };
+}

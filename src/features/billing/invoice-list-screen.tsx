@@ -1,0 +1,89 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InvoiceSort } from '@/api/generated';
+import { addDaysToDate } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
+import { usePermission, useToday } from '@/stores/membership';
+import { HeaderButton } from '@/ui/header/header';
+import { HeaderPills } from '@/ui/header/header-pills';
+import { SearchBar, useSearch } from '@/ui/header/search-bar';
+import { ListScreen } from '@/ui/screens/list-screen';
+import { SortSheet } from '@/ui/sheets/option-sheet';
+import { EmptyState } from '@/ui/states/empty-state';
+import { useDashboard } from '../dashboard/queries';
+import { InvoiceCard } from './invoice-card';
+import { UNPAID_STATUSES, useInvoiceList, type InvoiceQuery } from './queries';
+
+const VIEWS = ['all', 'unpaid', 'overdue', 'drafts', 'paid'] as const;
+
+type View = (typeof VIEWS)[number];
+
+function buildViewQuery(view: View, today: string): InvoiceQuery {
+  const queries: Record<View, InvoiceQuery> = {
+    all: {},
+    unpaid: { status: UNPAID_STATUSES },
+    overdue: { dueBy: addDaysToDate(today, -1) },
+    drafts: { status: ['draft'] },
+    paid: { status: ['paid'] },
+  };
+  return queries[view];
+}
+
+export function InvoiceListScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const search = useSearch();
+  const [view, setView] = useState(useLocalSearchParams<{ view?: View }>().view ?? 'all');
+  const [sort, setSort] = useState<InvoiceSort>('newest');
+  const [isSorting, setIsSorting] = useState(false);
+  const invoices = useInvoiceList({ ...buildViewQuery(view, today), q: search.query, sort });
+  const dues = useDashboard().data?.dues;
+  const addAction = usePermission('invoice_write') && {
+    label: t('billing.newInvoice'),
+    onPress: () => router.push('/invoices/new'),
+  };
+
+  function clearFilters() {
+    search.setText('');
+    setView('all');
+  }
+
+  return (
+    <ListScreen
+      title={t('billing.invoices')}
+      subtitle={dues && t('billing.amountToCollect', { amount: formatMoney(dues.amount) })}
+      actions={addAction && <HeaderButton isPrimary icon="add" {...addAction} />}
+      headerContent={
+        <>
+          <SearchBar search={search} placeholder={t('billing.searchPlaceholder')} onSort={() => setIsSorting(true)} />
+          <HeaderPills
+            options={VIEWS.map((value) => ({ value, label: t(`billing.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </>
+      }
+      list={invoices}
+      renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
+      emptyState={
+        <EmptyState
+          icon="receipt"
+          tone="success"
+          message={t('billing.noInvoices')}
+          action={addAction && { ...addAction, label: t('billing.addFirstInvoice') }}
+        />
+      }
+      onClearFilters={(view !== 'all' || Boolean(search.query)) && clearFilters}
+    >
+      {isSorting && (
+        <SortSheet
+          options={Object.values(InvoiceSort).map((value) => ({ value, label: t(`common.sorts.${value}`) }))}
+          value={sort}
+          onChange={setSort}
+          onClose={() => setIsSorting(false)}
+        />
+      )}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reversePayment, type PaymentRead } from '@/api/generated';
+import { formatDate } from '@/lib/dates';
+import { formatExactMoney, isZero } from '@/lib/money';
+import type { Synced } from '@/offline/entity';
+import { useCompanyPath, usePermission } from '@/stores/membership';
+import { Button } from '@/ui/button';
+import { HeaderAmount } from '@/ui/header/header-parts';
+import { IconTile } from '@/ui/icon';
+import { Card } from '@/ui/layout';
+import { ListCard } from '@/ui/list-row';
+import { useRouteId } from '@/ui/navigation';
+import { DetailScreen } from '@/ui/screens/detail-screen';
+import { FallbackScreen } from '@/ui/screens/screen';
+import { ValueRow } from '@/ui/sections';
+import { ConfirmSheet } from '@/ui/sheets/confirm-sheet';
+import { useCommand } from '@/ui/use-command';
+import { ActivityTimeline } from '../../activity/activity-timeline';
+import { usePayment } from '../queries';
+import { PaymentBadge } from './payment-row';
+
+function ReverseButton({ payment }: { payment: PaymentRead }) {
+  const { t } = useTranslation();
+  const path = { ...useCompanyPath(), id: payment.id };
+  const [isConfirming, setIsConfirming] = useState(false);
+  const reversal = useCommand(() => reversePayment({ path }).finally(() => setIsConfirming(false)));
+  return (
+    <>
+      <Button
+        needsConnection
+        variant="outline"
+        icon="arrow-undo-outline"
+        label={t('billing.reversePayment')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('billing.reverseTitle', { amount: formatExactMoney(payment.amount) })}
+          message={t('billing.reverseMessage')}
+          confirmLabel={t('billing.reverse')}
+          isLoading={reversal.isRunning}
+          onConfirm={reversal.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function PaymentDetail({ payment }: { payment: Synced<PaymentRead> }) {
+  const { t } = useTranslation();
+  const canReverse = usePermission('books_manage') && !payment.reversedAt && !payment.syncStatus;
+  const summary = (
+    <HeaderAmount label={t('billing.amountReceived')} amount={formatExactMoney(payment.amount)}>
+      <PaymentBadge payment={payment} />
+    </HeaderAmount>
+  );
+  return (
+    <DetailScreen
+      title={t('records.types.payment')}
+      subtitle={payment.customerName}
+      summary={summary}
+      footer={canReverse && <ReverseButton payment={payment} />}
+    >
+      <ListCard
+        hasChevron
+        leading={<IconTile icon="receipt" tone="warning" />}
+        title={payment.invoiceNumber}
+        subtitle={payment.customerName}
+        onPress={() => router.push(`/invoices/${payment.invoiceId}`)}
+      />
+      <Card gap={10}>
+        <ValueRow label={t('fields.date')} value={formatDate(payment.date)} />
+        <ValueRow label={t('fields.mode')} value={t(`billing.modes.${payment.mode}`)} />
+        <ValueRow label={t('fields.ref')} value={payment.ref} />
+        <ValueRow
+          label={t('fields.tdsAmount')}
+          value={!isZero(payment.tdsAmount) && formatExactMoney(payment.tdsAmount)}
+        />
+      </Card>
+      <ActivityTimeline recordType="payment" recordId={payment.id} />
+    </DetailScreen>
+  );
+}
+
+export function PaymentDetailScreen() {
+  const { t } = useTranslation();
+  const payment = usePayment(useRouteId());
+  return payment.data ? (
+    <PaymentDetail payment={payment.data} />
+  ) : (
+    <FallbackScreen title={t('records.types.payment')} state={payment} />
+  );
+}

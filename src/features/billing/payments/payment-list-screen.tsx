@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { formatRelativeDay } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
+import { useToday } from '@/stores/membership';
+import { SearchBar, useSearch } from '@/ui/header/search-bar';
+import { ListScreen } from '@/ui/screens/list-screen';
+import { EmptyState } from '@/ui/states/empty-state';
+import { useDashboard } from '../../dashboard/queries';
+import { usePaymentList } from '../queries';
+import { PaymentRow } from './payment-row';
+
+export function PaymentListScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const search = useSearch();
+  const payments = usePaymentList({ q: search.query });
+  const receivedThisMonth = useDashboard().data?.receivedThisMonth;
+  const unpaidAction = { label: t('billing.viewUnpaid'), onPress: () => router.push('/invoices?view=unpaid') };
+  return (
+    <ListScreen
+      title={t('billing.payments')}
+      subtitle={receivedThisMonth && t('billing.receivedThisMonth', { amount: formatMoney(receivedThisMonth) })}
+      headerContent={<SearchBar search={search} placeholder={t('billing.searchPlaceholder')} />}
+      list={payments}
+      sections={{ getTitle: (payment) => formatRelativeDay(payment.date, today) }}
+      renderItem={(payment) => <PaymentRow payment={payment} title={payment.customerName} />}
+      emptyState={<EmptyState icon="wallet" tone="success" message={t('billing.noPayments')} action={unpaidAction} />}
+      onClearFilters={Boolean(search.query) && (() => search.setText(''))}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  getInvoiceOptions,
+  getPaymentOptions,
+  listInvoices,
+  listInvoicesInfiniteOptions,
+  listPaymentsInfiniteOptions,
+  type InvoiceRead,
+  type InvoiceStatus,
+  type ListInvoicesData,
+  type ListPaymentsData,
+  type PaymentRead,
+} from '@/api/generated';
+import type { Synced } from '@/offline/entity';
+import type { ListState, ReadState } from '@/offline/read-state';
+import { useRecord } from '@/offline/use-record';
+import { hasSameFilters, useRecordList } from '@/offline/use-record-list';
+import { prefetchFirstPage, prefetchWorkingSet } from '@/offline/working-set';
+import { useCompanyPath, type Member } from '@/stores/membership';
+import { invoiceEntity, paymentEntity } from './entities';
+
+export type InvoiceQuery = NonNullable<ListInvoicesData['query']>;
+
+export const UNPAID_STATUSES: InvoiceStatus[] = ['issued', 'partial'];
+
+const WORKING_SET_QUERY: InvoiceQuery = { status: UNPAID_STATUSES, sort: 'newest' };
+
+export function useInvoice(id: string): ReadState<Synced<InvoiceRead>> {
+  return useRecord(invoiceEntity, id, getInvoiceOptions({ path: { ...useCompanyPath(), id } }));
+}
+
+export function useInvoiceList(query: InvoiceQuery): ListState<Synced<InvoiceRead>> {
+  const includesDrafts = !query.dueBy && (query.status?.includes('draft') ?? true);
+  return useRecordList(invoiceEntity, listInvoicesInfiniteOptions({ path: useCompanyPath(), query }), {
+    matchesWorkingSet: hasSameFilters(query, WORKING_SET_QUERY),
+    isUnfiltered: hasSameFilters(query, { sort: query.sort }),
+    includesCreated: (draft) => includesDrafts && (!query.customerId || draft.customerId === query.customerId),
+  });
+}
+
+export function usePayment(id: string): ReadState<Synced<PaymentRead>> {
+  return useRecord(paymentEntity, id, getPaymentOptions({ path: { ...useCompanyPath(), id } }));
+}
+
+export function usePaymentList(query: NonNullable<ListPaymentsData['query']>): ListState<Synced<PaymentRead>> {
+  return useRecordList(paymentEntity, listPaymentsInfiniteOptions({ path: useCompanyPath(), query }), {
+    isUnfiltered: hasSameFilters(query, {}),
+    includesCreated: (payment) => !query.invoiceId || payment.invoiceId === query.invoiceId,
+  });
+}
+
+export async function prefetchUnpaidInvoices({ companyId }: Member): Promise<void> {
+  const path = { companyId };
+  await Promise.all([
+    prefetchWorkingSet(invoiceEntity, companyId, (page) =>
+      listInvoices({ path, query: { ...WORKING_SET_QUERY, ...page } }),
+    ),
+    prefetchFirstPage(listInvoicesInfiniteOptions({ path, query: { sort: 'newest' } })),
+    prefetchFirstPage(listPaymentsInfiniteOptions({ path, query: {} })),
+  ]);
+}

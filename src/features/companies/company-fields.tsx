@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Mode } from '@/api/generated';
+import { MultiChipField } from '@/ui/form/choice-fields';
+import { GstinField } from '@/ui/form/gstin-field';
+import { gstinStateCheck, optionalGstin, requiredText } from '@/ui/form/schemas';
+import { StateField } from '@/ui/form/state-field';
+import { TextField } from '@/ui/form/text-field';
+import { useAppForm, type AppForm } from '@/ui/form/use-app-form';
+import { listModeOptions } from './modes';
+
+const companySchema = z
+  .object({
+    name: requiredText,
+    gstin: optionalGstin,
+    stateCode: requiredText,
+    modes: z.array(z.enum(Mode)).min(1, 'choice_required'),
+  })
+  .check(gstinStateCheck);
+
+type CompanyForm = AppForm<z.input<typeof companySchema>, z.output<typeof companySchema>>;
+
+export function useNewCompanyForm(): CompanyForm {
+  return useAppForm(companySchema, { name: '', gstin: '', stateCode: '', modes: ['sales'] });
+}
+
+export function CompanyFields({ form: { control, setValue } }: { form: CompanyForm }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label={t('companies.businessName')}
+        kind="name"
+        autoComplete="organization"
+      />
+      <GstinField
+        control={control}
+        name="gstin"
+        label={t('companies.optionalGstin')}
+        onStateCode={(code) => setValue('stateCode', code, { shouldValidate: true })}
+      />
+      <StateField control={control} name="stateCode" label={t('fields.stateCode')} />
+      <MultiChipField control={control} name="modes" label={t('companies.modesQuestion')} options={listModeOptions()} />
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getCustomerOverviewOptions, type CustomerOverview, type CustomerRead } from '@/api/generated';
+import { removeFalsy } from '@/lib/collections';
+import { formatCompactMoney } from '@/lib/money';
+import { formatContactAddress } from '@/lib/phone';
+import { joinDetails } from '@/lib/text';
+import type { Synced } from '@/offline/entity';
+import { useRead } from '@/offline/read-state';
+import { useIsLocalOnly } from '@/offline/use-record';
+import { useCompanyPath, usePermission } from '@/stores/membership';
+import { SyncBadge } from '@/ui/badge';
+import { getStateName } from '@/ui/form/state-field';
+import { HeaderButton } from '@/ui/header/header';
+import { HeaderActions, HeaderFigures, HeaderIdentity } from '@/ui/header/header-parts';
+import { useRouteId } from '@/ui/navigation';
+import { DetailScreen } from '@/ui/screens/detail-screen';
+import { FallbackScreen } from '@/ui/screens/screen';
+import { UnderlineTabs } from '@/ui/underline-tabs';
+import { ActivityTimeline } from '../activity/activity-timeline';
+import { listContactActions } from '../customers/contact';
+import { useCustomer } from '../customers/queries';
+import { CustomerFacts, CustomerInvoices, CustomerLeads } from './customer-tabs';
+
+function CustomerSummary({
+  customer,
+  overview,
+}: {
+  customer: Synced<CustomerRead>;
+  overview: CustomerOverview | undefined;
+}) {
+  const { t } = useTranslation();
+  const canInvoice = usePermission('invoice_write');
+  const location = removeFalsy([customer.city, getStateName(customer.stateCode)]).join(', ');
+  return (
+    <>
+      <HeaderIdentity name={customer.name} subtitle={joinDetails(formatContactAddress(customer), location)}>
+        <SyncBadge status={customer.syncStatus} />
+      </HeaderIdentity>
+      <HeaderFigures
+        figures={[
+          { label: t('billing.toCollect'), value: overview && formatCompactMoney(overview.dues.amount) },
+          { label: t('customers.billed'), value: overview && formatCompactMoney(overview.billedAmount) },
+          { label: t('billing.received'), value: overview && formatCompactMoney(overview.paidAmount) },
+        ]}
+      />
+      <HeaderActions
+        actions={[
+          ...listContactActions(customer),
+          canInvoice && {
+            label: t('billing.newInvoice'),
+            icon: 'receipt-outline',
+            tone: 'warning',
+            onPress: () => router.push(`/invoices/new?customerId=${customer.id}`),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+function appendCount(label: string, count: number | undefined): string {
+  return count ? `${label} ${count}` : label;
+}
+
+function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
+  const { t } = useTranslation();
+  const { id } = customer;
+  const overview = useRead({
+    ...getCustomerOverviewOptions({ path: { ...useCompanyPath(), id } }),
+    enabled: !useIsLocalOnly(id),
+  }).data;
+  const [selectedTab, setSelectedTab] = useState('activity');
+  const tabs = removeFalsy([
+    {
+      value: 'activity',
+      label: t('activity.title'),
+      content: <ActivityTimeline recordType="customer" recordId={id} />,
+    },
+    {
+      value: 'invoices',
+      label: appendCount(t('billing.invoices'), overview?.invoiceCount),
+      content: <CustomerInvoices customerId={id} />,
+    },
+    usePermission('lead_access') && {
+      value: 'leads',
+      label: appendCount(t('leads.title'), overview?.leadCount),
+      content: <CustomerLeads customerId={id} />,
+    },
+    { value: 'details', label: t('common.details'), content: <CustomerFacts customer={customer} /> },
+  ]);
+  return (
+    <DetailScreen
+      isTitleInSummary
+      title={customer.name}
+      actions={
+        <HeaderButton
+          label={t('customers.edit')}
+          icon="create-outline"
+          onPress={() => router.push(`/customers/${id}/edit`)}
+        />
+      }
+      summary={<CustomerSummary customer={customer} overview={overview} />}
+      tabs={<UnderlineTabs options={tabs} value={selectedTab} onChange={setSelectedTab} />}
+    >
+      {tabs.find((tab) => tab.value === selectedTab)?.content}
+    </DetailScreen>
+  );
+}
+
+export function CustomerOverviewScreen() {
+  const { t } = useTranslation();
+  const customer = useCustomer(useRouteId());
+  return customer.data ? (
+    <CustomerDetail customer={customer.data} />
+  ) : (
+    <FallbackScreen title={t('records.types.customer')} state={customer} />
+  );
+}

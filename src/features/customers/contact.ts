@@ -1,0 +1,59 @@
+/** What the forms and screens of leads and customers share. */
+import { z } from 'zod';
+import { Channel, type CustomerRead } from '@/api/generated';
+import { i18n } from '@/i18n';
+import { formatPhone } from '@/lib/phone';
+import { openDialer, openMessengerApp } from '@/services/external-apps';
+import type { ActionList } from '@/ui/action-grid';
+import type { Option } from '@/ui/chips';
+import { optionalEmail, optionalLongText, optionalPhone, requiredText } from '@/ui/form/schemas';
+
+export type Contact = Pick<CustomerRead, 'id' | 'name' | 'phone' | 'email' | 'note' | 'consentChannels'>;
+
+export const contactShape = {
+  name: requiredText,
+  phone: optionalPhone,
+  email: optionalEmail,
+  note: optionalLongText,
+  consentChannels: z.array(z.enum(Channel)),
+};
+
+export const reachableCheck = z.refine<{ phone: string | null; email: string | null }>(
+  ({ phone, email }) => Boolean(phone || email),
+  {
+    path: ['phone'],
+    message: 'contact_required',
+  },
+);
+
+export function getContactFormValues(contact: Partial<Contact> = {}): z.input<z.ZodObject<typeof contactShape>> {
+  return {
+    name: contact.name ?? '',
+    phone: contact.phone ? formatPhone(contact.phone) : '',
+    email: contact.email ?? '',
+    note: contact.note ?? '',
+    consentChannels: contact.consentChannels ?? [],
+  };
+}
+
+export function listChannelOptions(): Option<Channel>[] {
+  return Object.values(Channel).map((channel) => ({ value: channel, label: i18n.t(`common.channels.${channel}`) }));
+}
+
+export function describeConsent({ consentChannels }: Contact): string {
+  return (
+    consentChannels.map((channel) => i18n.t(`common.channels.${channel}`)).join(', ') || i18n.t('customers.noConsent')
+  );
+}
+
+export function listContactActions({ phone }: Contact): ActionList {
+  return [
+    phone && {
+      label: i18n.t('common.channels.chat'),
+      icon: 'chatbubble-outline',
+      tone: 'success',
+      onPress: () => openMessengerApp(phone),
+    },
+    phone && { label: i18n.t('common.call'), icon: 'call-outline', onPress: () => openDialer(phone) },
+  ];
+}

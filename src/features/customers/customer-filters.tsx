@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import type { ListCustomersData } from '@/api/generated';
+import { ChipGroup } from '@/ui/chips';
+import { Field } from '@/ui/form/field';
+import { FilterSheet, type FilterProps } from '@/ui/sheets/filter-sheet';
+
+const REGISTRATIONS = ['any', 'registered', 'unregistered'] as const;
+
+interface CustomerFilters {
+  registration: (typeof REGISTRATIONS)[number];
+}
+
+export const NO_CUSTOMER_FILTERS: CustomerFilters = { registration: 'any' };
+
+export function buildCustomerQuery({ registration }: CustomerFilters): ListCustomersData['query'] {
+  return { hasGstin: registration === 'any' ? undefined : registration === 'registered' };
+}
+
+export function CustomerFilterSheet(props: FilterProps<CustomerFilters>) {
+  const { t } = useTranslation();
+  const registrationOptions = REGISTRATIONS.map((value) => ({ value, label: t(`customers.registrations.${value}`) }));
+  return (
+    <FilterSheet {...props} defaultFilters={NO_CUSTOMER_FILTERS}>
+      {(draft, updateDraft) => (
+        <Field label={t('customers.gstBadge')}>
+          <ChipGroup
+            options={registrationOptions}
+            value={draft.registration}
+            onChange={(registration) => updateDraft({ registration })}
+          />
+        </Field>
+      )}
+    </FilterSheet>
+  );
+}

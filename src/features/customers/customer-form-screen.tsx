@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { CustomerRead } from '@/api/generated';
+import { useSave } from '@/offline/use-save';
+import { CollapsibleCard } from '@/ui/form/collapsible-card';
+import { DateField } from '@/ui/form/date-fields';
+import { TextField } from '@/ui/form/text-field';
+import { useRecordId } from '@/ui/form/use-app-form';
+import { Card } from '@/ui/layout';
+import { goBack, useRouteId } from '@/ui/navigation';
+import { FormScreen } from '@/ui/screens/form-screen';
+import { FallbackScreen } from '@/ui/screens/screen';
+import { EssentialCustomerFields, useCustomerForm } from './customer-form';
+import { useCustomer } from './queries';
+
+export function CustomerFormScreen({ customer }: { customer?: CustomerRead }) {
+  const { t } = useTranslation();
+  const save = useSave();
+  const recordId = useRecordId(customer?.id);
+  const form = useCustomerForm(customer);
+  const { control } = form;
+
+  const saveCustomer = form.createSubmitHandler(async (payload) => {
+    const options = { title: payload.name, isFullEdit: true };
+    if (customer) {
+      await save({ type: 'customer.update', recordId, payload: form.pickChangedFields(payload) }, options);
+      goBack();
+    } else {
+      await save({ type: 'customer.create', recordId, payload }, options);
+      router.replace(`/customers/${recordId}`);
+    }
+  });
+
+  return (
+    <FormScreen
+      control={control}
+      title={t(customer ? 'customers.edit' : 'customers.new')}
+      submitLabel={t('customers.save')}
+      onSubmit={saveCustomer}
+    >
+      <Card gap={14}>
+        <EssentialCustomerFields form={form} customerId={recordId} />
+      </Card>
+      <CollapsibleCard
+        control={control}
+        title={t('common.moreDetails')}
+        fieldNames={['email', 'address', 'city', 'dob', 'tags', 'note']}
+        isInitiallyOpen={Boolean(customer)}
+      >
+        <TextField control={control} name="email" label={t('fields.email')} kind="email" />
+        <TextField control={control} name="address" label={t('fields.address')} kind="multiline" />
+        <TextField control={control} name="city" label={t('fields.city')} kind="name" />
+        <DateField control={control} name="dob" label={t('fields.dob')} isClearable />
+        <TextField
+          control={control}
+          name="tags"
+          label={t('fields.tags')}
+          hint={t('customers.tagsHint')}
+          kind="verbatim"
+        />
+        <TextField control={control} name="note" label={t('fields.note')} kind="multiline" />
+      </CollapsibleCard>
+    </FormScreen>
+  );
+}
+
+export function EditCustomerScreen() {
+  const { t } = useTranslation();
+  const customer = useCustomer(useRouteId());
+  return customer.data ? (
+    <CustomerFormScreen customer={customer.data} />
+  ) : (
+    <FallbackScreen title={t('customers.edit')} state={customer} />
+  );
+}

@@ -1,0 +1,85 @@
+import { toZonedTime } from 'date-fns-tz';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFirstName } from '@/lib/text';
+import { useMember, useMode, usePermission } from '@/stores/membership';
+import { setPreferences } from '@/stores/preferences';
+import { HeaderButton, HeaderSurface } from '@/ui/header/header';
+import { HeaderPills } from '@/ui/header/header-pills';
+import { Column, Row } from '@/ui/layout';
+import { ActionSheet } from '@/ui/sheets/action-sheet';
+import { Text } from '@/ui/text';
+import { listModeOptions } from '../companies/modes';
+
+function getDayPeriod(timeZone: string): 'morning' | 'afternoon' | 'evening' {
+  const hour = toZonedTime(new Date(), timeZone).getHours();
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}
+
+function QuickAddSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ActionSheet
+      title={t('home.addNew')}
+      icon="add"
+      onClose={onClose}
+      actions={[
+        usePermission('lead_access') && {
+          label: t('records.types.lead'),
+          icon: 'funnel',
+          onPress: () => router.push('/leads/new'),
+        },
+        {
+          label: t('records.types.customer'),
+          icon: 'person',
+          tone: 'rental',
+          onPress: () => router.push('/customers/new'),
+        },
+        usePermission('invoice_write') && {
+          label: t('records.types.invoice'),
+          icon: 'receipt',
+          tone: 'warning',
+          onPress: () => router.push('/invoices/new'),
+        },
+        {
+          label: t('records.types.expense'),
+          icon: 'card',
+          tone: 'insurance',
+          onPress: () => router.push('/expenses/new'),
+        },
+      ]}
+    />
+  );
+}
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const { account, company } = useMember();
+  const mode = useMode();
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <HeaderSurface>
+      <Row gap={8}>
+        <Column grow>
+          <Text size={13} color="headerMuted" numberOfLines={1}>
+            {t(`home.greetings.${getDayPeriod(company.timeZone)}`, { name: getFirstName(account.name) })}
+          </Text>
+          <Text role="heading" size={18} weight="bold" color="onHeader" numberOfLines={1}>
+            {company.name}
+          </Text>
+        </Column>
+        <HeaderButton isPrimary label={t('home.addNew')} icon="add" onPress={() => setIsAdding(true)} />
+      </Row>
+      {company.modes.length > 1 && (
+        <HeaderPills
+          options={listModeOptions(company.modes)}
+          value={mode}
+          onChange={(value) => setPreferences({ mode: value })}
+        />
+      )}
+      {isAdding && <QuickAddSheet onClose={() => setIsAdding(false)} />}
+    </HeaderSurface>
+  );
+}

@@ -1,0 +1,83 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LeadSort, LeadStage } from '@/api/generated';
+import { isSameJson } from '@/lib/collections';
+import { formatCompactMoney } from '@/lib/money';
+import { HeaderButton } from '@/ui/header/header';
+import { SearchBar, useSearch } from '@/ui/header/search-bar';
+import { StageArrows } from '@/ui/header/stage-arrows';
+import { ListScreen } from '@/ui/screens/list-screen';
+import { SortSheet } from '@/ui/sheets/option-sheet';
+import { EmptyState } from '@/ui/states/empty-state';
+import { useDashboard } from '../dashboard/queries';
+import { LeadCard } from './lead-card';
+import { buildLeadQuery, LeadFilterSheet, NO_LEAD_FILTERS, type LeadFilters } from './lead-filters';
+import { useLeadList } from './queries';
+
+export function LeadListScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ stage?: LeadStage; sort?: LeadSort }>();
+  const search = useSearch();
+  const [sort, setSort] = useState(params.sort ?? 'newest');
+  const [filters, setFilters] = useState<LeadFilters>({ ...NO_LEAD_FILTERS, stage: params.stage });
+  const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
+  const leads = useLeadList({ ...buildLeadQuery(filters, search.query), sort });
+  const pipeline = useDashboard().data?.pipeline;
+  const isFiltered = !isSameJson(filters, NO_LEAD_FILTERS);
+  const addAction = { label: t('leads.add'), onPress: () => router.push('/leads/new') };
+  const closeSheet = () => setOpenSheet(null);
+
+  const stages = Object.values(LeadStage).map((stage) => ({
+    value: stage,
+    label: t(`leads.stages.${stage}`),
+    count: pipeline?.stages.find((total) => total.stage === stage)?.count,
+  }));
+
+  function toggleStage(stage: LeadStage) {
+    setFilters({ ...filters, stage: stage === filters.stage ? undefined : stage });
+  }
+
+  function clearFilters() {
+    search.setText('');
+    setFilters(NO_LEAD_FILTERS);
+  }
+
+  return (
+    <ListScreen
+      title={t('leads.title')}
+      subtitle={
+        pipeline && t('leads.summary', { openCount: pipeline.openCount, value: formatCompactMoney(pipeline.openValue) })
+      }
+      actions={<HeaderButton isPrimary icon="add" {...addAction} />}
+      headerContent={
+        <>
+          <SearchBar
+            search={search}
+            placeholder={t('customers.searchPlaceholder')}
+            isFiltered={isFiltered}
+            onSort={() => setOpenSheet('sort')}
+            onFilter={() => setOpenSheet('filter')}
+          />
+          <StageArrows stages={stages} value={filters.stage} onSelect={toggleStage} />
+        </>
+      }
+      list={leads}
+      renderItem={(lead) => <LeadCard lead={lead} />}
+      emptyState={
+        <EmptyState icon="funnel" message={t('leads.empty')} action={{ ...addAction, label: t('leads.new') }} />
+      }
+      onClearFilters={(isFiltered || Boolean(search.query)) && clearFilters}
+    >
+      {openSheet === 'sort' && (
+        <SortSheet
+          options={Object.values(LeadSort).map((value) => ({ value, label: t(`common.sorts.${value}`) }))}
+          value={sort}
+          onChange={setSort}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'filter' && <LeadFilterSheet filters={filters} onApply={setFilters} onClose={closeSheet} />}
+    </ListScreen>
+  );
+}

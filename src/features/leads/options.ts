@@ -1,0 +1,17 @@
+import { LeadSource } from '@/api/generated';
+import { i18n } from '@/i18n';
+import type { Option } from '@/ui/chips';
+import { useMembers } from '../team/queries';
+
+export function listSourceOptions(): Option<LeadSource>[] {
+  return Object.values(LeadSource).map((source) => ({ value: source, label: i18n.t(`leads.sources.${source}`) }));
+}
+
+/** The members who can be given a lead, after an option with an empty value. */
+export function useAssigneeOptions(emptyLabel: string): Option<string>[] {
+  const assignees = useMembers().data?.filter((member) => member.canOwnLeads) ?? [];
+  return [
+    { value: '', label: emptyLabel },
+    ...assignees.map((member) => ({ value: member.userId, label: member.user.name })),
+  ];
+}

@@ -1,0 +1,49 @@
+import type { ParseKeys } from 'i18next';
+import type { Mode, Permission } from '@/api/generated';
+import type { Member } from '@/stores/membership';
+import type { IconName } from '@/ui/icon';
+import type { Tone } from '@/ui/theme';
+
+interface MenuEntry {
+  labelKey: ParseKeys;
+  icon: IconName;
+  path: string;
+  permission?: Permission;
+}
+
+interface MenuSection {
+  titleKey: ParseKeys;
+  tone: Tone;
+  mode?: Mode;
+  entries: MenuEntry[];
+}
+
+const MENU_SECTIONS: MenuSection[] = [
+  {
+    titleKey: 'more.money',
+    tone: 'success',
+    entries: [
+      { labelKey: 'billing.invoices', icon: 'receipt', path: '/invoices' },
+      { labelKey: 'billing.payments', icon: 'wallet', path: '/payments' },
+      { labelKey: 'expenses.title', icon: 'card', path: '/expenses' },
+    ],
+  },
+  {
+    titleKey: 'more.work',
+    tone: 'info',
+    entries: [
+      { labelKey: 'leads.title', icon: 'funnel', path: '/leads', permission: 'lead_access' },
+      { labelKey: 'sync.title', icon: 'cloud-done', path: '/sync' },
+    ],
+  },
+];
+
+/** The sections and entries that the member's role and the company's modes allow. */
+export function listMenuSections({ company, permissions }: Member): MenuSection[] {
+  return MENU_SECTIONS.filter(({ mode }) => !mode || company.modes.includes(mode))
+    .map((section) => ({
+      ...section,
+      entries: section.entries.filter(({ permission }) => !permission || permissions.includes(permission)),
+    }))
+    .filter((section) => section.entries.length > 0);
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '@/lib/text';
+import { useMember } from '@/stores/membership';
+import { ActionGrid } from '@/ui/action-grid';
+import { Card } from '@/ui/layout';
+import { ScrollScreen } from '@/ui/screens/screen';
+import { SectionLabel } from '@/ui/sections';
+import { SignOutButton } from '../auth/sign-out-button';
+import { listMenuSections } from './menu';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const member = useMember();
+  return (
+    <ScrollScreen title={t('more.title')} subtitle={joinDetails(member.company.name, t(`team.roles.${member.role}`))}>
+      {listMenuSections(member).map(({ titleKey, tone, entries }) => (
+        <Card key={titleKey}>
+          <SectionLabel title={t(titleKey)} />
+          <ActionGrid
+            actions={entries.map(({ labelKey, icon, path }) => ({
+              label: t(labelKey),
+              icon,
+              tone,
+              onPress: () => router.push(path),
+            }))}
+          />
+        </Card>
+      ))}
+      <SignOutButton />
+    </ScrollScreen>
+  );
+}

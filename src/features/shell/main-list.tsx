@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMode, usePermission } from '@/stores/membership';
+import type { Tab } from '@/ui/tab-bar';
+import { InvoiceListScreen } from '../billing/invoice-list-screen';
+import { LeadListScreen } from '../leads/lead-list-screen';
+
+interface MainList extends Omit<Tab, 'name'> {
+  ListComponent: ComponentType;
+}
+
+/** The second tab: the mode's main list, or another one for a role that lacks it. */
+export function useMainList(): MainList {
+  const { t } = useTranslation();
+  const mode = useMode();
+  const canAccessLeads = usePermission('lead_access');
+  if (canAccessLeads && mode !== 'rental')
+    return { label: t('leads.title'), icon: 'funnel-outline', activeIcon: 'funnel', ListComponent: LeadListScreen };
+  return {
+    label: t('billing.invoices'),
+    icon: 'receipt-outline',
+    activeIcon: 'receipt',
+    ListComponent: InvoiceListScreen,
+  };
+}
+
+export function MainListScreen() {
+  const { ListComponent } = useMainList();
+  return <ListComponent />;
+}
