@@ -1,0 +1,108 @@
+/** Renders the phone's component tree and drives it by the labels that a screen reader announces. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { AppProviders } from '@/features/shell/app-providers';
+import { usePreferences } from '@/stores/preferences';
+import type { ApiUser } from './api-user';
+import { setNetworkConnected } from './fake-network';
+import { createFakeServices } from './fake-services';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
+
+interface LaunchOptions {
+  /** Starts with this user's session stored on the phone. */
+  user?: ApiUser;
+  path?: string;
+  services?: ReturnType<typeof createFakeServices>;
+  apiUrl?: string;
+}
+
+export async function launchApp({
+  user,
+  path = '/',
+  services = createFakeServices(),
+  apiUrl = user?.apiUrl,
+}: LaunchOptions = {}) {
+  if (user) {
+    await services.tokenStorage.writeTokens(JSON.stringify(user.tokens));
+    await AsyncStorage.setItem('account', JSON.stringify(await user.get('/me')));
+  }
+  // expo-router's renderRouter is not used, because it forces fake timers.
+  render(
+    <AppProviders apiUrl={apiUrl ?? process.env.REAL_API_URL!} services={services}>
+      <ExpoRoot context={getMockContext('./src/app')} location={path} />
+    </AppProviders>,
+  );
+  await screen.findAllByRole('button');
+  return services;
+}
+
+export async function restartApp(services: ReturnType<typeof createFakeServices>, options: LaunchOptions = {}) {
+  screen.unmount();
+  await launchApp({ services, ...options });
+}
+
+export function openPath(path: string) {
+  act(() => router.push(path));
+}
+
+export function setAirplaneMode(isOn: boolean) {
+  act(() => setNetworkConnected(!isOn));
+}
+
+/** Reports the text on screen in place of the element tree, which is thousands of lines long. */
+const WAIT_OPTIONS = {
+  onTimeout(error: Error) {
+    const texts = screen.queryAllByText(/./).map((element) => element.children.filter((child) => typeof child === 'string').join(''));
+    error.message += `\nOn screen: ${texts.join(' | ')}`;
+    return error;
+  },
+};
+
+/** Presses the last enabled match, which is the one in the topmost screen or sheet. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false }, WAIT_OPTIONS)).at(-1)!);
+}
+
+export async function fillFields(valuesByLabel: Record<string, string>) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    fireEvent.changeText((await screen.findAllByLabelText(label, {}, WAIT_OPTIONS)).at(-1)!, value);
+  }
+}
+
+export async function pickDate(fieldName: string | RegExp, value: string) {
+  await pressControl(fieldName);
+  await fillFields({ 'Date picker': value });
+}
+
+export async function setSwitch(label: string, value: boolean) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+}
+
+export async function expectText(...texts: (string | RegExp)[]) {
+  for (const text of texts) expect((await screen.findAllByText(text, {}, WAIT_OPTIONS))[0]).toBeOnTheScreen();
+}
+
+export async function expectNoText(text: string | RegExp) {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+/** Retries an API read while the app keeps running, until it gives `expected`. */
+export async function expectOnServer(readValue: () => Promise<unknown>, expected: object) {
+  await waitFor(async () => expect(await readValue()).toMatchObject(expected));
+}
+
+/** Awaits work outside the app, such as another user's request, while the app keeps running. */
+export function runBesideApp<Result>(work: Promise<Result>) {
+  return waitFor(() => work);
+}
+
+export async function waitUntilStored(text: string) {
+  await waitFor(async () =>
+    expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).includes(text)).toBe(true),
+  );
+}

@@ -1,0 +1,28 @@
+import { parse } from 'date-fns';
+import { TextInput } from 'react-native';
+import type { DatePickerProps, DeviceServices } from '@/services/device-services';
+
+/** Confirms whatever is typed into it: `yyyy-MM-dd` or `HH:mm`. */
+function FakeDatePicker({ mode, value, onConfirm }: DatePickerProps) {
+  return (
+    <TextInput
+      aria-label="Date picker"
+      onChangeText={(text) => onConfirm(parse(text, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm', value))}
+    />
+  );
+}
+
+/** One phone's services. Reuse the object to restart the app on the same phone. */
+export function createFakeServices() {
+  let storedTokens: string | null = null;
+  return {
+    tokenStorage: {
+      readTokens: async () => storedTokens,
+      writeTokens: async (value) => void (storedTokens = value),
+      deleteTokens: async () => void (storedTokens = null),
+    },
+    crashReporter: { setUserId: jest.fn(), recordError: (error) => console.error(error) },
+    DatePicker: FakeDatePicker,
+    SheetTextInput: TextInput,
+  } satisfies DeviceServices;
+}

@@ -1,0 +1,7 @@
+/** Steps through the screens that several tests share. */
+import { openPath, pressControl } from './app-driver';
+
+export async function pressSignOut() {
+  openPath('/more');
+  await pressControl('Sign out');
+}
