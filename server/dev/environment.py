@@ -42,6 +42,8 @@ class DevEnvironment(BaseSettings):
             redis_url=self.redis_url,
             redis_key_prefix=self.redis_key_prefix,
             secret_key=self.load_secret_key(),
+            public_url=f"http://localhost:{self.api_port}",
+            file_storage_url=str(self.get_state_path("files")),
             smtp_host="127.0.0.1",
             smtp_port=self.smtp_sink_port,
             smtp_security="none",

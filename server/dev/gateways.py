@@ -3,6 +3,7 @@ import datetime as dt
 from dev.environment import DevEnvironment
 from dev.inbox import Inbox, InboxMessage
 from triveni.core.channels import Channel
+from triveni.gateways.file_storage import UrlFileStorage
 from triveni.gateways.protocols import Gateways
 from triveni.gateways.smtp_mailer import SmtpMailer
 
@@ -37,5 +38,6 @@ def build_dev_gateways(environment: DevEnvironment) -> Gateways:
     return Gateways(
         clock=AdjustableClock(environment),
         mailer=SmtpMailer(environment.build_settings()),
+        file_storage=UrlFileStorage(environment.build_settings().file_storage_url),
         messenger=FakeMessenger(Inbox(environment)),
     )

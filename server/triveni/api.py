@@ -4,12 +4,14 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from triveni.activity.router import router as activity_router
+from triveni.attachments.router import router as attachments_router
 from triveni.auth.router import router as auth_router
 from triveni.billing.router import router as billing_router
 from triveni.companies.router import router as companies_router
 from triveni.core.body_limit import BodyLimitMiddleware
 from triveni.core.error_responses import ErrorBody, register_error_handlers
 from triveni.core.settings import Settings
+from triveni.custom_fields.router import router as custom_fields_router
 from triveni.customer_overview.router import router as customer_overview_router
 from triveni.customers.router import router as customers_router
 from triveni.dashboard.router import router as dashboard_router
@@ -17,7 +19,9 @@ from triveni.expenses.router import router as expenses_router
 from triveni.gateways.protocols import Gateways
 from triveni.leads.router import router as leads_router
 from triveni.runtime.resources import Runtime
+from triveni.soft_deletion.router import router as soft_deletion_router
 from triveni.sync.router import router as sync_router
+from triveni.team.router import router as team_router
 
 ROUTERS = [
     activity_router,
@@ -29,7 +33,12 @@ ROUTERS = [
     dashboard_router,
     expenses_router,
     leads_router,
+    attachments_router,
+    custom_fields_router,
     sync_router,
+    team_router,
+    # Last, because its `/{collection}/{id}` routes match any path.
+    soft_deletion_router,
 ]
 
 

@@ -5,12 +5,15 @@ from uuid import UUID
 
 from celery import Celery
 
+from triveni.attachments import jobs as attachments_jobs
 from triveni.auth import jobs as auth_jobs
 from triveni.core.settings import Settings
 from triveni.gateways.protocols import Gateways
 from triveni.runtime.broker import RUN_JOB_TASK
 from triveni.runtime.job_runner import JobHandler, run_job, sweep_outbox
 from triveni.runtime.resources import Runtime
+from triveni.soft_deletion import jobs as soft_deletion_jobs
+from triveni.team import jobs as team_jobs
 
 RUN_SCHEDULED_JOB_TASK = "schedule.run_job"
 
@@ -23,12 +26,15 @@ class ScheduledJob(NamedTuple):
 
 
 JOB_HANDLERS: dict[str, JobHandler] = {
+    **attachments_jobs.JOB_HANDLERS,
     **auth_jobs.JOB_HANDLERS,
+    **team_jobs.JOB_HANDLERS,
 }
 
 SCHEDULED_JOBS = {
     "sweep_outbox": ScheduledJob(sweep_outbox, dt.timedelta(seconds=15)),
     "purge_expired_credentials": ScheduledJob(auth_jobs.purge_expired_credentials, dt.timedelta(hours=1)),
+    "purge_deleted_records": ScheduledJob(soft_deletion_jobs.purge_deleted_records, dt.timedelta(hours=6)),
 }
 
 

@@ -6,7 +6,9 @@ from dev.demo.billing import load_billing
 from dev.demo.customers import load_customers
 from dev.demo.expenses import load_expenses
 from dev.demo.leads import load_leads
+from dev.demo.settings import load_settings
 from dev.demo.team import create_demo_team, get_demo_email
+from dev.demo.trash import load_trash
 from dev.environment import DevEnvironment
 from dev.gateways import build_dev_gateways
 from triveni.auth.models import User
@@ -14,10 +16,12 @@ from triveni.companies.models import Role
 from triveni.runtime.resources import Runtime
 
 LOADERS = [
+    load_settings,
     load_customers,
     load_leads,
     load_billing,
     load_expenses,
+    load_trash,
 ]
 
 

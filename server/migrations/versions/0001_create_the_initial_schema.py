@@ -80,6 +80,15 @@ def create_tables() -> None:
         sa.Column("gst_rates", postgresql.ARRAY(sa.Numeric(precision=5, scale=2)), nullable=False),
         sa.Column("invoice_prefix", sa.Text(), nullable=False),
         sa.Column("rounds_total", sa.Boolean(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("bank_name", sa.Text(), nullable=True),
+        sa.Column("bank_account_no", sa.Text(), nullable=True),
+        sa.Column("bank_ifsc", sa.Text(), nullable=True),
+        sa.Column("upi_id", sa.Text(), nullable=True),
+        sa.Column("default_terms", sa.Text(), nullable=True),
+        sa.Column("logo_png", sa.LargeBinary(), nullable=True),
+        sa.Column("limits_agent_customers", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["workspace_id"], ["workspaces.id"], name=op.f("fk_companies_workspace_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
@@ -111,6 +120,8 @@ def create_tables() -> None:
                 "issued",
                 "cancelled",
                 "reversed",
+                "deleted",
+                "restored",
                 name="action",
                 native_enum=False,
                 length=40,
@@ -120,7 +131,19 @@ def create_tables() -> None:
         sa.Column(
             "record_type",
             sa.Enum(
-                "customer", "expense", "invoice", "lead", "payment", name="recordtype", native_enum=False, length=40
+                "attachment",
+                "company",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "lead",
+                "member",
+                "payment",
+                name="recordtype",
+                native_enum=False,
+                length=40,
             ),
             nullable=False,
         ),
@@ -128,6 +151,25 @@ def create_tables() -> None:
         sa.Column("title", sa.Text(), nullable=True),
         sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "parent_type",
+            sa.Enum(
+                "attachment",
+                "company",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "lead",
+                "member",
+                "payment",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("parent_id", sa.Uuid(), nullable=True),
         sa.Column("customer_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_activities_actor_id")),
@@ -152,6 +194,77 @@ def create_tables() -> None:
         postgresql_where=sa.text("parent_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_activities_record_id"), "activities", ["record_id"], unique=False)
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "attachment",
+                "company",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "lead",
+                "member",
+                "payment",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_attachments_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_attachments_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_attachments_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_attachments_company_id_deleted_at"),
+        "attachments",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_attachments_record_id_created_at_id"), "attachments", ["record_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "custom_fields",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "entity",
+            sa.Enum("lead", "customer", "policy", "asset", "ticket", name="customentity", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("text", "number", "date", "select", name="customfieldtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("options", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("required", sa.Boolean(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_custom_fields_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_custom_fields_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_custom_fields")),
+    )
+    op.create_index(op.f("ix_custom_fields_company_id_entity"), "custom_fields", ["company_id", "entity"], unique=False)
     op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -178,6 +291,8 @@ def create_tables() -> None:
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("consents", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("sort_name", sa.Text(), sa.Computed("lower(name)", persisted=True), nullable=False),
+        sa.Column("custom", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name=op.f("ck_customers_reachable")),
@@ -188,6 +303,16 @@ def create_tables() -> None:
     )
     op.create_index(
         op.f("ix_customers_company_id_created_at_id"), "customers", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_created_by_id"), "customers", ["company_id", "created_by_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_deleted_at"),
+        "customers",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_customers_company_id_phone"), "customers", ["company_id", "phone"], unique=False)
     op.create_index(
@@ -242,6 +367,7 @@ def create_tables() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("gst_amount >= 0 AND gst_amount < amount", name=op.f("ck_expenses_gst_within_amount")),
@@ -263,6 +389,13 @@ def create_tables() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_expenses_company_id_deleted_at"),
+        "expenses",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_expenses_search_text"),
         "expenses",
         ["search_text"],
@@ -270,6 +403,31 @@ def create_tables() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "manager", "agent", "accountant", "support", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["accepted_by_id"], ["users.id"], name=op.f("fk_invitations_accepted_by_id")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_invitations_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_invitations_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invitations_code_hash")),
+    )
+    op.create_index(
+        op.f("ix_invitations_company_id_created_at_id"), "invitations", ["company_id", "created_at", "id"], unique=False
     )
     op.create_table(
         "memberships",
@@ -318,6 +476,7 @@ def create_tables() -> None:
         sa.Column("paid", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("seller", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.Column("buyer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("(status = 'draft') = (number IS NULL)", name=op.f("ck_invoices_numbered_when_issued")),
@@ -338,6 +497,13 @@ def create_tables() -> None:
         "invoices",
         ["company_id", "date", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_deleted_at"),
+        "invoices",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_invoices_company_id_due_date_id"), "invoices", ["company_id", "due_date", "id"], unique=False
@@ -426,6 +592,8 @@ def create_tables() -> None:
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("consents", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("sort_name", sa.Text(), sa.Computed("lower(name)", persisted=True), nullable=False),
+        sa.Column("custom", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name=op.f("ck_leads_reachable")),
@@ -440,6 +608,7 @@ def create_tables() -> None:
             ["customer_id", "company_id"],
             ["customers.id", "customers.company_id"],
             name=op.f("fk_leads_customer_id_company_id"),
+            ondelete="SET NULL (customer_id)",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
         sa.UniqueConstraint("id", "company_id", name=op.f("uq_leads_id_company_id")),
@@ -452,6 +621,13 @@ def create_tables() -> None:
     )
     op.create_index(
         op.f("ix_leads_company_id_created_at_id"), "leads", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_leads_company_id_deleted_at"),
+        "leads",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_leads_company_id_sort_follow_up_id"), "leads", ["company_id", "sort_follow_up", "id"], unique=False
@@ -489,7 +665,19 @@ def create_tables() -> None:
         sa.Column(
             "source_type",
             sa.Enum(
-                "customer", "expense", "invoice", "lead", "payment", name="recordtype", native_enum=False, length=40
+                "attachment",
+                "company",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "lead",
+                "member",
+                "payment",
+                name="recordtype",
+                native_enum=False,
+                length=40,
             ),
             nullable=False,
         ),

@@ -50,6 +50,20 @@ def create_expense(member, **fields):
     return read_json(post_expense(member, **fields))
 
 
+def create_custom_field(admin, **fields):
+    return read_json(admin.post("custom-fields", **{"entity": "lead", "label": "Tier", "type": "text"} | fields))
+
+
+def upload_attachment(member, record_type, record, file_name="bill.pdf", content=b"%PDF-1.7", **fields):
+    form = {"recordType": record_type, "recordId": record["id"]} | fields
+    return member.request("POST", "attachments", data=form, files={"file": (file_name, content)})
+
+
+def update_member(admin, member, **fields):
+    [membership] = [item for item in admin.get_json("members")["items"] if item["userId"] == member.user_id]
+    return admin.patch(f"members/{membership['id']}", **fields)
+
+
 def get_balances(member):
     """Return each account's debits less its credits, leaving out accounts at zero."""
     rows = member.server.execute_statement(

@@ -12,6 +12,7 @@ from triveni.celery_app import JOB_HANDLERS
 from triveni.companies.memberships import add_membership
 from triveni.companies.models import Company, Role
 from triveni.core.outbox import OutboxJob
+from triveni.gateways.file_storage import UrlFileStorage
 from triveni.gateways.protocols import Gateways
 from triveni.runtime.job_runner import run_job
 from triveni.runtime.resources import Runtime
@@ -22,7 +23,12 @@ phone_counter = itertools.count()
 
 
 def build_test_gateways(environment):
-    return Gateways(clock=FrozenClock(), mailer=RecordingMailer(), messenger=RecordingMessenger())
+    return Gateways(
+        clock=FrozenClock(),
+        mailer=RecordingMailer(),
+        messenger=RecordingMessenger(),
+        file_storage=UrlFileStorage(environment.build_settings().file_storage_url),
+    )
 
 
 def generate_email():

@@ -20,6 +20,8 @@ class Action(StrEnum):
     ISSUED = auto()
     CANCELLED = auto()
     REVERSED = auto()
+    DELETED = auto()
+    RESTORED = auto()
 
 
 class Activity(Base):
@@ -46,6 +48,7 @@ class Activity(Base):
     changes: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
 
     # The other timelines that show this entry, such as those of a payment's invoice and customer.
+    parent_type: Mapped[RecordType | None]
     parent_id: Mapped[UUID | None]
     customer_id: Mapped[UUID | None]
 

@@ -4,13 +4,14 @@ from decimal import Decimal
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import ColumnElement, delete, or_
 
 from triveni.activity.models import Action, Activity
 from triveni.activity.schemas import ActivityQuery, FieldChange
 from triveni.activity.visibility import select_visible_activities
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.context import Context
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import Change
 from triveni.leads.models import Lead
@@ -29,15 +30,21 @@ class Subject:
     record_id: UUID
     title: str | None
     amount: Decimal | None = None
+    parent_type: RecordType | None = None
     parent_id: UUID | None = None
     customer_id: UUID | None = None
+
+
+def format_field_name(name: str) -> str:
+    """A custom field is named `custom:<label>`, which keeps the user's spelling."""
+    return name if name.startswith("custom:") else to_camel(name)
 
 
 def log_activity(
     context: CompanyContext, action: Action, subject: Subject, changes: Mapping[str, Change] | None = None
 ) -> None:
     field_changes = [
-        FieldChange(field=to_camel(name), old_value=change.old_value, new_value=change.new_value)
+        FieldChange(field=format_field_name(name), old_value=change.old_value, new_value=change.new_value)
         for name, change in (changes or {}).items()
     ]
     context.session.add(
@@ -79,3 +86,9 @@ def list_activities(context: CompanyContext, query: ActivityQuery) -> RowPage[Ac
     if query.actor_id:
         activities = activities.where(Activity.actor_id == query.actor_id)
     return fetch_page(context.session, activities, NEWEST_FIRST, query)
+
+
+def purge_activities(context: Context, record_id: UUID) -> None:
+    context.session.execute(
+        delete(Activity).where(or_(Activity.record_id == record_id, Activity.parent_id == record_id))
+    )

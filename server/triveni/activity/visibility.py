@@ -1,4 +1,4 @@
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 
 from triveni.activity.models import Activity
 from triveni.companies.context import CompanyContext
@@ -7,8 +7,12 @@ from triveni.records.visibility import is_record_visible
 
 
 def select_visible_activities(context: CompanyContext) -> Select[Activity]:
-    """An entry is as visible as its record. An admin also sees the entries of deleted records."""
+    """An entry is as visible as its record's parent or, without one, its record.
+
+    An admin also sees the entries of deleted records."""
     activities = select(Activity).where(Activity.company_id == context.company.id)
     if context.has_permission(Permission.COMPANY_MANAGE):
         return activities
-    return activities.where(is_record_visible(context, Activity.record_type, Activity.record_id))
+    owner_type = func.coalesce(Activity.parent_type, Activity.record_type)
+    owner_id = func.coalesce(Activity.parent_id, Activity.record_id)
+    return activities.where(is_record_visible(context, owner_type, owner_id))

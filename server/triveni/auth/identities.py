@@ -55,3 +55,10 @@ def attach_identifier(context: Context, user: User, identifier: str) -> None:
     if owner is not None and owner.id != user.id:
         raise ConflictError(ErrorCode.IDENTIFIER_TAKEN, f"identifier={identifier} belongs to another account")
     set_verified_identifier(user, identifier)
+
+
+def erase_user(context: Context, user: User) -> None:
+    """The row stays, because the records that the user created refer to it."""
+    user.name = "Former member"
+    user.email = user.phone = user.password_hash = None
+    revoke_sessions(context, user)

@@ -5,10 +5,9 @@ from sqlalchemy import delete
 
 from triveni.auth.models import DeviceSession, OtpChallenge
 from triveni.auth.otp import DELIVER_OTP_JOB, generate_code
-from triveni.core.addresses import is_email
-from triveni.core.channels import Channel
 from triveni.core.context import Context
-from triveni.gateways.protocols import Gateways, PermanentDeliveryError
+from triveni.gateways.protocols import Gateways
+from triveni.gateways.system_messages import send_system_message
 from triveni.runtime.resources import Runtime
 
 SUBJECT_BY_LANGUAGE = {"en": "Your Triveni code", "hi": "आपका Triveni कोड"}
@@ -23,12 +22,7 @@ def deliver_otp(context: Context, gateways: Gateways, payload: dict[str, Any]) -
     if challenge is None or challenge.expires_at <= context.now:
         return
     body = BODY_BY_LANGUAGE[payload["language"]].format(code=generate_code(context, challenge))
-    if is_email(challenge.identifier):
-        gateways.mailer.send(challenge.identifier, SUBJECT_BY_LANGUAGE[payload["language"]], body)
-    elif gateways.messenger:
-        gateways.messenger.send(Channel.SMS, challenge.identifier, body)
-    else:
-        raise PermanentDeliveryError("MESSENGER_URL is not set for the worker")
+    send_system_message(gateways, challenge.identifier, SUBJECT_BY_LANGUAGE[payload["language"]], body)
 
 
 def purge_expired_credentials(runtime: Runtime) -> None:

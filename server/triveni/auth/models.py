@@ -20,6 +20,10 @@ class User(Record):
     needs_new_password: Mapped[bool] = mapped_column(default=False)
 
     @property
+    def is_erased(self) -> bool:
+        return self.email is None and self.phone is None
+
+    @property
     def has_password(self) -> bool:
         return self.password_hash is not None
 

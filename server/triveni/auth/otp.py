@@ -1,7 +1,6 @@
 """One-time codes: requesting, generating and checking them."""
 
 import datetime as dt
-import hashlib
 import hmac
 import secrets
 from uuid import uuid4
@@ -13,6 +12,7 @@ from triveni.auth.models import OtpChallenge
 from triveni.auth.schemas import OtpProof, OtpRequest
 from triveni.core.context import Context
 from triveni.core.outbox import enqueue_job
+from triveni.core.signing import derive_secret
 
 DELIVER_OTP_JOB = "auth.deliver_otp"
 OTP_LIFETIME = dt.timedelta(minutes=10)
@@ -39,8 +39,7 @@ def request_otp(context: Context, payload: OtpRequest) -> None:
 
 def hash_code(context: Context, challenge: OtpChallenge, code: str) -> str:
     # Keyed, because an unkeyed hash of six digits is reversed by trying them all.
-    key = context.settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"otp:{challenge.id}:{code}".encode(), hashlib.sha256).hexdigest()
+    return derive_secret(context.settings, "otp", f"{challenge.id}:{code}").hex()
 
 
 def generate_code(context: Context, challenge: OtpChallenge) -> str:

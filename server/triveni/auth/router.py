@@ -17,6 +17,7 @@ from triveni.auth.schemas import (
 from triveni.core.addresses import is_email
 from triveni.core.error_responses import build_error_response
 from triveni.core.errors import ConflictError, ErrorCode, UnauthorizedError
+from triveni.gateways.system_messages import require_sms_gateway
 from triveni.runtime.dependencies import ContextDep, RuntimeDep
 
 INVALID_OTP_MESSAGE = "code is incorrect, expired or out of attempts"
@@ -40,8 +41,8 @@ def log_in(runtime: RuntimeDep, context: ContextDep, payload: LoginRequest) -> S
 
 @router.post("/auth/otp/request", status_code=202, dependencies=[AddressRateLimit])
 def request_otp(runtime: RuntimeDep, context: ContextDep, payload: OtpRequest) -> None:
-    if not is_email(payload.identifier) and runtime.gateways.messenger is None:
-        raise ConflictError(ErrorCode.SMS_UNAVAILABLE, "identifier is a phone number and MESSENGER_URL is not set")
+    if not is_email(payload.identifier):
+        require_sms_gateway(runtime.gateways)
     runtime.rate_limiter.count_attempt(context.settings.otp_limit_per_identifier, f"otp:{payload.identifier}")
     otp.request_otp(context, payload)
 

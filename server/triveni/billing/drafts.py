@@ -4,12 +4,14 @@ from uuid import UUID
 
 from pydantic_core import to_jsonable_python
 
+from triveni.activity.deletion import DeletionPolicy, OwnerRule
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.billing.gst import PricedLine, calculate_line_amount, calculate_totals
 from triveni.billing.models import Invoice, InvoiceLine, InvoiceStatus
 from triveni.billing.queries import lock_invoice, select_invoices_with_lines
 from triveni.billing.schemas import InvoiceCreate, InvoiceLineWrite, InvoiceUpdate
+from triveni.billing.visibility import select_visible_invoices
 from triveni.companies.context import CompanyContext
 from triveni.companies.models import Company
 from triveni.companies.permissions import Permission
@@ -93,7 +95,7 @@ def create_draft(context: CompanyContext, payload: InvoiceCreate) -> CreateResul
         due_date=payload.due_date or date + DEFAULT_PAYMENT_TERM,
         place_of_supply=payload.place_of_supply or customer.state_code,
         notes=payload.notes,
-        terms=payload.terms,
+        terms=payload.terms if "terms" in payload.model_fields_set else context.company.default_terms,
         lines=build_lines(payload.lines),
         paid=ZERO,
     )
@@ -120,3 +122,12 @@ def update_draft(context: CompanyContext, invoice_id: UUID, payload: InvoiceUpda
     recalculate_draft(context.company, invoice)
     log_update(context, describe_draft(invoice), changes)
     return invoice
+
+
+DRAFT_DELETION = DeletionPolicy(
+    model=Invoice,
+    select_rows=select_visible_invoices,
+    describe=describe_draft,
+    owner_rule=OwnerRule(Permission.RECORD_DELETE_OWN, lambda context: Invoice.created_by_id == context.user_id),
+    on_delete=lambda _context, invoice: require_draft(invoice),
+)

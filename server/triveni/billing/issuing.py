@@ -13,7 +13,7 @@ from triveni.billing.settlement import get_settlement_status, is_issued, require
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.errors import ConflictError, ErrorCode
-from triveni.customers.service import get_customer
+from triveni.customers.service import retain_customer
 from triveni.ledger.models import Account
 from triveni.ledger.service import Posting, post_transaction, reverse_postings
 from triveni.records.models import RecordType
@@ -36,7 +36,7 @@ def issue_invoice(context: CompanyContext, invoice_id: UUID) -> Invoice:
     if is_issued(invoice):
         return invoice
     require_draft(invoice)
-    customer = get_customer(context, invoice.customer_id)
+    customer = retain_customer(context, invoice.customer_id)
     recalculate_draft(context.company, invoice)
     invoice.number = allocate_number(context, invoice.kind, context.company.invoice_prefix, invoice.date)
     invoice.status = get_settlement_status(invoice.total, invoice.paid)

@@ -8,7 +8,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, UniqueConstr
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
-from triveni.core.database import Base, CompanyRecord, build_company_foreign_key
+from triveni.core.database import Base, CompanyRecord, DeletableRecord, build_company_foreign_key, build_trash_index
 from triveni.core.money import ZERO
 from triveni.customers.models import Customer
 from triveni.ledger.models import PaymentMode
@@ -45,7 +45,7 @@ class InvoiceLine(Base):
     amount: Mapped[Decimal]
 
 
-class Invoice(CompanyRecord):
+class Invoice(DeletableRecord):
     __tablename__ = "invoices"
     __table_args__ = (
         UniqueConstraint("id", "company_id"),
@@ -64,6 +64,7 @@ class Invoice(CompanyRecord):
             postgresql_where=text("status IN ('issued', 'partial')"),
         ),
         Index(None, "customer_id"),
+        build_trash_index(),
         Index(None, "number", postgresql_using="gin", postgresql_ops={"number": "gin_trgm_ops"}),
     )
 

@@ -2,11 +2,12 @@
 
 import datetime as dt
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from triveni.billing.models import DocumentCounter
 from triveni.companies.context import CompanyContext
-from triveni.core.errors import ConflictError, ErrorCode
+from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError
 
 # Rule 46(b) of the CGST Rules.
 MAX_NUMBER_LENGTH = 16
@@ -35,3 +36,41 @@ def allocate_number(context: CompanyContext, kind: str, prefix: str, date: dt.da
         .returning(DocumentCounter.last_number)
     ).scalar_one()
     return format_number(prefix, financial_year, counter)
+
+
+def get_next_counter(context: CompanyContext, kind: str) -> int:
+    counters = select(DocumentCounter.last_number).filter_by(
+        company_id=context.company.id, kind=kind, financial_year=get_financial_year(context.today)
+    )
+    return (context.session.scalar(counters) or 0) + 1
+
+
+def raise_next_counter(context: CompanyContext, kind: str, next_counter: int) -> None:
+    """Skip ahead in the current financial year, for a business that has already issued numbers elsewhere."""
+    last_number = next_counter - 1
+    stored_number = context.session.scalar(
+        insert(DocumentCounter)
+        .values(
+            company_id=context.company.id,
+            kind=kind,
+            financial_year=get_financial_year(context.today),
+            last_number=last_number,
+        )
+        .on_conflict_do_update(
+            constraint="pk_document_counters",
+            set_={"last_number": last_number},
+            where=DocumentCounter.last_number <= last_number,
+        )
+        .returning(DocumentCounter.last_number)
+    )
+    if stored_number is None:
+        raise InvalidInputError(
+            {"nextInvoiceNo": FieldErrorCode.NUMBER_TOO_LOW}, f"nextInvoiceNo={next_counter} is below the current one"
+        )
+
+
+def check_prefix_length(prefix: str, counter: int) -> None:
+    try:
+        format_number(prefix, financial_year=0, counter=counter)
+    except ConflictError as error:
+        raise InvalidInputError({"invoicePrefix": FieldErrorCode.TOO_LONG}, error.message) from None

@@ -23,6 +23,7 @@ def describe_payment(payment: Payment, invoice: Invoice) -> Subject:
         invoice.number,
         payment.amount,
         customer_id=invoice.customer_id,
+        parent_type=RecordType.INVOICE,
         parent_id=invoice.id,
     )
 

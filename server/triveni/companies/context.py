@@ -48,6 +48,13 @@ class CompanyContext(Context):
         self.session.flush()
 
 
+def build_member_context(context: Context, membership: Membership) -> CompanyContext:
+    """`membership.company` must be loaded."""
+    return CompanyContext(
+        context.session, context.settings, context.now, membership.company, membership.user_id, membership.role
+    )
+
+
 # Every company request runs this statement, so it is built once and checks session and membership together.
 SELECT_SESSION_MEMBERSHIP = (
     select(Membership.role, Company)

@@ -43,6 +43,16 @@ class Company(Record):
     gst_rates: Mapped[list[Decimal]] = mapped_column(ARRAY(Numeric(5, 2)))
     invoice_prefix: Mapped[str] = mapped_column(default="INV")
     rounds_total: Mapped[bool] = mapped_column(default=False)
+    phone: Mapped[str | None]
+    email: Mapped[str | None]
+    bank_name: Mapped[str | None]
+    bank_account_no: Mapped[str | None]
+    bank_ifsc: Mapped[str | None]
+    upi_id: Mapped[str | None]
+    default_terms: Mapped[str | None]
+    logo_png: Mapped[bytes | None] = mapped_column(deferred=True)
+    # Limits agents to the customers that they created or serve, and to those customers' records.
+    limits_agent_customers: Mapped[bool] = mapped_column(default=False)
 
 
 class Membership(Record):

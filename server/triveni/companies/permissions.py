@@ -13,13 +13,20 @@ class Permission(StrEnum):
     PAYMENT_CREATE = auto()
     BOOKS_MANAGE = auto()
     EXPENSE_ACCESS_ALL = auto()
+    RECORD_DELETE = auto()
+    RECORD_DELETE_OWN = auto()
 
 
 # Every member may also read and write customers, read invoices and payments, and keep their own expenses.
 PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
     Role.ADMIN: set(Permission),
     Role.MANAGER: set(Permission) - {Permission.COMPANY_MANAGE},
-    Role.AGENT: {Permission.LEAD_ACCESS, Permission.INVOICE_WRITE, Permission.PAYMENT_CREATE},
+    Role.AGENT: {
+        Permission.LEAD_ACCESS,
+        Permission.INVOICE_WRITE,
+        Permission.PAYMENT_CREATE,
+        Permission.RECORD_DELETE_OWN,
+    },
     Role.ACCOUNTANT: {
         Permission.INVOICE_WRITE,
         Permission.PAYMENT_CREATE,

@@ -1,13 +1,22 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Response, UploadFile
 
 from triveni.auth.dependencies import UserDep
 from triveni.auth.schemas import UserRead
-from triveni.companies import memberships, service
-from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep
-from triveni.companies.schemas import AccountRead, CompanyCreate, CompanyRead, MemberRead, MembershipRead, WorkspaceRead
+from triveni.companies import logos, memberships, service
+from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep, RecordId
+from triveni.companies.schemas import (
+    AccountRead,
+    CompanyCreate,
+    CompanyRead,
+    LogoRead,
+    MemberRead,
+    MembershipRead,
+    WorkspaceRead,
+)
 from triveni.core.pagination import Page, PageQuery
+from triveni.core.uploads import read_upload
 from triveni.runtime.dependencies import ContextDep
 
 router = APIRouter(tags=["companies"])
@@ -35,3 +44,28 @@ def create_workspace(user: UserDep, context: ContextDep, payload: CompanyCreate,
 @router.get(f"{COMPANY_PATH}/members")
 def list_members(context: CompanyContextDep, query: Annotated[PageQuery, Query()]) -> Page[MemberRead]:
     return Page[MemberRead].model_validate(memberships.list_members(context, query))
+
+
+@router.post("/workspaces/{id}/companies", status_code=201)
+def add_company(
+    user: UserDep, context: ContextDep, workspace_id: RecordId, payload: CompanyCreate, response: Response
+) -> CompanyRead:
+    company = service.find_replayed_company(context, user.id, payload.id)
+    if company:
+        response.status_code = 200
+    return CompanyRead.model_validate(company or service.add_company(context, user, workspace_id, payload))
+
+
+@router.get(f"{COMPANY_PATH}/logo")
+def get_logo(context: CompanyContextDep) -> LogoRead:
+    return LogoRead(data_uri=logos.get_logo_data_uri(context.company))
+
+
+@router.put(f"{COMPANY_PATH}/logo", status_code=204)
+def set_logo(context: CompanyContextDep, file: UploadFile) -> None:
+    logos.set_logo(context, read_upload(file))
+
+
+@router.delete(f"{COMPANY_PATH}/logo", status_code=204)
+def remove_logo(context: CompanyContextDep) -> None:
+    logos.set_logo(context, None)

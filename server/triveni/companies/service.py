@@ -4,12 +4,15 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from triveni.auth.models import User
-from triveni.companies.memberships import add_membership
+from triveni.companies.context import CompanyContext
+from triveni.companies.memberships import add_membership, list_user_memberships
 from triveni.companies.models import Company, Membership, Role, Workspace
-from triveni.companies.schemas import CompanyCreate
+from triveni.companies.permissions import Permission
+from triveni.companies.schemas import CompanyCreate, CompanyUpdate
 from triveni.core.context import Context
-from triveni.core.errors import ConflictError, ErrorCode
+from triveni.core.errors import ConflictError, ErrorCode, ForbiddenError
 from triveni.core.gstin import check_gstin_state
+from triveni.core.records import Change, apply_changes
 
 DEFAULT_GST_RATES = [Decimal(rate) for rate in ("0.00", "5.00", "12.00", "18.00", "28.00")]
 
@@ -46,3 +49,19 @@ def create_workspace(context: Context, user: User, payload: CompanyCreate) -> Co
     context.session.add(workspace)
     context.session.flush()
     return create_company(context, user.id, workspace.id, payload)
+
+
+def add_company(context: Context, user: User, workspace_id: UUID, payload: CompanyCreate) -> Company:
+    memberships = list_user_memberships(context, user.id)
+    if not any(member.role == Role.ADMIN and member.company.workspace_id == workspace_id for member in memberships):
+        raise ForbiddenError(ErrorCode.PERMISSION_DENIED, f"user is not an admin in workspace id={workspace_id}")
+    return create_company(context, user.id, workspace_id, payload)
+
+
+def update_company(context: CompanyContext, payload: CompanyUpdate) -> dict[str, Change]:
+    context.require_permission(Permission.COMPANY_MANAGE)
+    company = context.company
+    context.session.refresh(company, with_for_update={"key_share": True})
+    changes = apply_changes(company, payload.model_dump(include=set(CompanyUpdate.model_fields), exclude_unset=True))
+    check_gstin_state(company.gstin, company.state_code)
+    return changes

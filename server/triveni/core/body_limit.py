@@ -2,7 +2,11 @@ from fastapi import HTTPException
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from triveni.core.uploads import MAX_UPLOAD_BYTES
+
 MAX_JSON_BYTES = 1024 * 1024
+# The allowance covers the part headers and the other form fields.
+MAX_MULTIPART_BYTES = MAX_UPLOAD_BYTES + 64 * 1024
 
 
 class BodyLimitMiddleware:
@@ -16,15 +20,18 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+        headers = Headers(scope=scope)
+        is_multipart = headers.get("content-type", "").startswith("multipart/form-data")
+        max_bytes = MAX_MULTIPART_BYTES if is_multipart else MAX_JSON_BYTES
+        declared_bytes = int(headers.get("content-length", 0))
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            check_body_size(declared_bytes, MAX_JSON_BYTES)
+            check_body_size(declared_bytes, max_bytes)
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            check_body_size(received_bytes, MAX_JSON_BYTES)
+            check_body_size(received_bytes, max_bytes)
             return message
 
         await self.app(scope, receive_within_limit, send)

@@ -5,20 +5,24 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import (
     URL,
+    ColumnElement,
     DateTime,
     Engine,
     Enum,
     ForeignKey,
     ForeignKeyConstraint,
+    Index,
     MetaData,
     Numeric,
     Text,
     create_engine,
     make_url,
+    text,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
+RESTORE_PERIOD = dt.timedelta(days=30)
 
 
 def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -58,6 +62,22 @@ class CompanyRecord(Record):
 
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), sort_order=-1)
     created_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+
+
+class DeletableRecord(CompanyRecord):
+    """A record that is hidden when deleted, can be restored for `RESTORE_PERIOD` and is then purged."""
+
+    __abstract__ = True
+
+    deleted_at: Mapped[dt.datetime | None]
+
+    @classmethod
+    def match_deleted(cls, deleted: bool) -> ColumnElement[bool]:
+        return cls.deleted_at.is_not(None) if deleted else cls.deleted_at.is_(None)
+
+
+def build_trash_index() -> Index:
+    return Index(None, "company_id", "deleted_at", postgresql_where=text("deleted_at IS NOT NULL"))
 
 
 def build_company_foreign_key(column_name: str, table_name: str, ondelete: str | None = None) -> ForeignKeyConstraint:

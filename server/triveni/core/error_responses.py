@@ -15,8 +15,6 @@ MAX_REPORTED_FIELD_COUNT = 50
 
 FIELD_CODE_BY_PYDANTIC_TYPE = {
     "missing": FieldErrorCode.REQUIRED,
-    "too_short": FieldErrorCode.REQUIRED,
-    "too_long": FieldErrorCode.TOO_LONG,
     "string_too_long": FieldErrorCode.TOO_LONG,
     "string_too_short": FieldErrorCode.TOO_SHORT,
     "decimal_parsing": FieldErrorCode.AMOUNT_INVALID,

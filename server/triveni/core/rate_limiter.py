@@ -1,4 +1,3 @@
-import hashlib
 import logging
 import math
 import time
@@ -10,6 +9,7 @@ from redis import RedisError
 
 from triveni.core.errors import RateLimitError
 from triveni.core.settings import Settings
+from triveni.core.signing import hash_text
 
 REDIS_TIMEOUT_SECONDS = 1
 
@@ -17,7 +17,10 @@ logger = logging.getLogger(__name__)
 
 
 class RateLimiter:
-    """Counts attempts in Redis. While Redis is down each process counts alone, so sign-in stays open and limited."""
+    """Counts attempts in Redis. While Redis is down each process counts alone, so sign-in stays open and limited.
+
+    Keys are hashed, which keeps email addresses and phone numbers out of Redis.
+    """
 
     def __init__(self, settings: Settings) -> None:
         storage = RedisStorage(
@@ -32,21 +35,16 @@ class RateLimiter:
     def count_attempt(self, limit: str, key: str) -> None:
         """Raise `RateLimitError` if `key` has used up `limit`, which is written like `10/15 minutes`."""
         try:
-            increment_counter(self.shared_counter, limit, hash_key(key))
+            increment_counter(self.shared_counter, limit, hash_text(key))
         except RedisError:
             logger.warning("Redis is unreachable; counting attempts in this process")
-            increment_counter(self.local_counter, limit, hash_key(key))
+            increment_counter(self.local_counter, limit, hash_text(key))
 
     def reset_attempts(self, limit: str, key: str) -> None:
         try:
-            self.shared_counter.clear(parse(limit), hash_key(key))
+            self.shared_counter.clear(parse(limit), hash_text(key))
         except RedisError:
-            self.local_counter.clear(parse(limit), hash_key(key))
-
-
-def hash_key(key: str) -> str:
-    """Keep email addresses and phone numbers out of Redis."""
-    return hashlib.sha256(key.encode()).hexdigest()
+            self.local_counter.clear(parse(limit), hash_text(key))
 
 
 def increment_counter(counter: FixedWindowRateLimiter, limit: str, key: str) -> None:

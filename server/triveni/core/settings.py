@@ -14,6 +14,9 @@ class Settings(BaseSettings):
     redis_url: str
     redis_key_prefix: str = "triveni"
     secret_key: SecretStr = Field(min_length=32)
+    # The address at which people reach this server, for links in messages.
+    public_url: str
+    file_storage_url: str
 
     smtp_host: str
     smtp_port: int = 587
@@ -28,6 +31,10 @@ class Settings(BaseSettings):
     auth_limit_per_address: str = "60/10 minutes"
     login_limit_per_account: str = "10/15 minutes"
     otp_limit_per_identifier: str = "5/hour"
+    invitation_limit_per_user: str = "50/day"
+
+    def build_public_url(self, path: str) -> str:
+        return self.public_url.rstrip("/") + path
 
     @model_validator(mode="after")
     def check_messenger_secret(self) -> Self:

@@ -3,10 +3,11 @@
 import datetime as dt
 
 from triveni.companies.context import CompanyContext
+from triveni.core.database import RESTORE_PERIOD
 from triveni.core.pagination import SortOrder, fetch_page
 from triveni.customers.models import Customer
-from triveni.customers.schemas import CustomerRead, DirectoryPage, DirectoryQuery
-from triveni.customers.visibility import select_visible_customers
+from triveni.customers.schemas import DirectoryPage, DirectoryQuery
+from triveni.customers.visibility import is_limited_to_served_customers, select_visible_customers
 
 RECENTLY_UPDATED_FIRST = SortOrder(Customer.updated_at, Customer.id, descending=True)
 
@@ -14,13 +15,24 @@ RECENTLY_UPDATED_FIRST = SortOrder(Customer.updated_at, Customer.id, descending=
 REFRESH_OVERLAP = dt.timedelta(minutes=5)
 
 
+def can_list_changes(context: CompanyContext, since: dt.datetime | None) -> bool:
+    """A purge leaves no trace, and neither does a reassignment that changes which customers an agent serves."""
+    return since is not None and since > context.now - RESTORE_PERIOD and not is_limited_to_served_customers(context)
+
+
 def read_directory(context: CompanyContext, query: DirectoryQuery) -> DirectoryPage:
     customers = select_visible_customers(context)
-    if query.since:
+    is_incremental = can_list_changes(context, query.since)
+    removed_ids = []
+    if is_incremental:
         customers = customers.where(Customer.updated_at >= query.since)
+        removed_customers = select_visible_customers(context, deleted=True).where(Customer.updated_at >= query.since)
+        removed_ids = list(context.session.scalars(removed_customers.with_only_columns(Customer.id)))
     page = fetch_page(context.session, customers, RECENTLY_UPDATED_FIRST, query)
     return DirectoryPage(
-        items=[CustomerRead.model_validate(customer) for customer in page.items],
+        items=page.items,
         next_cursor=page.next_cursor,
         next_since=context.now - REFRESH_OVERLAP,
+        is_incremental=is_incremental,
+        removed_ids=removed_ids,
     )

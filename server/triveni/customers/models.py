@@ -4,13 +4,14 @@ from sqlalchemy import CheckConstraint, Computed, Index, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from triveni.core.database import CompanyRecord
+from triveni.core.database import build_trash_index
 from triveni.core.text_search import build_search_index
+from triveni.custom_fields.models import CustomizableRecord
 
 CONTACT_SEARCH_SQL = "name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')"
 
 
-class Contact(CompanyRecord):
+class Contact(CustomizableRecord):
     """The columns that leads and customers share."""
 
     __abstract__ = True
@@ -37,7 +38,9 @@ class Customer(Contact):
         Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "updated_at", "id"),
         Index(None, "company_id", "phone"),
+        Index(None, "company_id", "created_by_id"),
         build_search_index(),
+        build_trash_index(),
     )
 
     gstin: Mapped[str | None]

@@ -20,6 +20,7 @@ from triveni.core.schemas import (
     OptionalShortText,
     Schema,
 )
+from triveni.custom_fields.schemas import CustomFilters, CustomValues
 
 
 class ContactFields(Schema):
@@ -27,6 +28,7 @@ class ContactFields(Schema):
     email: OptionalEmail = None
     note: OptionalLongText = None
     consent_channels: list[Channel] = Field(default_factory=list)
+    custom: CustomValues = Field(default_factory=dict)
 
 
 class ContactRead(Schema):
@@ -36,6 +38,7 @@ class ContactRead(Schema):
     email: str | None = None
     note: str | None = None
     consent_channels: list[Channel]
+    custom: dict[str, str]
     created_at: dt.datetime
 
 
@@ -73,6 +76,7 @@ class CustomerSort(StrEnum):
 class CustomerQuery(SearchQuery):
     phone: OptionalPhone = None
     has_gstin: bool | None = None
+    custom: CustomFilters = Field(default_factory=list)
     sort: CustomerSort = CustomerSort.NAME
 
 
@@ -82,4 +86,8 @@ class DirectoryQuery(PageQuery):
 
 
 class DirectoryPage(Page[CustomerRead]):
+    """Unless `isIncremental`, the pages hold every customer and replace the client's copy."""
+
     next_since: dt.datetime
+    is_incremental: bool
+    removed_ids: list[UUID]

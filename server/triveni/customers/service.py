@@ -7,6 +7,8 @@ from triveni.core.gstin import check_gstin_state
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import CreateResult, apply_changes, find_replay, get_record, lock_record
 from triveni.core.text_search import match_search_text
+from triveni.custom_fields.models import CustomEntity
+from triveni.custom_fields.values import build_custom_values, match_custom_filters, update_custom_values
 from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact, update_contact
 from triveni.customers.models import Contact, Customer
 from triveni.customers.schemas import CustomerCreate, CustomerFields, CustomerQuery, CustomerSort, CustomerUpdate
@@ -28,7 +30,9 @@ def resolve_state_code(payload: CustomerFields, default_state_code: str) -> str:
 
 
 def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[Customer]:
-    customers = select_visible_customers(context)
+    customers = select_visible_customers(context).where(
+        *match_custom_filters(context, CustomEntity.CUSTOMER, Customer, query.custom)
+    )
     if query.q:
         customers = customers.where(match_search_text(Customer.search_text, query.q))
     if query.phone:
@@ -42,11 +46,17 @@ def get_customer(context: CompanyContext, customer_id: UUID) -> Customer:
     return get_record(context, select_visible_customers(context), customer_id)
 
 
+def retain_customer(context: CompanyContext, customer_id: UUID) -> Customer:
+    """Return the customer and keep it from being deleted until the transaction ends."""
+    return get_record(context, select_visible_customers(context).with_for_update(of=Customer, read=True), customer_id)
+
+
 def create_customer(context: CompanyContext, payload: CustomerCreate) -> CreateResult[Customer]:
     if replay := find_replay(context, select_visible_customers(context), payload.id):
         return replay
     customer = Customer(**payload.model_dump(exclude=CONTACT_FIELD_NAMES), updated_at=context.now)
     initialize_contact(context, customer, payload)
+    customer.custom = build_custom_values(context, CustomEntity.CUSTOMER, payload.custom)
     customer.state_code = resolve_state_code(payload, context.company.state_code)
     check_gstin_state(customer.gstin, customer.state_code)
     context.insert_record(customer)
@@ -75,6 +85,7 @@ def update_customer(context: CompanyContext, customer_id: UUID, payload: Custome
     values = payload.model_dump(exclude=CONTACT_FIELD_NAMES, exclude_unset=True)
     values["state_code"] = resolve_state_code(payload, customer.state_code)
     changes = apply_changes(customer, values) | update_contact(context, customer, payload)
+    changes |= update_custom_values(context, CustomEntity.CUSTOMER, customer, payload.custom)
     check_gstin_state(customer.gstin, customer.state_code)
     customer.updated_at = context.now
     log_update(context, describe_customer(customer), changes)

@@ -1,8 +1,34 @@
-from sqlalchemy import Select, select
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpression, select, true, union_all
 
 from triveni.companies.context import CompanyContext
+from triveni.companies.models import Role
 from triveni.customers.models import Customer
+from triveni.leads.models import Lead
 
 
-def select_visible_customers(context: CompanyContext) -> Select[Customer]:
-    return select(Customer).where(Customer.company_id == context.company.id)
+def is_limited_to_served_customers(context: CompanyContext) -> bool:
+    return context.role == Role.AGENT and context.company.limits_agent_customers
+
+
+def match_permitted_customer(
+    context: CompanyContext, customer_id: SQLColumnExpression[UUID | None]
+) -> ColumnElement[bool]:
+    """Return the condition that the member may see the records of the customer in `customer_id`."""
+    if not is_limited_to_served_customers(context):
+        return true()
+    company_id, user_id = context.company.id, context.user_id
+    served_ids: CompoundSelect[UUID] = union_all(
+        select(Customer.id).filter_by(company_id=company_id, created_by_id=user_id).correlate(None),
+        select(Lead.customer_id).filter_by(company_id=company_id, assignee_id=user_id, deleted_at=None).correlate(None),
+    )
+    return customer_id.in_(served_ids)
+
+
+def select_visible_customers(context: CompanyContext, *, deleted: bool = False) -> Select[Customer]:
+    return select(Customer).where(
+        Customer.company_id == context.company.id,
+        Customer.match_deleted(deleted),
+        match_permitted_customer(context, Customer.id),
+    )

@@ -4,7 +4,7 @@ from decimal import Decimal
 from sqlalchemy import CheckConstraint, Computed, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from triveni.core.database import CompanyRecord
+from triveni.core.database import DeletableRecord, build_trash_index
 from triveni.core.text_search import build_search_index
 from triveni.ledger.models import PaymentMode
 
@@ -13,7 +13,7 @@ SEARCH_SQL = (
 )
 
 
-class Expense(CompanyRecord):
+class Expense(DeletableRecord):
     __tablename__ = "expenses"
     __table_args__ = (
         UniqueConstraint("id", "company_id"),
@@ -21,6 +21,7 @@ class Expense(CompanyRecord):
         Index(None, "company_id", "date", "created_at", "id"),
         Index(None, "company_id", "created_by_id", "date", "created_at", "id"),
         build_search_index(),
+        build_trash_index(),
     )
 
     category: Mapped[str]

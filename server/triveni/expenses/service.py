@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from triveni.activity.deletion import DeletionPolicy
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
@@ -30,6 +31,16 @@ def post_expense(context: CompanyContext, expense: Expense) -> None:
     post_transaction(context, RecordType.EXPENSE, expense.id, expense.date, postings)
 
 
+def reverse_expense(context: CompanyContext, expense: Expense) -> None:
+    reverse_postings(context, RecordType.EXPENSE, expense.id)
+
+
+def repost_expense(context: CompanyContext, expense: Expense) -> None:
+    expense.input_credit = calculate_input_credit(context.company, expense)
+    reverse_expense(context, expense)
+    post_expense(context, expense)
+
+
 def create_expense(context: CompanyContext, payload: ExpenseCreate) -> CreateResult[Expense]:
     if replay := find_replay(context, select_visible_expenses(context), payload.id):
         return replay
@@ -47,8 +58,15 @@ def update_expense(context: CompanyContext, expense_id: UUID, payload: ExpenseUp
     changes = apply_changes(expense, payload.model_dump(exclude_unset=True))
     check_gst_amount(expense)
     if changes.keys() & POSTED_FIELD_NAMES:
-        expense.input_credit = calculate_input_credit(context.company, expense)
-        reverse_postings(context, RecordType.EXPENSE, expense.id)
-        post_expense(context, expense)
+        repost_expense(context, expense)
     log_update(context, describe_expense(expense), changes)
     return expense
+
+
+EXPENSE_DELETION = DeletionPolicy(
+    model=Expense,
+    select_rows=select_visible_expenses,
+    describe=describe_expense,
+    on_delete=reverse_expense,
+    on_restore=repost_expense,
+)

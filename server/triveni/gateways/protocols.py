@@ -28,9 +28,16 @@ class Messenger(Protocol):
         """Return the provider's id of the message."""
 
 
+class FileStorage(Protocol):
+    def write_file(self, key: str, content: bytes) -> None: ...
+    def read_file(self, key: str) -> bytes: ...
+    def delete_file(self, key: str) -> None: ...
+
+
 @dataclass(frozen=True)
 class Gateways:
     clock: Clock
+    file_storage: FileStorage
     mailer: Mailer
     # None when the operator has configured no SMS and chat gateway.
     messenger: Messenger | None

@@ -42,5 +42,6 @@ def find_oldest_customer(context: CompanyContext, phone: str | None) -> Customer
         return None
     # Two leads with one phone, converted at once, must not each create a customer.
     context.acquire_lock(f"customer_phone:{context.company.id}:{phone}")
-    matches = select(Customer).where(Customer.company_id == context.company.id, Customer.phone == phone)
+    # The match ignores an agent's customer limit, which would otherwise create a duplicate.
+    matches = select(Customer).filter_by(company_id=context.company.id, phone=phone, deleted_at=None)
     return context.session.scalar(matches.order_by(Customer.created_at, Customer.id).limit(1))

@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, Computed, ForeignKeyConstraint, Index, U
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from triveni.auth.models import User
-from triveni.core.database import build_company_foreign_key
+from triveni.core.database import build_company_foreign_key, build_trash_index
 from triveni.core.text_search import build_search_index
 from triveni.customers.models import CONTACT_SEARCH_SQL, Contact
 
@@ -37,7 +37,7 @@ class Lead(Contact):
     __tablename__ = "leads"
     __table_args__ = (
         UniqueConstraint("id", "company_id"),
-        build_company_foreign_key("customer_id", "customers"),
+        build_company_foreign_key("customer_id", "customers", ondelete="SET NULL (customer_id)"),
         ForeignKeyConstraint(["assignee_id", "company_id"], ["memberships.user_id", "memberships.company_id"]),
         CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name="reachable"),
         Index(None, "company_id", "created_at", "id"),
@@ -48,6 +48,7 @@ class Lead(Contact):
         Index(None, "company_id", "sort_follow_up", "id"),
         Index(None, "customer_id"),
         build_search_index(),
+        build_trash_index(),
     )
 
     source: Mapped[LeadSource]

@@ -9,6 +9,8 @@ from triveni.core.money import ZERO
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record
 from triveni.core.text_search import match_search_text
+from triveni.custom_fields.models import CustomEntity
+from triveni.custom_fields.values import match_custom_filters
 from triveni.leads.models import OPEN_STAGES, Lead, LeadStage
 from triveni.leads.schemas import LeadQuery, LeadSort, Pipeline, StageTotal
 from triveni.leads.visibility import select_visible_leads
@@ -28,7 +30,7 @@ def get_lead(context: CompanyContext, lead_id: UUID) -> Lead:
 
 def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[Lead]:
     context.require_permission(Permission.LEAD_ACCESS)
-    leads = select_visible_leads(context)
+    leads = select_visible_leads(context).where(*match_custom_filters(context, CustomEntity.LEAD, Lead, query.custom))
     if query.q:
         leads = leads.where(match_search_text(Lead.search_text, query.q))
     if query.stage:

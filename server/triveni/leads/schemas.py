@@ -8,6 +8,7 @@ from pydantic import Field
 from triveni.core.money import Money
 from triveni.core.pagination import SearchQuery
 from triveni.core.schemas import OMITTED, CreateSchema, Instant, Name, Schema
+from triveni.custom_fields.schemas import CustomFilters
 from triveni.customers.schemas import ContactFields, ContactRead
 from triveni.leads.models import LeadSource, LeadStage
 
@@ -59,6 +60,7 @@ class LeadQuery(SearchQuery):
     assignee_id: UUID | None = None
     customer_id: UUID | None = None
     follow_up_due: bool = Field(default=False, description="Only open leads to follow up today or earlier.")
+    custom: CustomFilters = Field(default_factory=list)
     sort: LeadSort = LeadSort.NEWEST
 
 

@@ -1,14 +1,17 @@
 from uuid import UUID
 
+from triveni.activity.deletion import DeletionPolicy, OwnerRule
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
-from triveni.companies.memberships import is_permitted_member
+from triveni.companies.memberships import require_permitted_member
 from triveni.companies.permissions import Permission
-from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError
+from triveni.core.errors import ConflictError, ErrorCode
 from triveni.core.records import CreateResult, apply_changes, find_replay, lock_record
+from triveni.custom_fields.models import CustomEntity
+from triveni.custom_fields.values import build_custom_values, update_custom_values
 from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact, update_contact
-from triveni.leads.models import Lead, LeadStage
+from triveni.leads.models import OPEN_STAGES, Lead, LeadStage
 from triveni.leads.schemas import LeadCreate, LeadUpdate
 from triveni.leads.visibility import select_visible_leads
 from triveni.records.models import RecordType
@@ -27,11 +30,8 @@ def check_assignee(context: CompanyContext, assignee_id: UUID | None) -> None:
     if assignee_id == context.user_id:
         return
     context.require_permission(Permission.LEAD_ACCESS_ALL)
-    if assignee_id and not is_permitted_member(context, assignee_id, Permission.LEAD_ACCESS):
-        raise InvalidInputError(
-            {"assigneeId": FieldErrorCode.MEMBER_INVALID},
-            f"assigneeId={assignee_id} is not an active member with access to leads",
-        )
+    if assignee_id:
+        require_permitted_member(context, "assigneeId", assignee_id, Permission.LEAD_ACCESS)
 
 
 def create_lead(context: CompanyContext, payload: LeadCreate) -> CreateResult[Lead]:
@@ -40,6 +40,7 @@ def create_lead(context: CompanyContext, payload: LeadCreate) -> CreateResult[Le
         return replay
     lead = Lead(**payload.model_dump(exclude=CONTACT_FIELD_NAMES))
     initialize_contact(context, lead, payload)
+    lead.custom = build_custom_values(context, CustomEntity.LEAD, payload.custom)
     if "assignee_id" not in payload.model_fields_set:
         lead.assignee_id = context.user_id
     check_assignee(context, lead.assignee_id)
@@ -58,7 +59,26 @@ def update_lead(context: CompanyContext, lead_id: UUID, payload: LeadUpdate) -> 
             ErrorCode.LEAD_CONVERTED, f"converted lead id={lead.id} cannot move to stage={payload.stage}"
         )
     changes = apply_changes(lead, values) | update_contact(context, lead, payload)
+    changes |= update_custom_values(context, CustomEntity.LEAD, lead, payload.custom)
     log_update(context, describe_lead(lead), changes)
     # The flush expires `assignee_name`, so that the response has the new assignee's.
     context.session.flush()
     return lead
+
+
+def reassign_open_leads(context: CompanyContext, old_assignee_id: UUID, new_assignee_id: UUID) -> None:
+    """Won and lost leads stay with the member who worked on them."""
+    open_leads = select_visible_leads(context).where(Lead.assignee_id == old_assignee_id, Lead.stage.in_(OPEN_STAGES))
+    leads = context.session.scalars(open_leads.with_for_update(of=Lead, key_share=True)).all()
+    if leads:
+        require_permitted_member(context, "reassignToId", new_assignee_id, Permission.LEAD_ACCESS)
+    for lead in leads:
+        log_update(context, describe_lead(lead), apply_changes(lead, {"assignee_id": new_assignee_id}))
+
+
+LEAD_DELETION = DeletionPolicy(
+    model=Lead,
+    select_rows=select_visible_leads,
+    describe=describe_lead,
+    owner_rule=OwnerRule(Permission.RECORD_DELETE_OWN, lambda context: Lead.assignee_id == context.user_id),
+)

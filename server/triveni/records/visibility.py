@@ -8,6 +8,8 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, false
 
 from triveni.billing.visibility import select_visible_invoices, select_visible_payments
 from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.core.errors import NotFoundError
 from triveni.core.records import get_record, get_selected_model
 from triveni.customers.visibility import select_visible_customers
 from triveni.expenses.visibility import select_visible_expenses
@@ -23,8 +25,23 @@ VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]]
 }
 
 
+# The types that some roles can read but not write.
+WRITE_PERMISSIONS = {
+    RecordType.INVOICE: Permission.INVOICE_WRITE,
+    RecordType.PAYMENT: Permission.PAYMENT_CREATE,
+}
+
+
 def require_visible_record(context: CompanyContext, record_type: RecordType, record_id: UUID) -> None:
+    if record_type not in VISIBLE_ROW_SELECTORS:
+        raise NotFoundError(f"recordType={record_type} has no timeline, files or links")
     get_record(context, VISIBLE_ROW_SELECTORS[record_type](context), record_id)
+
+
+def require_writable_record(context: CompanyContext, record_type: RecordType, record_id: UUID) -> None:
+    require_visible_record(context, record_type, record_id)
+    if record_type in WRITE_PERMISSIONS:
+        context.require_permission(WRITE_PERMISSIONS[record_type])
 
 
 def is_record_visible(

@@ -1,0 +1,35 @@
+from sqlalchemy import select
+
+from triveni.activity.deletion import DeletionPolicy
+from triveni.billing.models import UNPAID_STATUSES, Invoice
+from triveni.companies.context import CompanyContext
+from triveni.core.errors import ConflictError, ErrorCode
+from triveni.customers.models import Customer
+from triveni.customers.service import describe_customer
+from triveni.customers.visibility import select_visible_customers
+
+
+def mark_updated(context: CompanyContext, customer: Customer) -> None:
+    """Make the change reach the directory feed."""
+    customer.updated_at = context.now
+
+
+def prepare_deletion(context: CompanyContext, customer: Customer) -> None:
+    blocking_rows = {
+        ErrorCode.CUSTOMER_HAS_DUES: select(Invoice).where(
+            Invoice.customer_id == customer.id, Invoice.status.in_(UNPAID_STATUSES)
+        ),
+    }
+    for code, rows in blocking_rows.items():
+        if context.session.scalar(select(rows.exists())):
+            raise ConflictError(code, f"customer id={customer.id} cannot be deleted: {code}")
+    mark_updated(context, customer)
+
+
+CUSTOMER_DELETION = DeletionPolicy(
+    model=Customer,
+    select_rows=select_visible_customers,
+    describe=describe_customer,
+    on_delete=prepare_deletion,
+    on_restore=mark_updated,
+)

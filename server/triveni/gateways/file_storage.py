@@ -1,0 +1,24 @@
+import posixpath
+
+import fsspec
+
+
+class UrlFileStorage:
+    """Stores files under an fsspec URL: a directory, or an object store such as `s3://bucket/path`."""
+
+    def __init__(self, url: str) -> None:
+        self.file_system, self.root_path = fsspec.url_to_fs(url)
+
+    def get_path(self, key: str) -> str:
+        return f"{self.root_path}/{key}"
+
+    def write_file(self, key: str, content: bytes) -> None:
+        self.file_system.makedirs(posixpath.dirname(self.get_path(key)), exist_ok=True)
+        self.file_system.pipe_file(self.get_path(key), content)
+
+    def read_file(self, key: str) -> bytes:
+        return bytes(self.file_system.cat_file(self.get_path(key)))
+
+    def delete_file(self, key: str) -> None:
+        if self.file_system.exists(self.get_path(key)):
+            self.file_system.rm_file(self.get_path(key))

@@ -1,0 +1,32 @@
+from enum import StrEnum
+from typing import Any
+
+from triveni.activity.deletion import DeletionPolicy
+from triveni.attachments.service import ATTACHMENT_DELETION
+from triveni.billing.drafts import DRAFT_DELETION
+from triveni.custom_fields.definitions import CUSTOM_FIELD_DELETION
+from triveni.customers.deletion import CUSTOMER_DELETION
+from triveni.expenses.service import EXPENSE_DELETION
+from triveni.leads.service import LEAD_DELETION
+
+
+class Collection(StrEnum):
+    """The URL segments of the records that can be deleted."""
+
+    ATTACHMENTS = "attachments"
+    CUSTOM_FIELDS = "custom-fields"
+    CUSTOMERS = "customers"
+    EXPENSES = "expenses"
+    INVOICES = "invoices"
+    LEADS = "leads"
+
+
+# In purge order: a record comes before those that it refers to.
+DELETION_POLICIES: dict[Collection, DeletionPolicy[Any]] = {
+    Collection.ATTACHMENTS: ATTACHMENT_DELETION,
+    Collection.CUSTOM_FIELDS: CUSTOM_FIELD_DELETION,
+    Collection.EXPENSES: EXPENSE_DELETION,
+    Collection.INVOICES: DRAFT_DELETION,
+    Collection.LEADS: LEAD_DELETION,
+    Collection.CUSTOMERS: CUSTOMER_DELETION,
+}
