@@ -11,7 +11,8 @@ module.exports = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // Metro resolves this to the source. Jest would take the compiled copy, whose worklets Babel does not recognize.
-    '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|@gorhom|uuid))',

@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { PlatformServices } from '@/services/device-services';
 import { BrowserDatePicker } from './browser-date-picker';
+import { browserFiles } from './browser-files';
 
 const TOKEN_KEY = 'triveni.tokens';
 
@@ -11,6 +12,9 @@ export const browserServices: PlatformServices = {
     writeTokens: async (value) => localStorage.setItem(TOKEN_KEY, value),
     deleteTokens: async () => localStorage.removeItem(TOKEN_KEY),
   },
+  files: browserFiles,
+  biometrics: { isAvailable: async () => true, authenticate: async (promptMessage) => confirm(promptMessage) },
+  shareText: async (text) => void prompt('Copy to share', text),
   DatePicker: BrowserDatePicker,
   SheetTextInput: TextInput,
 };

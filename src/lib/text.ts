@@ -23,3 +23,8 @@ export function createTextMatcher(searchText: string): (lowerCaseText: string) =
   const phoneFragment = query.replace(/\D/g, '').replace(/^0/, '+91');
   return (text) => words.every((word) => text.includes(word)) || (isPhoneFragment && text.includes(phoneFragment));
 }
+
+export function formatByteCount(byteCount: number): string {
+  const kilobytes = Math.ceil(byteCount / 1024);
+  return kilobytes < 1024 ? `${kilobytes} KB` : `${(kilobytes / 1024).toFixed(1)} MB`;
+}

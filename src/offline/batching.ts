@@ -5,7 +5,10 @@ export const MAX_BATCH_SIZE = 200;
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a batch stays under the server's 1 MB limit.
 const MAX_BATCH_LENGTH = 330_000;
 
-/** Returns the next items to send, in order, leaving out refused ones and those whose records are not created yet. */
+/**
+ * Returns the next items to send, in order, leaving out refused ones and those whose records are not created yet.
+ * An upload is a batch by itself. It goes only when nothing else can, so a large file never delays a payment.
+ */
 export function selectBatch(items: readonly QueueItem[], maxSize: number): QueueItem[] {
   const unsyncedItems = items.filter(isUnsynced);
   const unavailableIds = new Set(
@@ -13,6 +16,7 @@ export function selectBatch(items: readonly QueueItem[], maxSize: number): Queue
   );
   const deferredIds = new Set<string>();
   const batch: QueueItem[] = [];
+  const uploadItems: QueueItem[] = [];
   let batchLength = 0;
   for (const item of unsyncedItems.filter(({ error }) => !error)) {
     const { mutation } = item;
@@ -21,12 +25,16 @@ export function selectBatch(items: readonly QueueItem[], maxSize: number): Queue
       deferredIds.add(mutation.recordId);
       continue;
     }
+    if (mutation.type === 'attachment.create') {
+      uploadItems.push(item);
+      continue;
+    }
     batchLength += JSON.stringify(mutation).length;
     if (batch.length >= maxSize || (batch.length > 0 && batchLength > MAX_BATCH_LENGTH)) break;
     batch.push(item);
     unavailableIds.delete(mutation.recordId);
   }
-  return batch;
+  return batch.length > 0 ? batch : uploadItems.slice(0, 1);
 }
 
 export interface BatchOutcome {

@@ -33,7 +33,14 @@ export async function correctRefusedWrites(write: Write, title: string): Promise
   );
   const [firstItem, ...laterItems] = refusedItems;
   if (!firstItem) return null;
-  const payload = Object.assign({}, ...refusedItems.map((item) => item.mutation.payload), write.payload);
+  const payloads = [...refusedItems.map((item) => item.mutation.payload), write.payload];
+  // Custom values are sent key by key, so they are merged too.
+  const customValues = payloads.flatMap((other) => ('custom' in other ? [other.custom] : []));
+  const payload = Object.assign(
+    {},
+    ...payloads,
+    customValues.length > 0 && { custom: Object.assign({}, ...customValues) },
+  );
   const correctedItem: QueueItem = {
     ...firstItem,
     title,
@@ -54,4 +61,8 @@ export function discardItem(item: QueueItem): Promise<void> {
     .getState()
     .items.filter((other) => isUnsynced(other) && other.mutation.recordId === item.mutation.recordId);
   return changeQueue(requireQueueOwner(), { removedItems: isCreate(item.mutation) ? recordItems : [item] });
+}
+
+export function discardQueue(): Promise<void> {
+  return changeQueue(requireQueueOwner(), { removedItems: useQueueStore.getState().items });
 }

@@ -1,6 +1,15 @@
-import type { ErrorBody, SyncRequest } from '@/api/generated';
+import type { AttachmentRead, ErrorBody, SyncRequest } from '@/api/generated';
 
-export type Mutation = SyncRequest['mutations'][number];
+/** Queued like a mutation, but sent to its own multipart route. */
+export interface UploadMutation {
+  id: string;
+  companyId: string;
+  type: 'attachment.create';
+  recordId: string;
+  payload: Omit<AttachmentRead, 'id' | 'createdAt'>;
+}
+
+export type Mutation = SyncRequest['mutations'][number] | UploadMutation;
 
 /** The stored form of a queued write. Later releases must keep reading it; see `docs/offline.md`. */
 export interface QueueItem {

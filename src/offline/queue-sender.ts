@@ -6,10 +6,12 @@ import { syncMutations, type MutationResult } from '@/api/generated';
 import { invalidateServerData } from '@/api/query-client';
 import { i18n } from '@/i18n';
 import { showToast } from '@/lib/toast';
+import type { FileService } from '@/services/files';
 import { useConnectionStore } from '@/stores/connection';
 import { classifyResults, MAX_BATCH_SIZE, selectBatch, type BatchOutcome } from './batching';
 import { isUnsynced, type QueueItem } from './queue-item';
 import { changeQueue, useQueueStore } from './queue-store';
+import { sendUpload } from './uploads';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -17,6 +19,7 @@ const RETAINED_APPLIED_COUNT = 100;
 
 interface Sender {
   userId: string;
+  files: FileService;
   failureCount: number;
   /** The server's `Retry-After`, as a time before which nothing is sent. */
   pausedUntil: number;
@@ -26,8 +29,8 @@ interface Sender {
 
 let activeSender: Sender | null = null;
 
-export function startSender(userId: string): void {
-  activeSender = { userId, failureCount: 0, pausedUntil: 0, lastFlush: Promise.resolve() };
+export function startSender(userId: string, files: FileService): void {
+  activeSender = { userId, files, failureCount: 0, pausedUntil: 0, lastFlush: Promise.resolve() };
 }
 
 export function stopSender(): void {
@@ -40,14 +43,23 @@ export function calculateRetryDelay(failureCount: number, jitter = Math.random()
   return Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS) * (1 + jitter / 4);
 }
 
-async function sendBatch(userId: string, batch: QueueItem[]): Promise<BatchOutcome> {
-  const request = { body: { mutations: batch.map((item) => item.mutation) }, sessionUserId: userId };
+async function requestResults({ userId, files }: Sender, batch: QueueItem[]): Promise<MutationResult[]> {
+  const mutations = batch.map((item) => item.mutation);
+  if (mutations[0]?.type === 'attachment.create') return [await sendUpload(files, userId, mutations[0])];
+  const request = {
+    body: { mutations: mutations.filter((mutation) => mutation.type !== 'attachment.create') },
+    sessionUserId: userId,
+  };
+  return (await syncMutations(request)).data.results;
+}
+
+async function sendBatch(sender: Sender, batch: QueueItem[]): Promise<BatchOutcome> {
   try {
-    return classifyResults(batch, (await syncMutations(request)).data.results);
+    return classifyResults(batch, await requestResults(sender, batch));
   } catch (error) {
     if (getErrorStatus(error) !== 413) throw error;
     // A proxy may have a lower limit than the server.
-    if (batch.length > 1) return sendBatch(userId, batch.slice(0, Math.floor(batch.length / 2)));
+    if (batch.length > 1) return sendBatch(sender, batch.slice(0, Math.floor(batch.length / 2)));
     const refusals = batch.map(({ mutation }): MutationResult => ({
       id: mutation.id,
       status: 413,
@@ -93,7 +105,7 @@ async function sendPendingItems(sender: Sender): Promise<void> {
       const batch = selectBatch(useQueueStore.getState().items, MAX_BATCH_SIZE);
       if (batch.length === 0) return;
       useQueueStore.setState({ isSyncing: true });
-      const outcome = await sendBatch(sender.userId, batch);
+      const outcome = await sendBatch(sender, batch);
       if (sender !== activeSender) return;
       await storeOutcome(sender.userId, outcome);
       if (outcome.needsRetry) return scheduleRetry(sender);

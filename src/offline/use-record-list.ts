@@ -9,8 +9,9 @@ import { listRecordSources } from './cached-records';
 import type { Entity, Identified, Page, Synced } from './entity';
 import { useOverlay } from './overlay';
 import { isAccessError } from './persisted-cache';
-import { usePagedList, type ListState, type PagedOptions } from './read-state';
+import { createLocalList, usePagedList, type ListState, type PagedOptions } from './read-state';
 import { buildSearchText, findNewestCopy, findRecordIndex, searchSources } from './record-sources';
+import { useIsLocalOnly } from './use-record';
 import { useWorkingSet } from './working-set';
 
 interface ListScope<Item> {
@@ -20,6 +21,8 @@ interface ListScope<Item> {
   isUnfiltered?: boolean;
   /** Limits which records created on this phone appear, for a list that belongs to one parent record. */
   includesCreated?: (record: Item) => boolean;
+  /** The record that the list belongs to. While it exists only on this phone, the server is not asked. */
+  parentId?: string;
 }
 
 /** Compares two list queries, ignoring the search text, key order and undefined values. */
@@ -38,13 +41,15 @@ function extendWithWorkingSet<Item extends Identified>(fetchedRecords: Item[], w
 export function useRecordList<Item extends Identified, Failure, Key extends QueryKey, Cursor>(
   entity: Entity<Item>,
   options: PagedOptions<Item, Failure, Key, Cursor>,
-  { matchesWorkingSet = false, isUnfiltered = false, includesCreated = () => true }: ListScope<Item> = {},
+  { matchesWorkingSet = false, isUnfiltered = false, includesCreated = () => true, parentId }: ListScope<Item> = {},
 ): ListState<Synced<Item>> {
   const { companyId } = useMember();
   const isOnline = useIsOnline();
   const overlay = useOverlay(entity);
   const workingSet = useWorkingSet(entity);
-  const list = usePagedList(options);
+  const isParentLocalOnly = useIsLocalOnly(parentId);
+  const serverList = usePagedList(isParentLocalOnly ? { ...options, enabled: false } : options);
+  const list = isParentLocalOnly ? createLocalList<Item>([]) : serverList;
   const { data: fetchedRecords, fetchedAt, hasNextPage } = list;
   const searchText = getQueryDescriptor(options).query?.q ?? '';
 

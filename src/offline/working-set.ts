@@ -1,11 +1,11 @@
 /** The records that are downloaded ahead of time so that they are there without a network. */
-import { queryOptions, skipToken, useQuery, type QueryKey } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 import { queryClient, type QueryDescriptor } from '@/api/query-client';
 import { useMember } from '@/stores/membership';
 import type { Entity, Identified, Page } from './entity';
 import { addPaging, type PagedOptions } from './read-state';
 
-const STALE_TIME_MS = 10 * 60_000;
+export const WORKING_SET_STALE_TIME_MS = 10 * 60_000;
 const PAGE_SIZE = 200;
 const MAX_RECORD_COUNT = 5000;
 
@@ -37,7 +37,7 @@ export async function prefetchWorkingSet<Item extends Identified>(
   await queryClient.query({
     queryKey: getWorkingSetKey(entity.name, companyId),
     queryFn: async (): Promise<Page<Item>> => ({ items: await fetchAllPages(fetchPage) }),
-    staleTime: STALE_TIME_MS,
+    staleTime: WORKING_SET_STALE_TIME_MS,
   });
 }
 
@@ -45,7 +45,14 @@ export async function prefetchWorkingSet<Item extends Identified>(
 export async function prefetchFirstPage<Item, Failure, Key extends QueryKey, Cursor>(
   options: PagedOptions<Item, Failure, Key, Cursor>,
 ): Promise<void> {
-  await queryClient.infiniteQuery({ ...addPaging(options), staleTime: STALE_TIME_MS });
+  await queryClient.infiniteQuery({ ...addPaging(options), staleTime: WORKING_SET_STALE_TIME_MS });
+}
+
+/** Downloads a small reference list, such as the members, if it is stale. */
+export async function prefetchRead<Data, Failure, Key extends QueryKey>(
+  options: UseQueryOptions<Data, Failure, Data, Key>,
+): Promise<void> {
+  await queryClient.query({ ...options, staleTime: WORKING_SET_STALE_TIME_MS });
 }
 
 /** Reads the entity's working set without fetching it. */

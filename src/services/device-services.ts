@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
+import type { FileService } from './files';
 
 export interface TokenStorage {
   readTokens(): Promise<string | null>;
@@ -10,6 +11,12 @@ export interface TokenStorage {
 export interface CrashReporter {
   setUserId(userId: string | null): void;
   recordError(error: Error): void;
+}
+
+export interface Biometrics {
+  /** Whether the phone has a fingerprint, face or screen lock set up. */
+  isAvailable(): Promise<boolean>;
+  authenticate(promptMessage: string): Promise<boolean>;
 }
 
 /** The picker opens when it mounts. */
@@ -25,6 +32,9 @@ export interface DatePickerProps {
 /** What the phone itself provides. */
 export interface PlatformServices {
   tokenStorage: TokenStorage;
+  files: FileService;
+  biometrics: Biometrics;
+  shareText: (text: string) => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }

@@ -1,10 +1,16 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Share } from 'react-native';
 import type { PlatformServices } from './device-services';
+import { nativeBiometrics } from './native-biometrics';
 import { NativeDatePicker } from './native-date-picker';
+import { nativeFiles } from './native-files';
 import { secureTokenStorage } from './secure-token-storage';
 
 export const phoneServices: PlatformServices = {
   tokenStorage: secureTokenStorage,
+  files: nativeFiles,
+  biometrics: nativeBiometrics,
+  shareText: async (message) => void (await Share.share({ message })),
   DatePicker: NativeDatePicker,
   // The library types its ref as gesture-handler's wrapper of the same native input.
   SheetTextInput: BottomSheetTextInput as PlatformServices['SheetTextInput'],

@@ -39,3 +39,8 @@ export function useMode(): Mode {
 export function useToday(): string {
   return getZonedDate(new Date(), useCompany().timeZone);
 }
+
+/** Whether the member sees only the customers that they created or serve. */
+export function isLimitedAgent({ role, company }: MembershipRead): boolean {
+  return role === 'agent' && company.limitsAgentCustomers;
+}

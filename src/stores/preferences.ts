@@ -10,6 +10,7 @@ interface Preferences {
   theme: 'system' | 'light' | 'dark';
   companyId: string | null;
   mode: Mode | null;
+  isAppLockEnabled: boolean;
 }
 
 export const usePreferences = create<Preferences>()(
@@ -19,6 +20,7 @@ export const usePreferences = create<Preferences>()(
       theme: 'system',
       companyId: null,
       mode: null,
+      isAppLockEnabled: false,
     }),
     { name: 'preferences', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),

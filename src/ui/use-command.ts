@@ -4,7 +4,7 @@ import { invalidateServerData } from '@/api/query-client';
 import { showToast } from '@/lib/toast';
 import { useServices } from '@/services/device-services';
 
-interface Command<Input> {
+export interface Command<Input = void> {
   run: (input: Input) => void;
   isRunning: boolean;
 }

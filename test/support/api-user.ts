@@ -85,6 +85,13 @@ export async function createCompany(fields = {}, apiUrl = process.env.REAL_API_U
   return admin;
 }
 
+export async function addMember(admin: ApiUser, role: string, name = 'Vikram Joshi') {
+  const member = await signUp(name);
+  const { code } = await admin.post('invitations', { role });
+  member.companyId = (await member.post('/invitations/accept', { code })).companyId;
+  return member;
+}
+
 /** The demo company is shared by concurrent tests, so they must only read it. */
 export async function signInToDemo(role = 'admin') {
   const user = await openSession(process.env.REAL_API_URL!, '/auth/login', {

@@ -57,8 +57,10 @@ export function setAirplaneMode(isOn: boolean) {
 /** Reports the text on screen in place of the element tree, which is thousands of lines long. */
 const WAIT_OPTIONS = {
   onTimeout(error: Error) {
-    const texts = screen.queryAllByText(/./).map((element) => element.children.filter((child) => typeof child === 'string').join(''));
-    error.message += `\nOn screen: ${texts.join(' | ')}`;
+    const texts = screen
+      .queryAllByText(/./)
+      .map((element) => element.children.filter((child) => typeof child === 'string').join(''));
+    error.stack = error.stack?.replace('\n', `\nOn screen: ${texts.join(' | ')}\n`);
     return error;
   },
 };

@@ -1,6 +1,7 @@
 import { parse } from 'date-fns';
 import { TextInput } from 'react-native';
 import type { DatePickerProps, DeviceServices } from '@/services/device-services';
+import { createFakeFiles } from './fake-files';
 
 /** Confirms whatever is typed into it: `yyyy-MM-dd` or `HH:mm`. */
 function FakeDatePicker({ mode, value, onConfirm }: DatePickerProps) {
@@ -22,6 +23,9 @@ export function createFakeServices() {
       deleteTokens: async () => void (storedTokens = null),
     },
     crashReporter: { setUserId: jest.fn(), recordError: (error) => console.error(error) },
+    files: createFakeFiles(),
+    biometrics: { isAvailable: async () => true, authenticate: jest.fn(async () => true) },
+    shareText: jest.fn(),
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,
   } satisfies DeviceServices;

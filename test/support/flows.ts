@@ -2,6 +2,6 @@
 import { openPath, pressControl } from './app-driver';
 
 export async function pressSignOut() {
-  openPath('/more');
+  openPath('/settings');
   await pressControl('Sign out');
 }

@@ -8,6 +8,7 @@ import { manageUserData } from '@/offline/user-data';
 import { useConnectionStore } from '@/stores/connection';
 import { useSessionStore } from '@/stores/session';
 import { createCompany, requestJson, type ApiUser } from './api-user';
+import { createFakeFiles } from './fake-files';
 
 let stopUserData: (() => void) | undefined;
 
@@ -16,7 +17,7 @@ afterEach(() => stopUserData?.());
 /** Drops everything in memory, as killing the app does, and opens the queue from storage. */
 export async function restartTransport() {
   stopUserData?.();
-  stopUserData = manageUserData();
+  stopUserData = manageUserData(createFakeFiles());
   await waitFor(() => expect(useQueueStore.getState().userId).not.toBeNull(), { interval: 1, timeout: 20_000 });
 }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { listActivitiesInfiniteOptions, type ActivityRead, type RecordType } from '@/api/generated';
+import { listActivitiesInfiniteOptions, type ActivityRead } from '@/api/generated';
 import { groupItems } from '@/lib/collections';
 import { countDaysBetween, formatMonth, formatShortDate, formatTime, getZonedDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
@@ -14,31 +14,33 @@ import { SectionLabel } from '@/ui/sections';
 import { EmptyState } from '@/ui/states/empty-state';
 import { InlineList } from '@/ui/states/inline-list';
 import { Text } from '@/ui/text';
-import { getRecordPath } from '../records/record-types';
+import { formatRecordTitle, getRecordPath, type RecordReference } from '../records/record-types';
 import { describeActivity } from './describe-activity';
 
 function ActivityRow({ activity, isOwnRecord }: { activity: ActivityRead; isOwnRecord: boolean }) {
+  const { t } = useTranslation();
   const { timeZone } = useCompany();
   const today = useToday();
   const { title, icon, tone } = describeActivity(activity);
   const date = getZonedDate(activity.createdAt, timeZone);
+  const recordPath = isOwnRecord ? undefined : getRecordPath(activity);
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} size={36} />}
       title={title}
-      subtitle={joinDetails(!isOwnRecord && activity.title, activity.actorName)}
+      subtitle={joinDetails(!isOwnRecord && formatRecordTitle(activity), activity.actorName ?? t('activity.automatic'))}
       trailing={
         <Text size={13} color="muted">
           {date === today ? formatTime(activity.createdAt, timeZone) : formatShortDate(date, today)}
         </Text>
       }
-      onPress={isOwnRecord ? undefined : () => router.push(getRecordPath(activity.recordType, activity.recordId))}
+      onPress={recordPath ? () => router.push(recordPath) : undefined}
     />
   );
 }
 
 /** What happened to a record and to the records that belong to it, newest first. */
-export function ActivityTimeline({ recordType, recordId }: { recordType: RecordType; recordId: string }) {
+export function ActivityTimeline({ recordType, recordId }: RecordReference) {
   const { t } = useTranslation();
   const { timeZone } = useCompany();
   const today = useToday();

@@ -12,10 +12,13 @@ interface ActivityDescription {
   tone: Tone;
 }
 
+const CUSTOM_FIELD_PREFIX = 'custom:';
+
 const ACTION_STYLES: Partial<Record<Action, { icon: IconName; tone: Tone }>> = {
   updated: { icon: 'create', tone: 'muted' },
   converted: { icon: 'trophy', tone: 'success' },
   cancelled: { icon: 'close-circle', tone: 'danger' },
+  deleted: { icon: 'trash', tone: 'danger' },
   reversed: { icon: 'arrow-undo', tone: 'danger' },
 };
 
@@ -24,6 +27,7 @@ function isKnownField(name: string): name is keyof typeof fields {
 }
 
 export function getFieldLabel(name: string): string {
+  if (name.startsWith(CUSTOM_FIELD_PREFIX)) return name.slice(CUSTOM_FIELD_PREFIX.length);
   return isKnownField(name) ? i18n.t(`fields.${name}`) : i18n.t('activity.otherDetails');
 }
 

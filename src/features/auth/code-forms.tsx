@@ -7,7 +7,7 @@ import { i18n } from '@/i18n';
 import { formatPhone } from '@/lib/phone';
 import { usePreferences } from '@/stores/preferences';
 import { LinkButton } from '@/ui/button';
-import { createTextSchema, identifier as identifierSchema, newPassword } from '@/ui/form/schemas';
+import { createPatternSchema, identifier as identifierSchema, newPassword } from '@/ui/form/schemas';
 import { FormError, SubmitButton } from '@/ui/form/submit-button';
 import { TextField } from '@/ui/form/text-field';
 import { useAppForm } from '@/ui/form/use-app-form';
@@ -16,7 +16,7 @@ import { useCommand } from '@/ui/use-command';
 const RESEND_DELAY_SECONDS = 30;
 
 const requestSchema = z.object({ identifier: identifierSchema });
-const code = createTextSchema((text) => (/^\d{6}$/.test(text) ? text : null), 'code_invalid');
+const code = createPatternSchema(/^\d{6}$/, 'code_invalid');
 
 async function sendCode(identifier: string): Promise<void> {
   await requestOtp({ body: { identifier, language: usePreferences.getState().language } });

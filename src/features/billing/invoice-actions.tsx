@@ -3,19 +3,24 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelInvoice, type InvoiceRead } from '@/api/generated';
 import type { Synced } from '@/offline/entity';
-import { useCompanyPath, usePermission } from '@/stores/membership';
+import { useCompanyPath, useMember, usePermission } from '@/stores/membership';
 import { Button } from '@/ui/button';
 import { HeaderMenu } from '@/ui/header/header-menu';
 import { Row } from '@/ui/layout';
 import { ConfirmSheet } from '@/ui/sheets/confirm-sheet';
 import { useCommand } from '@/ui/use-command';
+import { useDeleteAction } from '../trash/deletion';
 import { isUnpaid } from './invoice-status';
 import { issueDraft } from './issue-draft';
 
-export function InvoiceMenu({ invoice }: { invoice: InvoiceRead }) {
+export function InvoiceMenu({ invoice }: { invoice: Synced<InvoiceRead> }) {
   const { t } = useTranslation();
   const path = { ...useCompanyPath(), id: invoice.id };
   const canCancel = usePermission('books_manage') && invoice.status !== 'draft' && invoice.status !== 'cancelled';
+  const deleteAction = useDeleteAction('invoices', invoice, {
+    title: t('billing.draftInvoice'),
+    isOwn: invoice.createdById === useMember().userId,
+  });
   const [isCancelling, setIsCancelling] = useState(false);
   const cancellation = useCommand(() => cancelInvoice({ path }).finally(() => setIsCancelling(false)));
   return (
@@ -30,6 +35,7 @@ export function InvoiceMenu({ invoice }: { invoice: InvoiceRead }) {
             tone: 'rental',
             onPress: () => router.push(`/customers/${invoice.customerId}`),
           },
+          invoice.status === 'draft' && deleteAction,
           canCancel && {
             label: t('billing.cancelInvoice'),
             icon: 'close-circle',

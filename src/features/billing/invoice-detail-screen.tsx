@@ -4,6 +4,7 @@ import { formatDate } from '@/lib/dates';
 import { formatExactMoney, isZero } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
+import { usePermission } from '@/stores/membership';
 import { formatState } from '@/ui/form/state-field';
 import { HeaderAmount } from '@/ui/header/header-parts';
 import { Card, Divider } from '@/ui/layout';
@@ -16,6 +17,7 @@ import { TitledCard, ValueRow } from '@/ui/sections';
 import { InlineList } from '@/ui/states/inline-list';
 import { Text } from '@/ui/text';
 import { ActivityTimeline } from '../activity/activity-timeline';
+import { AttachmentsCard } from '../attachments/attachments-card';
 import { InvoiceMenu, useInvoiceFooter } from './invoice-actions';
 import { InvoiceStatusBadge, isUnpaid, useDueStatus } from './invoice-status';
 import { LineRow } from './line-row';
@@ -91,6 +93,7 @@ function InvoiceDetail({ invoice }: { invoice: Synced<InvoiceRead> }) {
         <ValueRow label={t('fields.notes')} value={invoice.notes} />
         <ValueRow label={t('fields.terms')} value={invoice.terms} />
       </Card>
+      <AttachmentsCard recordType="invoice" recordId={invoice.id} canAttach={usePermission('invoice_write')} />
       <ActivityTimeline recordType="invoice" recordId={invoice.id} />
     </DetailScreen>
   );

@@ -9,14 +9,14 @@ import { TextField } from '@/ui/form/text-field';
 import { useAppForm, type AppForm } from '@/ui/form/use-app-form';
 import { listModeOptions } from './modes';
 
-const companySchema = z
-  .object({
-    name: requiredText,
-    gstin: optionalGstin,
-    stateCode: requiredText,
-    modes: z.array(z.enum(Mode)).min(1, 'choice_required'),
-  })
-  .check(gstinStateCheck);
+export const companyShape = {
+  name: requiredText,
+  gstin: optionalGstin,
+  stateCode: requiredText,
+  modes: z.array(z.enum(Mode)).min(1, 'choice_required'),
+};
+
+const companySchema = z.object(companyShape).check(gstinStateCheck);
 
 type CompanyForm = AppForm<z.input<typeof companySchema>, z.output<typeof companySchema>>;
 

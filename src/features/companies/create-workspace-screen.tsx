@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { createWorkspace } from '@/api/generated';
 import { reloadAccount, signOut } from '@/api/session';
-import { LinkButton } from '@/ui/button';
+import { Button, LinkButton } from '@/ui/button';
 import { FormError, SubmitButton } from '@/ui/form/submit-button';
 import { useRecordId } from '@/ui/form/use-app-form';
 import { AuthScreen } from '../auth/auth-screen';
+import { requestJoin } from '../team/join-screen';
 import { CompanyFields, useNewCompanyForm } from './company-fields';
 
 export function CreateWorkspaceScreen() {
@@ -25,6 +26,7 @@ export function CreateWorkspaceScreen() {
         submitLabel={t('companies.start')}
         onSubmit={saveWorkspace}
       />
+      <Button variant="outline" icon="enter-outline" label={t('team.join')} onPress={() => requestJoin('')} />
     </AuthScreen>
   );
 }

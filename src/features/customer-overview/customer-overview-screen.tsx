@@ -13,6 +13,7 @@ import { useCompanyPath, usePermission } from '@/stores/membership';
 import { SyncBadge } from '@/ui/badge';
 import { getStateName } from '@/ui/form/state-field';
 import { HeaderButton } from '@/ui/header/header';
+import { HeaderMenu } from '@/ui/header/header-menu';
 import { HeaderActions, HeaderFigures, HeaderIdentity } from '@/ui/header/header-parts';
 import { useRouteId } from '@/ui/navigation';
 import { DetailScreen } from '@/ui/screens/detail-screen';
@@ -21,6 +22,7 @@ import { UnderlineTabs } from '@/ui/underline-tabs';
 import { ActivityTimeline } from '../activity/activity-timeline';
 import { listContactActions } from '../customers/contact';
 import { useCustomer } from '../customers/queries';
+import { useDeleteAction } from '../trash/deletion';
 import { CustomerFacts, CustomerInvoices, CustomerLeads } from './customer-tabs';
 
 function CustomerSummary({
@@ -72,6 +74,7 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
     enabled: !useIsLocalOnly(id),
   }).data;
   const [selectedTab, setSelectedTab] = useState('activity');
+  const deleteAction = useDeleteAction('customers', customer, { title: customer.name });
   const tabs = removeFalsy([
     {
       value: 'activity',
@@ -95,11 +98,14 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
       isTitleInSummary
       title={customer.name}
       actions={
-        <HeaderButton
-          label={t('customers.edit')}
-          icon="create-outline"
-          onPress={() => router.push(`/customers/${id}/edit`)}
-        />
+        <>
+          <HeaderButton
+            label={t('customers.edit')}
+            icon="create-outline"
+            onPress={() => router.push(`/customers/${id}/edit`)}
+          />
+          <HeaderMenu title={customer.name} icon="person-outline" actions={[deleteAction]} />
+        </>
       }
       summary={<CustomerSummary customer={customer} overview={overview} />}
       tabs={<UnderlineTabs options={tabs} value={selectedTab} onChange={setSelectedTab} />}

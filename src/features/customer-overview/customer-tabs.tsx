@@ -9,8 +9,10 @@ import { Card } from '@/ui/layout';
 import { ValueRow } from '@/ui/sections';
 import { EmptyState } from '@/ui/states/empty-state';
 import { InlineList } from '@/ui/states/inline-list';
+import { AttachmentsCard } from '../attachments/attachments-card';
 import { InvoiceCard } from '../billing/invoice-card';
 import { useInvoiceList } from '../billing/queries';
+import { CustomValueRows } from '../custom-fields/custom-inputs';
 import { describeConsent } from '../customers/contact';
 import { LeadCard } from '../leads/lead-card';
 import { useLeadList } from '../leads/queries';
@@ -46,17 +48,21 @@ export function CustomerLeads({ customerId }: { customerId: string }) {
 export function CustomerFacts({ customer }: { customer: CustomerRead }) {
   const { t } = useTranslation();
   return (
-    <Card gap={10}>
-      <ValueRow label={t('fields.phone')} value={customer.phone && formatPhone(customer.phone)} />
-      <ValueRow label={t('fields.email')} value={customer.email} />
-      <ValueRow label={t('fields.gstin')} value={customer.gstin} />
-      <ValueRow label={t('fields.address')} value={customer.address} />
-      <ValueRow label={t('fields.city')} value={customer.city} />
-      <ValueRow label={t('fields.stateCode')} value={formatState(customer.stateCode)} />
-      <ValueRow label={t('fields.dob')} value={customer.dob && formatDate(customer.dob)} />
-      <ValueRow label={t('fields.tags')} value={customer.tags.join(', ')} />
-      <ValueRow label={t('fields.consentChannels')} value={describeConsent(customer)} />
-      <ValueRow label={t('fields.note')} value={customer.note} />
-    </Card>
+    <>
+      <Card gap={10}>
+        <ValueRow label={t('fields.phone')} value={customer.phone && formatPhone(customer.phone)} />
+        <ValueRow label={t('fields.email')} value={customer.email} />
+        <ValueRow label={t('fields.gstin')} value={customer.gstin} />
+        <ValueRow label={t('fields.address')} value={customer.address} />
+        <ValueRow label={t('fields.city')} value={customer.city} />
+        <ValueRow label={t('fields.stateCode')} value={formatState(customer.stateCode)} />
+        <ValueRow label={t('fields.dob')} value={customer.dob && formatDate(customer.dob)} />
+        <ValueRow label={t('fields.tags')} value={customer.tags.join(', ')} />
+        <ValueRow label={t('fields.consentChannels')} value={describeConsent(customer)} />
+        <ValueRow label={t('fields.note')} value={customer.note} />
+        <CustomValueRows entity="customer" values={customer.custom} />
+      </Card>
+      <AttachmentsCard recordType="customer" recordId={customer.id} />
+    </>
   );
 }

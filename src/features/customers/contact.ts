@@ -8,7 +8,7 @@ import type { ActionList } from '@/ui/action-grid';
 import type { Option } from '@/ui/chips';
 import { optionalEmail, optionalLongText, optionalPhone, requiredText } from '@/ui/form/schemas';
 
-export type Contact = Pick<CustomerRead, 'id' | 'name' | 'phone' | 'email' | 'note' | 'consentChannels'>;
+export type Contact = Pick<CustomerRead, 'id' | 'name' | 'phone' | 'email' | 'note' | 'consentChannels' | 'custom'>;
 
 export const contactShape = {
   name: requiredText,
@@ -26,13 +26,16 @@ export const reachableCheck = z.refine<{ phone: string | null; email: string | n
   },
 );
 
-export function getContactFormValues(contact: Partial<Contact> = {}): z.input<z.ZodObject<typeof contactShape>> {
+export function getContactFormValues(
+  contact: Partial<Contact> = {},
+): z.input<z.ZodObject<typeof contactShape>> & Pick<Contact, 'custom'> {
   return {
     name: contact.name ?? '',
     phone: contact.phone ? formatPhone(contact.phone) : '',
     email: contact.email ?? '',
     note: contact.note ?? '',
     consentChannels: contact.consentChannels ?? [],
+    custom: contact.custom ?? {},
   };
 }
 

@@ -3,17 +3,23 @@ import type { ListCustomersData } from '@/api/generated';
 import { ChipGroup } from '@/ui/chips';
 import { Field } from '@/ui/form/field';
 import { FilterSheet, type FilterProps } from '@/ui/sheets/filter-sheet';
+import { CustomInputs } from '../custom-fields/custom-inputs';
+import { useCustomFilterQuery, type CustomValues } from '../custom-fields/values';
 
 const REGISTRATIONS = ['any', 'registered', 'unregistered'] as const;
 
 interface CustomerFilters {
   registration: (typeof REGISTRATIONS)[number];
+  custom: CustomValues;
 }
 
-export const NO_CUSTOMER_FILTERS: CustomerFilters = { registration: 'any' };
+export const NO_CUSTOMER_FILTERS: CustomerFilters = { registration: 'any', custom: {} };
 
-export function buildCustomerQuery({ registration }: CustomerFilters): ListCustomersData['query'] {
-  return { hasGstin: registration === 'any' ? undefined : registration === 'registered' };
+export function useCustomerQuery({ registration, custom }: CustomerFilters): ListCustomersData['query'] {
+  return {
+    custom: useCustomFilterQuery('customer', custom),
+    hasGstin: registration === 'any' ? undefined : registration === 'registered',
+  };
 }
 
 export function CustomerFilterSheet(props: FilterProps<CustomerFilters>) {
@@ -22,13 +28,16 @@ export function CustomerFilterSheet(props: FilterProps<CustomerFilters>) {
   return (
     <FilterSheet {...props} defaultFilters={NO_CUSTOMER_FILTERS}>
       {(draft, updateDraft) => (
-        <Field label={t('customers.gstBadge')}>
-          <ChipGroup
-            options={registrationOptions}
-            value={draft.registration}
-            onChange={(registration) => updateDraft({ registration })}
-          />
-        </Field>
+        <>
+          <Field label={t('customers.gstBadge')}>
+            <ChipGroup
+              options={registrationOptions}
+              value={draft.registration}
+              onChange={(registration) => updateDraft({ registration })}
+            />
+          </Field>
+          <CustomInputs entity="customer" values={draft.custom} onChange={(custom) => updateDraft({ custom })} />
+        </>
       )}
     </FilterSheet>
   );

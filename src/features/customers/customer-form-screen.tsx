@@ -10,6 +10,7 @@ import { Card } from '@/ui/layout';
 import { goBack, useRouteId } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
+import { CustomFormFields } from '../custom-fields/custom-inputs';
 import { EssentialCustomerFields, useCustomerForm } from './customer-form';
 import { useCustomer } from './queries';
 
@@ -44,7 +45,7 @@ export function CustomerFormScreen({ customer }: { customer?: CustomerRead }) {
       <CollapsibleCard
         control={control}
         title={t('common.moreDetails')}
-        fieldNames={['email', 'address', 'city', 'dob', 'tags', 'note']}
+        fieldNames={['email', 'address', 'city', 'dob', 'tags', 'note', 'custom']}
         isInitiallyOpen={Boolean(customer)}
       >
         <TextField control={control} name="email" label={t('fields.email')} kind="email" />
@@ -59,6 +60,7 @@ export function CustomerFormScreen({ customer }: { customer?: CustomerRead }) {
           kind="verbatim"
         />
         <TextField control={control} name="note" label={t('fields.note')} kind="multiline" />
+        <CustomFormFields control={control} entity="customer" />
       </CollapsibleCard>
     </FormScreen>
   );

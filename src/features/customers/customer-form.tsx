@@ -12,6 +12,7 @@ import { StateField } from '@/ui/form/state-field';
 import { TextField } from '@/ui/form/text-field';
 import { useAppForm, type AppForm } from '@/ui/form/use-app-form';
 import { Notice } from '@/ui/notice';
+import { useCustomSchema, type CustomValues } from '../custom-fields/values';
 import { contactShape, getContactFormValues, listChannelOptions, reachableCheck } from './contact';
 import { useCustomersWithPhone } from './queries';
 
@@ -20,23 +21,27 @@ const tags = z
   .transform((text) => [...new Set(removeFalsy(text.split(',').map((tag) => tag.trim())))])
   .refine((values) => values.length <= 30 && values.every((tag) => tag.length <= 60), 'too_long');
 
-const customerSchema = z
-  .object({
-    ...contactShape,
-    gstin: optionalGstin,
-    stateCode: requiredText,
-    address: optionalLongText,
-    city: optionalText,
-    dob: optionalText,
-    tags,
-  })
-  .check(reachableCheck, gstinStateCheck);
+function useCustomerSchema(storedCustomValues: CustomValues | undefined) {
+  return z
+    .object({
+      custom: useCustomSchema('customer', storedCustomValues),
+      ...contactShape,
+      gstin: optionalGstin,
+      stateCode: requiredText,
+      address: optionalLongText,
+      city: optionalText,
+      dob: optionalText,
+      tags,
+    })
+    .check(reachableCheck, gstinStateCheck);
+}
 
-type CustomerForm = AppForm<z.input<typeof customerSchema>, z.output<typeof customerSchema>>;
+type CustomerSchema = ReturnType<typeof useCustomerSchema>;
+type CustomerForm = AppForm<z.input<CustomerSchema>, z.output<CustomerSchema>>;
 
 export function useCustomerForm(customer: Partial<CustomerRead> = {}): CustomerForm {
   const company = useCompany();
-  return useAppForm(customerSchema, {
+  return useAppForm(useCustomerSchema(customer.custom), {
     ...getContactFormValues(customer),
     gstin: customer.gstin ?? '',
     stateCode: customer.stateCode ?? company.stateCode,

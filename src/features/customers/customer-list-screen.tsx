@@ -17,7 +17,7 @@ import { EmptyState } from '@/ui/states/empty-state';
 import { SwipeActions } from '@/ui/swipe-actions';
 import { useDashboard } from '../dashboard/queries';
 import { listContactActions } from './contact';
-import { buildCustomerQuery, CustomerFilterSheet, NO_CUSTOMER_FILTERS } from './customer-filters';
+import { CustomerFilterSheet, NO_CUSTOMER_FILTERS, useCustomerQuery } from './customer-filters';
 import { useCustomerList } from './queries';
 
 function CustomerCard({ customer }: { customer: Synced<CustomerRead> }) {
@@ -42,7 +42,7 @@ export function CustomerListScreen() {
   const [sort, setSort] = useState<CustomerSort>('name');
   const [filters, setFilters] = useState(NO_CUSTOMER_FILTERS);
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
-  const customers = useCustomerList({ q: search.query, sort, ...buildCustomerQuery(filters) });
+  const customers = useCustomerList({ q: search.query, sort, ...useCustomerQuery(filters) });
   const customerCount = useDashboard().data?.customerCount;
   const isFiltered = !isSameJson(filters, NO_CUSTOMER_FILTERS);
   const addAction = { label: t('customers.add'), onPress: () => router.push('/customers/new') };

@@ -17,6 +17,7 @@ import { Sheet } from '@/ui/sheets/sheet';
 import { NoResults } from '@/ui/states/empty-state';
 import { ReadFallback } from '@/ui/states/read-fallback';
 import { Text } from '@/ui/text';
+import { CustomFormFields } from '../custom-fields/custom-inputs';
 import { EssentialCustomerFields, useCustomerForm } from './customer-form';
 import { useCustomerList } from './queries';
 
@@ -50,6 +51,7 @@ function NewCustomerSheet({ searchText, onPick, onClose }: PickerProps & { searc
       onClose={onClose}
     >
       <EssentialCustomerFields form={form} customerId={recordId} />
+      <CustomFormFields control={form.control} entity="customer" />
     </FormSheet>
   );
 }

@@ -1,8 +1,8 @@
 /** The customers' working set, which is refreshed by downloading only what changed. */
-import { readCustomerDirectory, type CustomerRead } from '@/api/generated';
+import { readCustomerDirectory, type CustomerRead, type DirectoryPage } from '@/api/generated';
 import { queryClient } from '@/api/query-client';
-import { getWorkingSetKey } from '@/offline/working-set';
-import type { Member } from '@/stores/membership';
+import { getWorkingSetKey, WORKING_SET_STALE_TIME_MS } from '@/offline/working-set';
+import { isLimitedAgent, type Member } from '@/stores/membership';
 import { customerEntity } from './queries';
 
 const MAX_CUSTOMER_COUNT = 20_000;
@@ -13,7 +13,7 @@ interface Directory {
   nextSince: string;
 }
 
-async function fetchChanges(companyId: string, since: string | undefined): Promise<Directory> {
+async function fetchChanges(companyId: string, since: string | undefined): Promise<DirectoryPage> {
   const fetchPage = async (cursor?: string) =>
     (await readCustomerDirectory({ path: { companyId }, query: { since, cursor } })).data;
   const changes = await fetchPage();
@@ -34,22 +34,25 @@ function sortByName(customers: CustomerRead[]): CustomerRead[] {
 
 async function refreshDirectory(companyId: string, directory: Directory | undefined): Promise<Directory> {
   const changes = await fetchChanges(companyId, directory?.nextSince);
+  const baseDirectory = changes.isIncremental ? directory : undefined;
+  const changedIds = new Set([...changes.items.map((customer) => customer.id), ...changes.removedIds]);
   // Returning the same object spares writing megabytes to storage again.
-  if (directory && changes.items.length === 0) return directory;
-  const changedIds = new Set(changes.items.map((customer) => customer.id));
-  const unchangedCustomers = directory?.items.filter((customer) => !changedIds.has(customer.id)) ?? [];
+  if (baseDirectory && changedIds.size === 0) return baseDirectory;
+  const unchangedCustomers = baseDirectory?.items.filter((customer) => !changedIds.has(customer.id)) ?? [];
   return {
     items: sortByName([...changes.items, ...unchangedCustomers].slice(0, MAX_CUSTOMER_COUNT)),
     nextSince: changes.nextSince,
   };
 }
 
-export async function prefetchCustomerDirectory({ companyId }: Pick<Member, 'companyId'>): Promise<void> {
+export async function prefetchCustomerDirectory(member: Member): Promise<void> {
+  const { companyId } = member;
   const queryKey = getWorkingSetKey(customerEntity.name, companyId);
   await queryClient.query({
     queryKey,
     queryFn: () => refreshDirectory(companyId, queryClient.getQueryData(queryKey)),
-    staleTime: 0,
+    // A limited agent gets the whole directory each time.
+    staleTime: isLimitedAgent(member) ? WORKING_SET_STALE_TIME_MS : 0,
     structuralSharing: false,
   });
 }

@@ -10,6 +10,7 @@ import type { ListState, ReadState } from '@/offline/read-state';
 import { useRecord } from '@/offline/use-record';
 import { useRecordList } from '@/offline/use-record-list';
 import { useCompanyPath, useMember } from '@/stores/membership';
+import { mergeCustomValues } from '../custom-fields/values';
 import { listCustomerSearchValues } from './search-values';
 
 export const customerEntity: Entity<CustomerRead> = {
@@ -26,10 +27,16 @@ export const customerEntity: Entity<CustomerRead> = {
         id: mutation.recordId,
         createdAt: queuedAt,
         stateCode,
+        custom: mergeCustomValues({}, mutation.payload.custom),
       };
     }
     if (customer && mutation.type === 'customer.update') {
-      return { ...customer, ...mutation.payload, stateCode: mutation.payload.stateCode ?? customer.stateCode };
+      return {
+        ...customer,
+        ...mutation.payload,
+        stateCode: mutation.payload.stateCode ?? customer.stateCode,
+        custom: mergeCustomValues(customer.custom, mutation.payload.custom),
+      };
     }
     return customer;
   },

@@ -6,6 +6,7 @@ import { formatExactMoney, isZero } from '@/lib/money';
 import type { Synced } from '@/offline/entity';
 import { SyncBadge } from '@/ui/badge';
 import { HeaderButton } from '@/ui/header/header';
+import { HeaderMenu } from '@/ui/header/header-menu';
 import { HeaderAmount } from '@/ui/header/header-parts';
 import { Card } from '@/ui/layout';
 import { useRouteId } from '@/ui/navigation';
@@ -13,11 +14,15 @@ import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { ValueRow } from '@/ui/sections';
 import { ActivityTimeline } from '../activity/activity-timeline';
+import { AttachmentsCard } from '../attachments/attachments-card';
+import { useDeleteAction } from '../trash/deletion';
 import { getCategoryLabel } from './categories';
 import { useExpense } from './queries';
 
 function ExpenseDetail({ expense }: { expense: Synced<ExpenseRead> }) {
   const { t } = useTranslation();
+  const title = getCategoryLabel(expense.category);
+  const deleteAction = useDeleteAction('expenses', expense, { title });
   const summary = (
     <HeaderAmount label={t('expenses.amountPaid')} amount={formatExactMoney(expense.amount)}>
       <SyncBadge status={expense.syncStatus} />
@@ -25,14 +30,17 @@ function ExpenseDetail({ expense }: { expense: Synced<ExpenseRead> }) {
   );
   return (
     <DetailScreen
-      title={getCategoryLabel(expense.category)}
+      title={title}
       subtitle={formatDate(expense.date)}
       actions={
-        <HeaderButton
-          label={t('expenses.edit')}
-          icon="create-outline"
-          onPress={() => router.push(`/expenses/${expense.id}/edit`)}
-        />
+        <>
+          <HeaderButton
+            label={t('expenses.edit')}
+            icon="create-outline"
+            onPress={() => router.push(`/expenses/${expense.id}/edit`)}
+          />
+          <HeaderMenu title={title} icon="card-outline" actions={[deleteAction]} />
+        </>
       }
       summary={summary}
     >
@@ -51,6 +59,7 @@ function ExpenseDetail({ expense }: { expense: Synced<ExpenseRead> }) {
           value={!isZero(expense.inputCredit) && formatExactMoney(expense.inputCredit)}
         />
       </Card>
+      <AttachmentsCard recordType="expense" recordId={expense.id} />
       <ActivityTimeline recordType="expense" recordId={expense.id} />
     </DetailScreen>
   );

@@ -2,14 +2,17 @@ import { toZonedTime } from 'date-fns-tz';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getFirstName } from '@/lib/text';
+import { getFirstName, joinDetails } from '@/lib/text';
 import { useMember, useMode, usePermission } from '@/stores/membership';
 import { setPreferences } from '@/stores/preferences';
 import { HeaderButton, HeaderSurface } from '@/ui/header/header';
 import { HeaderPills } from '@/ui/header/header-pills';
-import { Column, Row } from '@/ui/layout';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
 import { ActionSheet } from '@/ui/sheets/action-sheet';
 import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+import { CompanySwitcherSheet } from '../companies/company-switcher-sheet';
 import { listModeOptions } from '../companies/modes';
 
 function getDayPeriod(timeZone: string): 'morning' | 'afternoon' | 'evening' {
@@ -59,17 +62,25 @@ export function HomeHeader() {
   const { account, company } = useMember();
   const mode = useMode();
   const [isAdding, setIsAdding] = useState(false);
+  const [isSwitching, setIsSwitching] = useState(false);
   return (
     <HeaderSurface>
       <Row gap={8}>
-        <Column grow>
+        <Touchable
+          label={joinDetails(t('companies.switch'), company.name)}
+          onPress={() => setIsSwitching(true)}
+          style={{ flex: 1 }}
+        >
           <Text size={13} color="headerMuted" numberOfLines={1}>
             {t(`home.greetings.${getDayPeriod(company.timeZone)}`, { name: getFirstName(account.name) })}
           </Text>
-          <Text role="heading" size={18} weight="bold" color="onHeader" numberOfLines={1}>
-            {company.name}
-          </Text>
-        </Column>
+          <Row gap={4}>
+            <Text size={18} weight="bold" color="onHeader" numberOfLines={1} style={{ flexShrink: 1 }}>
+              {company.name}
+            </Text>
+            <Icon name="chevron-down" color="onHeader" size={16} />
+          </Row>
+        </Touchable>
         <HeaderButton isPrimary label={t('home.addNew')} icon="add" onPress={() => setIsAdding(true)} />
       </Row>
       {company.modes.length > 1 && (
@@ -80,6 +91,7 @@ export function HomeHeader() {
         />
       )}
       {isAdding && <QuickAddSheet onClose={() => setIsAdding(false)} />}
+      {isSwitching && <CompanySwitcherSheet onClose={() => setIsSwitching(false)} />}
     </HeaderSurface>
   );
 }

@@ -7,9 +7,10 @@ import { formatContactAddress } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
 import { useSave } from '@/offline/use-save';
-import { usePermission } from '@/stores/membership';
+import { useMember, usePermission } from '@/stores/membership';
 import { SyncBadge } from '@/ui/badge';
 import { HeaderButton } from '@/ui/header/header';
+import { HeaderMenu } from '@/ui/header/header-menu';
 import { HeaderActions, HeaderIdentity } from '@/ui/header/header-parts';
 import { StageArrows } from '@/ui/header/stage-arrows';
 import { IconTile } from '@/ui/icon';
@@ -22,7 +23,10 @@ import { ValueRow } from '@/ui/sections';
 import { OptionSheet } from '@/ui/sheets/option-sheet';
 import { useCommand } from '@/ui/use-command';
 import { ActivityTimeline } from '../activity/activity-timeline';
+import { AttachmentsCard } from '../attachments/attachments-card';
+import { CustomValueRows } from '../custom-fields/custom-inputs';
 import { describeConsent, listContactActions } from '../customers/contact';
+import { useDeleteAction } from '../trash/deletion';
 import { ConvertButton } from './convert-button';
 import { useFollowUpStatus } from './follow-up';
 import { FollowUpSheet } from './follow-up-sheet';
@@ -40,6 +44,7 @@ function LeadFacts({ lead }: { lead: LeadRead }) {
       <ValueRow label={t('fields.email')} value={lead.email} />
       <ValueRow label={t('fields.consentChannels')} value={describeConsent(lead)} />
       <ValueRow label={t('fields.note')} value={lead.note} />
+      <CustomValueRows entity="lead" values={lead.custom} />
     </Card>
   );
 }
@@ -54,6 +59,10 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
   const update = useCommand((payload: LeadUpdate) =>
     save({ type: 'lead.update', recordId: lead.id, payload }, { title: lead.name }),
   );
+  const deleteAction = useDeleteAction('leads', lead, {
+    title: lead.name,
+    isOwn: lead.assigneeId === useMember().userId,
+  });
   const isOpen = OPEN_STAGES.includes(lead.stage);
   const closeSheet = () => setOpenSheet(null);
 
@@ -96,11 +105,14 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
       isTitleInSummary
       title={lead.name}
       actions={
-        <HeaderButton
-          label={t('leads.edit')}
-          icon="create-outline"
-          onPress={() => router.push(`/leads/${lead.id}/edit`)}
-        />
+        <>
+          <HeaderButton
+            label={t('leads.edit')}
+            icon="create-outline"
+            onPress={() => router.push(`/leads/${lead.id}/edit`)}
+          />
+          <HeaderMenu title={lead.name} icon="funnel-outline" actions={[deleteAction]} />
+        </>
       }
       summary={summary}
       footer={<ConvertButton lead={lead} />}
@@ -116,6 +128,7 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
         />
       )}
       <LeadFacts lead={lead} />
+      <AttachmentsCard recordType="lead" recordId={lead.id} />
       <ActivityTimeline recordType="lead" recordId={lead.id} />
       {openSheet === 'followUp' && <FollowUpSheet lead={lead} onClose={closeSheet} />}
       {openSheet === 'assign' && (

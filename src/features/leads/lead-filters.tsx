@@ -4,6 +4,8 @@ import { usePermission } from '@/stores/membership';
 import { ChipGroup, MultiChipGroup } from '@/ui/chips';
 import { Field } from '@/ui/form/field';
 import { FilterSheet, type FilterProps } from '@/ui/sheets/filter-sheet';
+import { CustomInputs } from '../custom-fields/custom-inputs';
+import { useCustomFilterQuery, type CustomValues } from '../custom-fields/values';
 import { listSourceOptions, useAssigneeOptions } from './options';
 import type { LeadQuery } from './queries';
 import { OPEN_STAGES } from './stages';
@@ -13,15 +15,20 @@ export interface LeadFilters {
   sources: LeadSource[];
   /** Empty for any assignee. */
   assigneeId: string;
+  custom: CustomValues;
 }
 
-export const NO_LEAD_FILTERS: LeadFilters = { stage: undefined, sources: [], assigneeId: '' };
+export const NO_LEAD_FILTERS: LeadFilters = { stage: undefined, sources: [], assigneeId: '', custom: {} };
 
 /** With no stage chosen the list has the open leads, but a search also finds won and lost ones. */
-export function buildLeadQuery({ stage, sources, assigneeId }: LeadFilters, searchText: string | undefined): LeadQuery {
+export function useLeadQuery(
+  { stage, sources, assigneeId, custom }: LeadFilters,
+  searchText: string | undefined,
+): LeadQuery {
   const defaultStages = searchText ? undefined : OPEN_STAGES;
   return {
     q: searchText,
+    custom: useCustomFilterQuery('lead', custom),
     stage: stage ? [stage] : defaultStages,
     source: sources.length > 0 ? sources : undefined,
     assigneeId: assigneeId || undefined,
@@ -52,6 +59,7 @@ export function LeadFilterSheet(props: FilterProps<LeadFilters>) {
               />
             </Field>
           )}
+          <CustomInputs entity="lead" values={draft.custom} onChange={(custom) => updateDraft({ custom })} />
         </>
       )}
     </FilterSheet>

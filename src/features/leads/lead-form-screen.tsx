@@ -15,19 +15,24 @@ import { Card } from '@/ui/layout';
 import { goBack, useRouteId } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
+import { CustomFormFields } from '../custom-fields/custom-inputs';
+import { useCustomSchema, type CustomValues } from '../custom-fields/values';
 import { contactShape, getContactFormValues, listChannelOptions, reachableCheck } from '../customers/contact';
 import { listSourceOptions, useAssigneeOptions } from './options';
 import { useLead } from './queries';
 
-const leadSchema = z
-  .object({
-    ...contactShape,
-    source: z.enum(LeadSource),
-    value: optionalMoney,
-    assigneeId: optionalText,
-    nextFollowUp: optionalText,
-  })
-  .check(reachableCheck);
+function useLeadSchema(storedCustomValues: CustomValues | undefined) {
+  return z
+    .object({
+      custom: useCustomSchema('lead', storedCustomValues),
+      ...contactShape,
+      source: z.enum(LeadSource),
+      value: optionalMoney,
+      assigneeId: optionalText,
+      nextFollowUp: optionalText,
+    })
+    .check(reachableCheck);
+}
 
 export function LeadFormScreen({ lead }: { lead?: LeadRead }) {
   const { t } = useTranslation();
@@ -36,7 +41,7 @@ export function LeadFormScreen({ lead }: { lead?: LeadRead }) {
   const assigneeOptions = useAssigneeOptions(t('leads.unassigned'));
   const save = useSave();
   const recordId = useRecordId(lead?.id);
-  const { control, createSubmitHandler, pickChangedFields } = useAppForm(leadSchema, {
+  const { control, createSubmitHandler, pickChangedFields } = useAppForm(useLeadSchema(lead?.custom), {
     ...getContactFormValues(lead),
     source: lead?.source ?? 'manual',
     value: lead?.value ? formatDecimal(lead.value) : '',
@@ -77,7 +82,7 @@ export function LeadFormScreen({ lead }: { lead?: LeadRead }) {
       <CollapsibleCard
         control={control}
         title={t('common.moreDetails')}
-        fieldNames={['email', 'nextFollowUp', 'assigneeId', 'note']}
+        fieldNames={['email', 'nextFollowUp', 'assigneeId', 'note', 'custom']}
         isInitiallyOpen={Boolean(lead)}
       >
         <TextField control={control} name="email" label={t('fields.email')} kind="email" />
@@ -86,6 +91,7 @@ export function LeadFormScreen({ lead }: { lead?: LeadRead }) {
           <SelectField control={control} name="assigneeId" label={t('fields.assigneeId')} options={assigneeOptions} />
         )}
         <TextField control={control} name="note" label={t('fields.note')} kind="multiline" />
+        <CustomFormFields control={control} entity="lead" />
       </CollapsibleCard>
     </FormScreen>
   );

@@ -12,7 +12,7 @@ import { SortSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { useDashboard } from '../dashboard/queries';
 import { LeadCard } from './lead-card';
-import { buildLeadQuery, LeadFilterSheet, NO_LEAD_FILTERS, type LeadFilters } from './lead-filters';
+import { LeadFilterSheet, NO_LEAD_FILTERS, useLeadQuery, type LeadFilters } from './lead-filters';
 import { useLeadList } from './queries';
 
 export function LeadListScreen() {
@@ -22,7 +22,7 @@ export function LeadListScreen() {
   const [sort, setSort] = useState(params.sort ?? 'newest');
   const [filters, setFilters] = useState<LeadFilters>({ ...NO_LEAD_FILTERS, stage: params.stage });
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
-  const leads = useLeadList({ ...buildLeadQuery(filters, search.query), sort });
+  const leads = useLeadList({ ...useLeadQuery(filters, search.query), sort });
   const pipeline = useDashboard().data?.pipeline;
   const isFiltered = !isSameJson(filters, NO_LEAD_FILTERS);
   const addAction = { label: t('leads.add'), onPress: () => router.push('/leads/new') };

@@ -1,7 +1,7 @@
 import { LeadSource } from '@/api/generated';
 import { i18n } from '@/i18n';
 import type { Option } from '@/ui/chips';
-import { useMembers } from '../team/queries';
+import { useMemberOptions } from '../team/queries';
 
 export function listSourceOptions(): Option<LeadSource>[] {
   return Object.values(LeadSource).map((source) => ({ value: source, label: i18n.t(`leads.sources.${source}`) }));
@@ -9,9 +9,5 @@ export function listSourceOptions(): Option<LeadSource>[] {
 
 /** The members who can be given a lead, after an option with an empty value. */
 export function useAssigneeOptions(emptyLabel: string): Option<string>[] {
-  const assignees = useMembers().data?.filter((member) => member.canOwnLeads) ?? [];
-  return [
-    { value: '', label: emptyLabel },
-    ...assignees.map((member) => ({ value: member.userId, label: member.user.name })),
-  ];
+  return [{ value: '', label: emptyLabel }, ...useMemberOptions('lead_access')];
 }

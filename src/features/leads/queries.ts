@@ -12,6 +12,7 @@ import { useRecord } from '@/offline/use-record';
 import { hasSameFilters, useRecordList } from '@/offline/use-record-list';
 import { prefetchWorkingSet } from '@/offline/working-set';
 import { useCompanyPath, usePermission, type Member } from '@/stores/membership';
+import { mergeCustomValues } from '../custom-fields/values';
 import { findCachedMemberName } from '../team/queries';
 import { OPEN_STAGES } from './stages';
 
@@ -24,8 +25,11 @@ const leadEntity: Entity<LeadRead> = {
   operationIds: ['listLeads', 'getLead'],
   listSearchValues: (lead) => [lead.name, lead.phone, lead.email],
   applyMutation(lead, { mutation, queuedAt }, member) {
-    const previewLead = (newLead: Omit<LeadRead, 'value'> & Pick<LeadUpdate, 'value'>): LeadRead => ({
+    const previewLead = (
+      newLead: Omit<LeadRead, 'value' | 'custom'> & Pick<LeadUpdate, 'value' | 'custom'>,
+    ): LeadRead => ({
       ...newLead,
+      custom: mergeCustomValues(lead?.custom ?? {}, newLead.custom),
       value: newLead.value?.toString(),
       assigneeName: findCachedMemberName(member, newLead.assigneeId),
     });

@@ -3,17 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/lib/text';
 import { useMember } from '@/stores/membership';
 import { ActionGrid } from '@/ui/action-grid';
+import { HeaderButton } from '@/ui/header/header';
 import { Card } from '@/ui/layout';
 import { ScrollScreen } from '@/ui/screens/screen';
 import { SectionLabel } from '@/ui/sections';
-import { SignOutButton } from '../auth/sign-out-button';
 import { listMenuSections } from './menu';
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const member = useMember();
   return (
-    <ScrollScreen title={t('more.title')} subtitle={joinDetails(member.company.name, t(`team.roles.${member.role}`))}>
+    <ScrollScreen
+      actions={
+        <HeaderButton label={t('settings.title')} icon="settings-outline" onPress={() => router.push('/settings')} />
+      }
+      title={t('more.title')}
+      subtitle={joinDetails(member.company.name, t(`team.roles.${member.role}`))}
+    >
       {listMenuSections(member).map(({ titleKey, tone, entries }) => (
         <Card key={titleKey}>
           <SectionLabel title={t(titleKey)} />
@@ -27,7 +33,6 @@ export function MoreScreen() {
           />
         </Card>
       ))}
-      <SignOutButton />
     </ScrollScreen>
   );
 }

@@ -1,26 +1,43 @@
 import type { RecordType } from '@/api/generated';
 import type { IconName } from '@/ui/icon';
 import type { Tone } from '@/ui/theme';
+import { getCategoryLabel } from '../expenses/categories';
+
+export interface RecordReference {
+  recordType: RecordType;
+  recordId: string;
+}
 
 interface RecordTypeInfo {
   icon: IconName;
   tone: Tone;
-  /** The record's screen is `<basePath>/<id>` and its form is `<basePath>/<id>/edit`. */
-  basePath: string;
+  /** The record's screen is `<basePath>/<id>` and its form is `<basePath>/<id>/edit`. Some types have neither. */
+  basePath?: string;
 }
 
 export const RECORD_TYPES: Record<RecordType, RecordTypeInfo> = {
+  attachment: { icon: 'attach', tone: 'info' },
+  company: { icon: 'business', tone: 'info' },
+  custom_field: { icon: 'options', tone: 'insurance' },
   customer: { icon: 'person', tone: 'rental', basePath: '/customers' },
   expense: { icon: 'card', tone: 'insurance', basePath: '/expenses' },
+  invitation: { icon: 'mail', tone: 'info' },
   invoice: { icon: 'receipt', tone: 'warning', basePath: '/invoices' },
   lead: { icon: 'funnel', tone: 'info', basePath: '/leads' },
+  member: { icon: 'people', tone: 'rental' },
   payment: { icon: 'wallet', tone: 'success', basePath: '/payments' },
 };
 
-export function getRecordPath(recordType: RecordType, id: string): string {
-  return `${RECORD_TYPES[recordType].basePath}/${id}`;
-}
-
 export function isRecordType(name: string): name is RecordType {
   return Object.hasOwn(RECORD_TYPES, name);
+}
+
+export function getRecordPath({ recordType, recordId }: RecordReference): string | undefined {
+  const { basePath } = RECORD_TYPES[recordType];
+  return basePath && `${basePath}/${recordId}`;
+}
+
+/** The server titles an expense with its category, which the app translates. */
+export function formatRecordTitle({ recordType, title }: { recordType: RecordType; title: string | null }): string {
+  return recordType === 'expense' ? getCategoryLabel(title ?? '') : (title ?? '');
 }

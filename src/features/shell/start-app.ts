@@ -28,7 +28,7 @@ export function startBackgroundWork(services: DeviceServices): () => void {
     persistSession(services.tokenStorage),
     identifyCrashReports(services.crashReporter),
     monitorConnectivity(),
-    manageUserData(),
+    manageUserData(services.files),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -4,6 +4,7 @@ import { reloadAccount } from '@/api/session';
 import { useIsOnline } from '@/stores/connection';
 import { useMember, type Member } from '@/stores/membership';
 import { prefetchUnpaidInvoices } from '../billing/queries';
+import { prefetchCustomFields } from '../custom-fields/queries';
 import { prefetchCustomerDirectory } from '../customers/directory';
 import { prefetchMonthExpenses } from '../expenses/queries';
 import { prefetchOpenLeads } from '../leads/queries';
@@ -14,6 +15,7 @@ const REFRESH_INTERVAL_MS = 60_000;
 /** Each of these downloads only when its data is stale, and only what the member may see. */
 const PREFETCH_FUNCTIONS: ((member: Member) => Promise<void>)[] = [
   prefetchCustomerDirectory,
+  prefetchCustomFields,
   prefetchMembers,
   prefetchMonthExpenses,
   prefetchOpenLeads,

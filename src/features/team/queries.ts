@@ -1,11 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
-import { listMembers, listMembersQueryKey, type MemberRead } from '@/api/generated';
+import { listMembers, listMembersQueryKey, type MemberRead, type Permission } from '@/api/generated';
 import { queryClient } from '@/api/query-client';
 import { useRead, type ReadState } from '@/offline/read-state';
-import { fetchAllPages } from '@/offline/working-set';
+import { fetchAllPages, prefetchRead } from '@/offline/working-set';
 import { useMember, type Member } from '@/stores/membership';
-
-const MEMBERS_STALE_TIME_MS = 10 * 60_000;
+import type { Option } from '@/ui/chips';
 
 function getMembersOptions({ companyId }: Member) {
   return queryOptions({
@@ -19,8 +18,16 @@ export function useMembers(): ReadState<MemberRead[]> {
   return useRead(getMembersOptions(useMember()));
 }
 
-export async function prefetchMembers(member: Member): Promise<void> {
-  await queryClient.query({ ...getMembersOptions(member), staleTime: MEMBERS_STALE_TIME_MS });
+/** The active members, with `permission` if one is given. Each option's value is a user id. */
+export function useMemberOptions(permission?: Permission): Option<string>[] {
+  const members = useMembers().data?.filter(
+    ({ active, permissions }) => active && (!permission || permissions.includes(permission)),
+  );
+  return members?.map((member) => ({ value: member.userId, label: member.user.name })) ?? [];
+}
+
+export function prefetchMembers(member: Member): Promise<void> {
+  return prefetchRead(getMembersOptions(member));
 }
 
 export function findCachedMemberName(member: Member, userId: string | null | undefined): string | undefined {

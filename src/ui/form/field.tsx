@@ -1,4 +1,4 @@
-import { createContext, use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { createContext, use, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import type { Control, FieldError, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,14 +36,20 @@ interface FieldProps {
   grow?: boolean;
   /** Takes the form's field ref where there is no text input to focus, so that an error scrolls into view. */
   focusRef?: Ref<{ focus: () => void }>;
+  /** Set for a field that the form cannot focus, because it is one of several inside a single form value. */
+  scrollsToError?: boolean;
   children: ReactNode;
 }
 
 /** A label above a control, and its error or hint below. */
-export function Field({ label, hint, error, grow, focusRef, children }: FieldProps) {
+export function Field({ label, hint, error, grow, focusRef, scrollsToError, children }: FieldProps) {
   const viewRef = useRef<View>(null);
   const scrollToView = use(ScrollToViewContext);
   useImperativeHandle(focusRef, () => ({ focus: () => viewRef.current && scrollToView?.(viewRef.current) }));
+  const needsScroll = scrollsToError && error !== undefined;
+  useEffect(() => {
+    if (needsScroll && viewRef.current) scrollToView?.(viewRef.current);
+  }, [needsScroll, scrollToView]);
   return (
     <View ref={viewRef} collapsable={false} style={[styles.field, grow && styles.grow]}>
       <Text size={13} weight="medium" color="muted">

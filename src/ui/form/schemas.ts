@@ -18,6 +18,10 @@ export function createTextSchema(parseText: (text: string) => string | null, err
     });
 }
 
+export function createPatternSchema(pattern: RegExp, errorCode: string): TextSchema<string> {
+  return createTextSchema((text) => (pattern.test(text) ? text : null), errorCode);
+}
+
 /** Makes blank text valid, with the value `blankValue`. */
 export function allowBlank<Blank extends string | null>(
   schema: TextSchema<string>,

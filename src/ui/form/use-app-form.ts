@@ -36,7 +36,7 @@ export function useAppForm<Values extends FieldValues, Output>(
   function showFailure(error: unknown) {
     if (error instanceof Error && !isRequestError(error)) crashReporter.recordError(error);
     const fieldErrors = Object.entries(getErrorBody(error)?.fields ?? {}).filter(
-      ([path]) => get(form.getValues(), path) !== undefined,
+      ([path]) => path.startsWith('custom.') || get(form.getValues(), path) !== undefined,
     );
     fieldErrors.forEach(([path, code], index) =>
       form.setError(path as FieldPath<Values>, { type: 'server', message: code }, { shouldFocus: index === 0 }),

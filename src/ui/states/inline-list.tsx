@@ -10,14 +10,20 @@ import { ListSkeleton } from './skeleton';
 interface InlineListProps<Item> {
   list: ListState<Item>;
   emptyState: ReactNode;
+  skeleton?: ReactNode;
   children: (items: Item[]) => ReactNode;
 }
 
 /** A paged list inside a detail screen, which scrolls as a whole. */
-export function InlineList<Item>({ list, emptyState, children }: InlineListProps<Item>) {
+export function InlineList<Item>({
+  list,
+  emptyState,
+  skeleton = <ListSkeleton rowCount={2} />,
+  children,
+}: InlineListProps<Item>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!list.data) return <ReadFallback state={list} skeleton={<ListSkeleton rowCount={2} />} />;
+  if (!list.data) return <ReadFallback state={list} skeleton={skeleton} />;
   if (list.data.length === 0) return emptyState;
   return (
     <Column gap={8}>

@@ -37,7 +37,7 @@ function InvoiceFormScreen({ draft, customer }: { draft?: InvoiceRead; customer?
     placeOfSupply: draft?.placeOfSupply ?? customer?.stateCode ?? company.stateCode,
     lines: draft?.lines.map(convertStoredLine) ?? [],
     notes: draft?.notes ?? '',
-    terms: draft?.terms ?? '',
+    terms: (draft ? draft.terms : company.defaultTerms) ?? '',
   });
 
   function saveDraft(payload: z.output<typeof invoiceSchema>): Promise<SaveResult> {

@@ -4,8 +4,8 @@ import { formatDecimal, isZero } from '@/lib/money';
 import {
   allowBlank,
   createDecimalSchema,
+  createPatternSchema,
   createRequiredText,
-  createTextSchema,
   money,
   moneyOrZero,
   optionalLongText,
@@ -19,10 +19,7 @@ const MAX_LINE_COUNT = 2000;
 export const lineSchema = z
   .object({
     desc: createRequiredText(500),
-    hsnSac: allowBlank(
-      createTextSchema((text) => (/^\d{2,8}$/.test(text) ? text : null), 'hsn_invalid'),
-      null,
-    ),
+    hsnSac: allowBlank(createPatternSchema(/^\d{2,8}$/, 'hsn_invalid'), null),
     qty: createDecimalSchema({ decimalPlaces: 3, min: '0.001', max: '999999999' }, 'quantity_invalid'),
     rate: money,
     discount: moneyOrZero,

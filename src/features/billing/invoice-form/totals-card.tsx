@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatExactMoney, isZero } from '@/lib/money';
-import { useCompany } from '@/stores/membership';
+import { useCompany, usePermission } from '@/stores/membership';
+import { LinkButton } from '@/ui/button';
 import { Card, Divider, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -15,6 +17,7 @@ export function TotalsCard({ form: { control } }: { form: InvoiceForm }) {
   const { gstin, stateCode, roundsTotal } = useCompany();
   const [lines, placeOfSupply] = useWatch({ control, name: ['lines', 'placeOfSupply'] });
   const totals = calculateTotals(lines, { isIntraState: placeOfSupply === stateCode, roundsTotal });
+  const canEditCompany = usePermission('company_manage');
   const needsGstin = !gstin && lines.some((line) => !isZero(line.gstPct));
   return (
     <Card gap={9} style={{ borderColor: useTheme().colors.accentBorder }}>
@@ -28,7 +31,13 @@ export function TotalsCard({ form: { control } }: { form: InvoiceForm }) {
           {formatExactMoney(totals.total)}
         </Text>
       </Row>
-      {needsGstin && <Notice tone="warning" text={t('billing.gstinNeeded')} />}
+      {needsGstin && (
+        <Notice tone="warning" text={t('billing.gstinNeeded')}>
+          {canEditCompany && (
+            <LinkButton label={t('billing.addGstin')} onPress={() => router.push('/settings/business')} />
+          )}
+        </Notice>
+      )}
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import { ValueRow } from '@/ui/sections';
 import { ConfirmSheet } from '@/ui/sheets/confirm-sheet';
 import { useCommand } from '@/ui/use-command';
 import { ActivityTimeline } from '../../activity/activity-timeline';
+import { AttachmentsCard } from '../../attachments/attachments-card';
 import { usePayment } from '../queries';
 import { PaymentBadge } from './payment-row';
 
@@ -80,6 +81,7 @@ function PaymentDetail({ payment }: { payment: Synced<PaymentRead> }) {
           value={!isZero(payment.tdsAmount) && formatExactMoney(payment.tdsAmount)}
         />
       </Card>
+      <AttachmentsCard recordType="payment" recordId={payment.id} canAttach={usePermission('payment_create')} />
       <ActivityTimeline recordType="payment" recordId={payment.id} />
     </DetailScreen>
   );

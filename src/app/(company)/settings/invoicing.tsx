@@ -1,0 +1,1 @@
+export { InvoiceSettingsScreen as default } from '@/features/settings/invoice-settings-screen';

@@ -1,0 +1,73 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { PermissionDeniedError, type FileService, type LocalFile } from './files';
+
+const IMAGE_OPTIONS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 0.8,
+  // Converts HEIC, which the server and many recipients cannot read.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+function describeFile(uri: string, name: string | null | undefined, type = 'application/octet-stream'): LocalFile {
+  const file = new File(uri);
+  return { uri, name: name ?? file.name, type, byteCount: file.size };
+}
+
+async function pickImage(source: 'camera' | 'gallery'): Promise<LocalFile | null> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
+    throw new PermissionDeniedError('Camera permission was denied');
+  const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const asset = (await launchPicker(IMAGE_OPTIONS)).assets?.[0];
+  return asset ? describeFile(asset.uri, asset.fileName, asset.mimeType) : null;
+}
+
+async function pickDocument(): Promise<LocalFile | null> {
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  return asset ? describeFile(asset.uri, asset.name, asset.mimeType) : null;
+}
+
+function openDirectory(parent: Directory, name: string): Directory {
+  const directory = new Directory(parent, name);
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+function getRetainedFile(key: string): File {
+  return new File(openDirectory(Paths.document, 'uploads'), key);
+}
+
+export const nativeFiles: FileService = {
+  pickFile: (source) => (source === 'document' ? pickDocument() : pickImage(source)),
+  retainFile: (key, { uri }) => new File(uri).copy(getRetainedFile(key)),
+  async findRetainedUri(key) {
+    const file = getRetainedFile(key);
+    return file.exists ? file.uri : null;
+  },
+  async releaseFile(key) {
+    const file = getRetainedFile(key);
+    if (file.exists) file.delete();
+  },
+  async buildFormData({ uri, name, type }, fields = {}) {
+    const formData = new FormData();
+    Object.entries(fields).forEach(([fieldName, value]) => formData.append(fieldName, value));
+    // React Native streams a part of this shape from its URI. The DOM types do not know it.
+    formData.append('file', { uri, name, type } as unknown as Blob);
+    return formData;
+  },
+  async shareContent({ name, type, content }) {
+    // A document number has slashes, which a file name cannot.
+    const file = new File(openDirectory(Paths.cache, 'sharing'), name.replace(/[/\\:*?"<>|%#]/g, '-'));
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType: type });
+  },
+};

@@ -1,0 +1,111 @@
+import { readFileSync } from 'node:fs';
+import { createCompany, PASSWORD, type ApiUser } from '../support/api-user';
+import {
+  expectNoText,
+  expectOnServer,
+  expectText,
+  fillFields,
+  launchApp,
+  pressControl,
+  restartApp,
+  setSwitch,
+  waitUntilStored,
+} from '../support/app-driver';
+import { waitForCode } from '../support/dev-inbox';
+import { createLocalFile } from '../support/fake-files';
+
+let user: ApiUser;
+
+beforeEach(async () => {
+  user = await createCompany();
+});
+
+test('invoice settings are saved', async () => {
+  await launchApp({ user, path: '/settings/invoicing' });
+
+  await fillFields({ Prefix: 'KA', 'Next number': '42', 'UPI ID': 'kulkarni@example' });
+  await pressControl('40%', 'checkbox');
+  await pressControl('Save');
+
+  await expectOnServer(() => user.get(''), {
+    invoicePrefix: 'KA',
+    nextInvoiceNo: 42,
+    upiId: 'kulkarni@example',
+    gstRates: expect.arrayContaining(['40.00']),
+  });
+});
+
+test('lowering the next invoice number is refused beside the field', async () => {
+  await user.issueInvoice();
+  await launchApp({ user, path: '/settings/invoicing' });
+
+  await fillFields({ 'Next number': '1' });
+  await pressControl('Save');
+
+  await expectText('The next number can only go up.');
+});
+
+test('a logo is uploaded from the gallery', async () => {
+  const { files } = await launchApp({ user, path: '/settings/business' });
+  files.pickFile.mockResolvedValue(createLocalFile('logo.png', readFileSync('assets/icon.png'), 'image/png'));
+
+  await pressControl(/Add your logo/);
+  await pressControl('Gallery');
+
+  await expectText('Change logo');
+});
+
+test('the email address is verified from the profile', async () => {
+  await launchApp({ user, path: '/settings/profile' });
+  await expectText('Not verified');
+
+  await pressControl(/^Email/);
+  await pressControl('Send code');
+  await fillFields({ '6-digit code': await waitForCode(user.email) });
+  await pressControl('Verify');
+
+  await expectNoText('Not verified');
+});
+
+test('a wrong current password is shown beside the field', async () => {
+  await launchApp({ user, path: '/settings/profile' });
+
+  await pressControl(/^Password/);
+  await fillFields({ 'Current password': 'incorrect', 'New password': 'new password' });
+  await pressControl('Save password');
+
+  await expectText('This password is not right.');
+});
+
+test('deleting the account returns to sign-in', async () => {
+  await launchApp({ user, path: '/settings/profile' });
+
+  await pressControl('Delete my account');
+  await fillFields({ 'Current password': PASSWORD });
+  await pressControl('Delete for ever');
+
+  await expectText('Forgot password?');
+});
+
+test('with the app lock on, a restart hides the app until the user authenticates', async () => {
+  const services = await launchApp({ user, path: '/settings' });
+  await setSwitch('App lock', true);
+  await waitUntilStored('isAppLockEnabled\\":true');
+  services.biometrics.authenticate.mockResolvedValueOnce(false);
+
+  await restartApp(services);
+  await expectText('Triveni is locked');
+  await expectNoText('Kulkarni Associates');
+  await pressControl('Unlock Triveni');
+
+  await expectText('Kulkarni Associates');
+});
+
+test('the audit log says who changed what', async () => {
+  const lead = await user.post('leads', { name: 'Rohan Mehta', phone: '9000000001' });
+  await user.request('PATCH', `leads/${lead.id}`, { stage: 'proposal' });
+
+  await launchApp({ user, path: '/settings/audit-log' });
+
+  await expectText('Lead changed', 'Rohan Mehta · Asha Kulkarni', 'Stage: New → Proposal');
+});

@@ -1,0 +1,28 @@
+import { signUp } from '../../../support/api-user';
+import { locateRecord, type Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  { name: 'settings', path: '/settings' },
+  { name: 'settings-profile', path: '/settings/profile' },
+  { name: 'settings-delete-account', path: '/settings/profile', prepare: (app) => app.press('Delete my account') },
+  { name: 'settings-business', path: '/settings/business' },
+  { name: 'settings-invoicing', path: '/settings/invoicing' },
+  { name: 'settings-team', path: '/settings/team' },
+  { name: 'settings-member', path: '/settings/team', prepare: (app) => app.press(/Vikram Joshi/) },
+  { name: 'settings-invite', path: '/settings/invite' },
+  { name: 'settings-join', path: '/', getUser: signUp, prepare: (app) => app.press('Join a team') },
+  { name: 'settings-companies', path: '/', prepare: (app) => app.press(/Switch company/) },
+  { name: 'settings-custom-fields', path: '/settings/custom-fields', hasDataStates: true },
+  {
+    name: 'settings-custom-field-sheet',
+    path: '/settings/custom-fields',
+    prepare: (app) => app.press(/^Interested in/),
+  },
+  { name: 'settings-audit-log', path: '/settings/audit-log', hasDataStates: true },
+  { name: 'settings-trash', path: '/settings/trash', hasDataStates: true },
+  {
+    name: 'settings-file-picker',
+    path: locateRecord('leads?q=rohan', '/leads/:id'),
+    prepare: (app) => app.press('Add a file'),
+  },
+];
