@@ -6,14 +6,18 @@ from pathlib import Path
 from fastapi import APIRouter, Depends, Request
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, FileSystemLoader
+from sqlalchemy import select
 
 from dev.environment import DevEnvironment
 from dev.gateways import AdjustableClock
 from dev.inbox import Inbox, InboxMessage
 from triveni.celery_app import SCHEDULED_JOBS
+from triveni.companies.models import Company
 from triveni.core.errors import NotFoundError
 from triveni.core.schemas import Instant, Schema
-from triveni.runtime.dependencies import RuntimeDep
+from triveni.messaging.callbacks import apply_event
+from triveni.messaging.schemas import InboundCallback
+from triveni.runtime.dependencies import ContextDep, RuntimeDep
 
 LOOPBACK_HOSTS = {"127.0.0.1", "::1", "localhost"}
 
@@ -37,8 +41,13 @@ def create_controls_router(environment: DevEnvironment) -> APIRouter:
     inbox = Inbox(environment)
 
     @router.get("/inbox", response_class=HTMLResponse)
-    def render_inbox() -> str:
-        return templates.get_template("inbox.html").render(messages=inbox.list_messages()[:200])
+    def render_inbox(context: ContextDep) -> str:
+        companies = context.session.scalars(select(Company).order_by(Company.created_at)).all()
+        return templates.get_template("inbox.html").render(messages=inbox.list_messages()[:200], companies=companies)
+
+    @router.post("/inbound", status_code=204)
+    def simulate_inbound_message(context: ContextDep, event: InboundCallback) -> None:
+        apply_event(context, event)
 
     @router.get("/messages")
     def list_messages(to: str | None = None) -> list[InboxMessage]:

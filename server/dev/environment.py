@@ -50,5 +50,8 @@ class DevEnvironment(BaseSettings):
             smtp_username=None,
             smtp_password=None,
             smtp_sender="no-reply@example.com",
+            # The URL marks chat and SMS as connected. The fake messenger makes no request to it.
+            messenger_url="fake://dev-inbox",
+            messenger_secret=self.load_secret_key(),
             auth_limit_per_address="10000/minute",
         )

@@ -1,10 +1,12 @@
 import datetime as dt
+from uuid import UUID
 
 from dev.environment import DevEnvironment
+from dev.fake_messenger import FakeMessenger
 from dev.inbox import Inbox, InboxMessage
-from triveni.core.channels import Channel
 from triveni.gateways.file_storage import UrlFileStorage
-from triveni.gateways.protocols import Gateways
+from triveni.gateways.protocols import Gateways, PushPayload, PushToken
+from triveni.gateways.signed_http import SignedHttpClient
 from triveni.gateways.smtp_mailer import SmtpMailer
 
 
@@ -24,20 +26,28 @@ class AdjustableClock:
         temporary_path.replace(self.offset_path)
 
 
-class FakeMessenger:
+class FakePushGateway:
+    """Logs to the dev inbox. The app's dev entry shows each notification as a local one."""
+
     def __init__(self, inbox: Inbox) -> None:
         self.inbox = inbox
 
-    def send(self, channel: Channel, to: str, body: str) -> str:
-        message = InboxMessage(channel=channel, to=to, body=body)
-        self.inbox.add_message(message)
-        return message.provider_id
+    def register(self, token: PushToken) -> None:
+        self.inbox.add_message(InboxMessage(channel="push", to=str(token.user_id), body="Device registered"))
+
+    def notify(self, user_id: UUID, payload: PushPayload) -> None:
+        self.inbox.add_message(InboxMessage(channel="push", to=str(user_id), subject=payload.title, body=payload.body))
 
 
 def build_dev_gateways(environment: DevEnvironment) -> Gateways:
+    settings, inbox = environment.build_settings(), Inbox(environment)
+    callback_client = SignedHttpClient(
+        f"http://127.0.0.1:{environment.api_port}/gateway/messenger", environment.load_secret_key()
+    )
     return Gateways(
         clock=AdjustableClock(environment),
-        mailer=SmtpMailer(environment.build_settings()),
-        file_storage=UrlFileStorage(environment.build_settings().file_storage_url),
-        messenger=FakeMessenger(Inbox(environment)),
+        file_storage=UrlFileStorage(settings.file_storage_url),
+        mailer=SmtpMailer(settings),
+        messenger=FakeMessenger(inbox, callback_client),
+        push=FakePushGateway(inbox),
     )

@@ -7,12 +7,38 @@
     <style>
       body { font: 15px system-ui; color: #0f172a; background: #f8fafc; max-width: 44rem; margin: 2rem auto; padding: 0 1rem; }
       article { background: #fff; border: 1px solid #e2e8f0; border-radius: 16px; padding: 14px; margin: 8px 0; }
+      form { display: grid; gap: 8px; }
+      input, select, button { font: inherit; padding: 8px; }
       small { color: #5b6b82; }
       p { white-space: pre-wrap; margin: 6px 0 0; }
     </style>
   </head>
   <body>
     <h1>Dev inbox</h1>
+    <article>
+      <form id="inbound">
+        <strong>Simulate an incoming message</strong>
+        <select name="companyId" aria-label="Company">
+          {% for company in companies %}<option value="{{ company.id }}">{{ company.name }}</option>{% endfor %}
+        </select>
+        <select name="channel" aria-label="Channel"><option>chat</option><option>sms</option><option>email</option></select>
+        <input name="from" required placeholder="Phone or email" aria-label="Phone or email" />
+        <input name="senderName" placeholder="Name (optional)" aria-label="Name" />
+        <input name="body" required placeholder="Message, STOP or START" aria-label="Message" />
+        <button>Receive</button>
+        <output></output>
+        <small>An unknown sender becomes a lead. To simulate a failure, send a message from the app that contains #fail.</small>
+      </form>
+    </article>
+    <script>
+      const form = document.getElementById('inbound');
+      form.onsubmit = async (event) => {
+        event.preventDefault();
+        const body = JSON.stringify({ type: 'inbound', providerId: crypto.randomUUID(), ...Object.fromEntries(new FormData(form)) });
+        const response = await fetch('inbound', { method: 'POST', headers: { 'Content-Type': 'application/json' }, body });
+        form.querySelector('output').textContent = response.ok ? 'Received.' : (await response.json()).message;
+      };
+    </script>
     {% for message in messages %}
     <article>
       <small>{{ message.channel }} to {{ message.to }} · {{ message.sent_at.strftime("%d %b %H:%M:%S UTC") }}</small>

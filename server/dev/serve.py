@@ -15,7 +15,7 @@ from dev.smtp_sink import run_smtp_sink
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
-def build_commands(environment: DevEnvironment, reloads: bool) -> list[list[str]]:
+def build_commands(environment: DevEnvironment, reloads: bool) -> dict[str, list[str]]:
     api = ["uvicorn", "dev.api:create_dev_api", "--factory", "--log-level=warning", "--timeout-keep-alive=75"]
     api += [f"--host={environment.api_host}", f"--port={environment.api_port}"]
     if reloads:
@@ -23,7 +23,8 @@ def build_commands(environment: DevEnvironment, reloads: bool) -> list[list[str]
     celery = ["celery", "--quiet", "--app=dev.worker"]
     worker = [*celery, "worker", "--pool=threads", "--concurrency=4", "--without-mingle", "--without-gossip"]
     beat = [*celery, "beat", f"--schedule={environment.get_state_path('beat_schedule')}"]
-    return [[sys.executable, "-m", *arguments] for arguments in (api, worker, beat)]
+    python = [sys.executable, "-m"]
+    return {"api": python + api, "worker": python + worker, "beat": python + beat}
 
 
 def stop_processes(processes: list[subprocess.Popen[bytes]]) -> None:
@@ -46,7 +47,7 @@ def run_stack(environment: DevEnvironment, reloads: bool) -> None:
     with run_smtp_sink(environment):
         processes = [
             subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=variables)
-            for command in build_commands(environment, reloads)
+            for command in build_commands(environment, reloads).values()
         ]
         try:
             while not stop_requested.wait(timeout=0.5):

@@ -18,6 +18,9 @@ from triveni.dashboard.router import router as dashboard_router
 from triveni.expenses.router import router as expenses_router
 from triveni.gateways.protocols import Gateways
 from triveni.leads.router import router as leads_router
+from triveni.messaging.router import router as messaging_router
+from triveni.notifications.router import router as notifications_router
+from triveni.realtime.router import router as realtime_router
 from triveni.runtime.resources import Runtime
 from triveni.soft_deletion.router import router as soft_deletion_router
 from triveni.sync.router import router as sync_router
@@ -35,6 +38,9 @@ ROUTERS = [
     leads_router,
     attachments_router,
     custom_fields_router,
+    messaging_router,
+    notifications_router,
+    realtime_router,
     sync_router,
     team_router,
     # Last, because its `/{collection}/{id}` routes match any path.

@@ -9,6 +9,8 @@ from triveni.attachments import jobs as attachments_jobs
 from triveni.auth import jobs as auth_jobs
 from triveni.core.settings import Settings
 from triveni.gateways.protocols import Gateways
+from triveni.messaging import jobs as messaging_jobs
+from triveni.notifications import jobs as notifications_jobs
 from triveni.runtime.broker import RUN_JOB_TASK
 from triveni.runtime.job_runner import JobHandler, run_job, sweep_outbox
 from triveni.runtime.resources import Runtime
@@ -28,6 +30,8 @@ class ScheduledJob(NamedTuple):
 JOB_HANDLERS: dict[str, JobHandler] = {
     **attachments_jobs.JOB_HANDLERS,
     **auth_jobs.JOB_HANDLERS,
+    **messaging_jobs.JOB_HANDLERS,
+    **notifications_jobs.JOB_HANDLERS,
     **team_jobs.JOB_HANDLERS,
 }
 

@@ -6,6 +6,7 @@ from dev.demo.billing import load_billing
 from dev.demo.customers import load_customers
 from dev.demo.expenses import load_expenses
 from dev.demo.leads import load_leads
+from dev.demo.messages import load_messages
 from dev.demo.settings import load_settings
 from dev.demo.team import create_demo_team, get_demo_email
 from dev.demo.trash import load_trash
@@ -21,6 +22,7 @@ LOADERS = [
     load_leads,
     load_billing,
     load_expenses,
+    load_messages,
     load_trash,
 ]
 

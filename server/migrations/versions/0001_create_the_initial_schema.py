@@ -87,6 +87,9 @@ def create_tables() -> None:
         sa.Column("bank_ifsc", sa.Text(), nullable=True),
         sa.Column("upi_id", sa.Text(), nullable=True),
         sa.Column("default_terms", sa.Text(), nullable=True),
+        sa.Column("message_language", sa.Text(), nullable=False),
+        sa.Column("sms_sender_id", sa.Text(), nullable=True),
+        sa.Column("dlt_entity_id", sa.Text(), nullable=True),
         sa.Column("logo_png", sa.LargeBinary(), nullable=True),
         sa.Column("limits_agent_customers", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -109,19 +112,20 @@ def create_tables() -> None:
         "activities",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "action",
             sa.Enum(
-                "created",
-                "updated",
-                "converted",
-                "issued",
                 "cancelled",
-                "reversed",
+                "converted",
+                "created",
                 "deleted",
+                "issued",
+                "messaged",
                 "restored",
+                "reversed",
+                "updated",
                 name="action",
                 native_enum=False,
                 length=40,
@@ -141,6 +145,7 @@ def create_tables() -> None:
                 "lead",
                 "member",
                 "payment",
+                "template",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -164,6 +169,7 @@ def create_tables() -> None:
                 "lead",
                 "member",
                 "payment",
+                "template",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -211,6 +217,7 @@ def create_tables() -> None:
                 "lead",
                 "member",
                 "payment",
+                "template",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -275,7 +282,6 @@ def create_tables() -> None:
         sa.Column("city", sa.Text(), nullable=True),
         sa.Column("dob", sa.Date(), nullable=True),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "search_text",
             sa.Text(),
@@ -288,18 +294,27 @@ def create_tables() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("chat_id", sa.Text(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("consents", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("sort_name", sa.Text(), sa.Computed("lower(name)", persisted=True), nullable=False),
         sa.Column("custom", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name=op.f("ck_customers_reachable")),
+        sa.CheckConstraint("num_nonnulls(phone, email, chat_id) > 0", name=op.f("ck_customers_reachable")),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_customers_company_id")),
         sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_customers_created_by_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
         sa.UniqueConstraint("id", "company_id", name=op.f("uq_customers_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_chat_id"),
+        "customers",
+        ["company_id", "chat_id"],
+        unique=False,
+        postgresql_where=sa.text("chat_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_customers_company_id_created_at_id"), "customers", ["company_id", "created_at", "id"], unique=False
@@ -313,6 +328,13 @@ def create_tables() -> None:
         ["company_id", "deleted_at"],
         unique=False,
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_email"),
+        "customers",
+        ["company_id", "email"],
+        unique=False,
+        postgresql_where=sa.text("email IS NOT NULL"),
     )
     op.create_index(op.f("ix_customers_company_id_phone"), "customers", ["company_id", "phone"], unique=False)
     op.create_index(
@@ -447,6 +469,162 @@ def create_tables() -> None:
         sa.UniqueConstraint("user_id", "company_id", name=op.f("uq_memberships_user_id_company_id")),
     )
     op.create_index(op.f("ix_memberships_company_id"), "memberships", ["company_id"], unique=False)
+    op.create_table(
+        "message_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "general",
+                "invoice",
+                "payment_reminder",
+                "renewal",
+                "premium",
+                "birthday",
+                name="templatepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("chat_template_name", sa.Text(), nullable=True),
+        sa.Column("dlt_template_id", sa.Text(), nullable=True),
+        sa.Column("is_built_in", sa.Boolean(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_message_templates_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_message_templates_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_templates")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_message_templates_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_message_templates_company_id_name_id"), "message_templates", ["company_id", "name", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_message_templates_company_id_purpose_language"),
+        "message_templates",
+        ["company_id", "purpose", "language"],
+        unique=True,
+        postgresql_where=sa.text("is_built_in"),
+    )
+    op.create_table(
+        "muted_notifications",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "lead_assigned",
+                "message_failed",
+                "message_received",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_muted_notifications_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_muted_notifications_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "company_id", "kind", name=op.f("pk_muted_notifications")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "lead_assigned",
+                "message_failed",
+                "message_received",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "attachment",
+                "company",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "lead",
+                "member",
+                "payment",
+                "template",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_notifications_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_notifications_created_by_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("user_id", "deduplication_key", name=op.f("uq_notifications_user_id_deduplication_key")),
+    )
+    op.create_index(op.f("ix_notifications_record_id"), "notifications", ["record_id"], unique=False)
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id", "company_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_company_id_created_at_id"),
+        "notifications",
+        ["user_id", "company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "opt_outs",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel", sa.Enum("chat", "email", "sms", name="channel", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_opt_outs_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "channel", "address", name=op.f("pk_opt_outs")),
+    )
+    op.create_table(
+        "push_devices",
+        sa.Column("device_session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_push_devices_device_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_push_devices_user_id")),
+        sa.PrimaryKeyConstraint("device_session_id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
     op.create_table(
         "invoices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -589,14 +767,16 @@ def create_tables() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("chat_id", sa.Text(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("consents", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("sort_name", sa.Text(), sa.Computed("lower(name)", persisted=True), nullable=False),
         sa.Column("custom", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name=op.f("ck_leads_reachable")),
+        sa.CheckConstraint("num_nonnulls(phone, email, chat_id) > 0", name=op.f("ck_leads_reachable")),
         sa.ForeignKeyConstraint(
             ["assignee_id", "company_id"],
             ["memberships.user_id", "memberships.company_id"],
@@ -620,6 +800,13 @@ def create_tables() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_leads_company_id_chat_id"),
+        "leads",
+        ["company_id", "chat_id"],
+        unique=False,
+        postgresql_where=sa.text("chat_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_leads_company_id_created_at_id"), "leads", ["company_id", "created_at", "id"], unique=False
     )
     op.create_index(
@@ -629,6 +816,14 @@ def create_tables() -> None:
         unique=False,
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
+    op.create_index(
+        op.f("ix_leads_company_id_email"),
+        "leads",
+        ["company_id", "email"],
+        unique=False,
+        postgresql_where=sa.text("email IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_leads_company_id_phone"), "leads", ["company_id", "phone"], unique=False)
     op.create_index(
         op.f("ix_leads_company_id_sort_follow_up_id"), "leads", ["company_id", "sort_follow_up", "id"], unique=False
     )
@@ -675,6 +870,7 @@ def create_tables() -> None:
                 "lead",
                 "member",
                 "payment",
+                "template",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -701,6 +897,41 @@ def create_tables() -> None:
     )
     op.create_index(op.f("ix_ledger_entries_customer_id"), "ledger_entries", ["customer_id"], unique=False)
     op.create_index(op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("num_nonnulls(lead_id, customer_id) = 1", name=op.f("ck_conversations_one_contact")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_conversations_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_conversations_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_conversations_customer_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id", "company_id"],
+            ["leads.id", "leads.company_id"],
+            name=op.f("fk_conversations_lead_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("customer_id", name=op.f("uq_conversations_customer_id")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_conversations_id_company_id")),
+        sa.UniqueConstraint("lead_id", name=op.f("uq_conversations_lead_id")),
+    )
+    op.create_index(
+        op.f("ix_conversations_company_id_last_message_at_id"),
+        "conversations",
+        ["company_id", "last_message_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "invoice_lines",
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
@@ -757,6 +988,134 @@ def create_tables() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "attachment",
+                "company",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "lead",
+                "member",
+                "payment",
+                "template",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel", sa.Enum("chat", "email", "sms", name="channel", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("direction", sa.Enum("in", "out", name="direction", native_enum=False, length=40), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=True),
+        sa.Column("registered_template", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("is_automatic", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued", "sent", "delivered", "read", "failed", name="messagestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "address_invalid",
+                "consent_missing",
+                "gateway_unavailable",
+                "rejected",
+                "template_required",
+                name="failurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("provider_id", sa.Text(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attachment_id", "company_id"],
+            ["attachments.id", "attachments.company_id"],
+            name=op.f("fk_messages_attachment_id_company_id"),
+            ondelete="SET NULL (attachment_id)",
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")),
+        sa.ForeignKeyConstraint(
+            ["conversation_id", "company_id"],
+            ["conversations.id", "conversations.company_id"],
+            name=op.f("fk_messages_conversation_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_messages_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id", "company_id"],
+            ["message_templates.id", "message_templates.company_id"],
+            name=op.f("fk_messages_template_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_messages_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_messages_attachment_id"),
+        "messages",
+        ["attachment_id"],
+        unique=False,
+        postgresql_where=sa.text("attachment_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_company_id_created_at_sequence"),
+        "messages",
+        ["company_id", "created_at", "sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_messages_company_id_updated_at"), "messages", ["company_id", "updated_at"], unique=False)
+    op.create_index(
+        op.f("ix_messages_conversation_id_created_at_sequence"),
+        "messages",
+        ["conversation_id", "created_at", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_record_id"),
+        "messages",
+        ["record_id"],
+        unique=False,
+        postgresql_where=sa.text("record_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["company_id", "conversation_id"],
+        unique=False,
+        postgresql_where=sa.text("direction = 'in' AND status = 'delivered'"),
+    )
+    op.create_index(
+        "uq_messages_inbound",
+        "messages",
+        ["company_id", "provider_id"],
+        unique=True,
+        postgresql_where=sa.text("direction = 'in'"),
+    )
 
 
 def create_ledger_triggers() -> None:

@@ -1,4 +1,5 @@
 import socket
+from uuid import uuid4
 
 import pytest
 from aiosmtpd.controller import Controller
@@ -6,7 +7,7 @@ from aiosmtpd.controller import Controller
 from dev.inbox import Inbox
 from dev.smtp_sink import run_smtp_sink
 from tests.support.server import generate_email
-from triveni.gateways.protocols import PermanentDeliveryError, TemporaryDeliveryError
+from triveni.gateways.protocols import CompanyEnvelope, OutgoingFile, PermanentDeliveryError, TemporaryDeliveryError
 from triveni.gateways.smtp_mailer import SmtpMailer
 
 
@@ -55,3 +56,29 @@ def test_timeout_is_a_temporary_failure(settings):
         pytest.raises(TemporaryDeliveryError, match="Timeout"),
     ):
         send_email(settings, timeout_seconds=0.05)
+
+
+@pytest.mark.parametrize("line_break", ["\r\n", "=?utf-8?q?=0D=0A?="])
+def test_line_break_in_a_company_name_or_subject_adds_no_header(settings, line_break):
+    text = f"Acme {line_break}Bcc: other@example.com"
+    envelope = CompanyEnvelope(message_id=uuid4(), company_id=uuid4(), company_name=text)
+
+    message = SmtpMailer(settings).build_message("sunita@example.com", text, "Hello", envelope)
+
+    assert b"\nBcc:" not in message.as_bytes()
+
+
+def test_company_email_has_its_sender_name_reply_address_and_file(settings):
+    file = OutgoingFile(file_name="बिल.pdf", content_type="application/pdf", content=b"%PDF")
+    envelope = CompanyEnvelope(
+        message_id=uuid4(),
+        company_id=uuid4(),
+        company_name="Acme, Pune",
+        reply_email="office@example.com",
+        attachment=file,
+    )
+
+    message = SmtpMailer(settings).build_message("sunita@example.com", "Bill", "Hello", envelope)
+
+    assert (message["From"], message["Reply-To"]) == ('"Acme, Pune" <no-reply@example.com>', "office@example.com")
+    assert [part.get_filename() for part in message.iter_attachments()] == ["बिल.pdf"]

@@ -20,6 +20,7 @@ class SentMessage(NamedTuple):
     channel: str
     to: str
     body: str
+    envelope: object
 
 
 class RecordingGateway:
@@ -36,11 +37,23 @@ class RecordingGateway:
 
 
 class RecordingMailer(RecordingGateway):
-    def send(self, to, subject, body):
-        self.record_message(SentMessage("email", to, body))
+    def send(self, to, subject, body, envelope=None):
+        self.record_message(SentMessage("email", to, body, envelope))
 
 
 class RecordingMessenger(RecordingGateway):
-    def send(self, channel, to, body):
-        self.record_message(SentMessage(channel, to, body))
+    def send(self, channel, to, body, envelope=None):
+        self.record_message(SentMessage(channel, to, body, envelope))
         return f"provider-{len(self.messages)}"
+
+
+class RecordingPushGateway:
+    def __init__(self):
+        self.tokens = []
+        self.payloads = []
+
+    def register(self, token):
+        self.tokens.append(token)
+
+    def notify(self, user_id, payload):
+        self.payloads.append(payload)

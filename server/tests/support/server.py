@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
 
-from tests.support.gateways import FrozenClock, RecordingMailer, RecordingMessenger
+from tests.support.gateways import FrozenClock, RecordingMailer, RecordingMessenger, RecordingPushGateway
 from tests.support.member import Member, read_json
 from triveni.celery_app import JOB_HANDLERS
 from triveni.companies.memberships import add_membership
@@ -27,6 +27,7 @@ def build_test_gateways(environment):
         clock=FrozenClock(),
         mailer=RecordingMailer(),
         messenger=RecordingMessenger(),
+        push=RecordingPushGateway(),
         file_storage=UrlFileStorage(environment.build_settings().file_storage_url),
     )
 
@@ -51,6 +52,7 @@ class Server:
         self.clock = runtime.gateways.clock
         self.mailer = runtime.gateways.mailer
         self.messenger = runtime.gateways.messenger
+        self.push = runtime.gateways.push
         client.app.state.runtime = runtime
 
     @property

@@ -14,14 +14,15 @@ from triveni.records.models import RecordType
 
 
 class Action(StrEnum):
-    CREATED = auto()
-    UPDATED = auto()
-    CONVERTED = auto()
-    ISSUED = auto()
     CANCELLED = auto()
-    REVERSED = auto()
+    CONVERTED = auto()
+    CREATED = auto()
     DELETED = auto()
+    ISSUED = auto()
+    MESSAGED = auto()
     RESTORED = auto()
+    REVERSED = auto()
+    UPDATED = auto()
 
 
 class Activity(Base):
@@ -37,7 +38,8 @@ class Activity(Base):
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
-    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # None for what a job or callback did.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[dt.datetime]
     action: Mapped[Action]
     record_type: Mapped[RecordType]
@@ -52,4 +54,4 @@ class Activity(Base):
     parent_id: Mapped[UUID | None]
     customer_id: Mapped[UUID | None]
 
-    actor_name: Mapped[str] = column_property(select(User.name).where(User.id == actor_id).scalar_subquery())
+    actor_name: Mapped[str | None] = column_property(select(User.name).where(User.id == actor_id).scalar_subquery())

@@ -26,8 +26,8 @@ class FieldChange(Schema):
 class ActivityRead(Schema):
     id: int
     created_at: dt.datetime
-    actor_id: UUID
-    actor_name: str
+    actor_id: UUID | None
+    actor_name: str | None
     action: Action
     record_type: RecordType
     record_id: UUID

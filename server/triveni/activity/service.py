@@ -51,7 +51,7 @@ def log_activity(
         Activity(
             **vars(subject),
             company_id=context.company.id,
-            actor_id=context.user_id,
+            actor_id=None if context.is_automatic else context.user_id,
             created_at=context.now,
             action=action,
             changes=[change.model_dump(mode="json") for change in field_changes],

@@ -22,6 +22,8 @@ class CompanyContext(Context):
     company: Company
     user_id: UUID
     role: Role
+    # True when a job or callback acts, and not the user in person.
+    is_automatic: bool = False
 
     @property
     def time_zone(self) -> ZoneInfo:

@@ -50,6 +50,10 @@ class Company(Record):
     bank_ifsc: Mapped[str | None]
     upi_id: Mapped[str | None]
     default_terms: Mapped[str | None]
+    # The language of automatic messages.
+    message_language: Mapped[str] = mapped_column(default="en")
+    sms_sender_id: Mapped[str | None]
+    dlt_entity_id: Mapped[str | None]
     logo_png: Mapped[bytes | None] = mapped_column(deferred=True)
     # Limits agents to the customers that they created or serve, and to those customers' records.
     limits_agent_customers: Mapped[bool] = mapped_column(default=False)

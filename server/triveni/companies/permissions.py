@@ -6,15 +6,16 @@ from triveni.companies.models import Role
 
 
 class Permission(StrEnum):
+    BOOKS_MANAGE = auto()
     COMPANY_MANAGE = auto()
+    EXPENSE_ACCESS_ALL = auto()
+    INVOICE_WRITE = auto()
     LEAD_ACCESS = auto()
     LEAD_ACCESS_ALL = auto()
-    INVOICE_WRITE = auto()
     PAYMENT_CREATE = auto()
-    BOOKS_MANAGE = auto()
-    EXPENSE_ACCESS_ALL = auto()
     RECORD_DELETE = auto()
     RECORD_DELETE_OWN = auto()
+    TEMPLATE_MANAGE = auto()
 
 
 # Every member may also read and write customers, read invoices and payments, and keep their own expenses.

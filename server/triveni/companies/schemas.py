@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints, computed_field
 from pydantic_core import PydanticCustomError
 
-from triveni.auth.schemas import UserRead
+from triveni.auth.schemas import Language, UserRead
 from triveni.companies.models import Mode, Role
 from triveni.companies.permissions import PERMISSIONS_BY_ROLE, Permission
 from triveni.core.addresses import OptionalEmail, OptionalPhone
@@ -36,6 +36,8 @@ GstRates = Annotated[list[Percentage], Field(min_length=1), AfterValidator(check
 InvoicePrefix = Annotated[str, constrain_code(r"^[A-Za-z1-9][A-Za-z0-9/-]{0,15}$")]
 BankAccountNo = Annotated[str, constrain_code(r"^[A-Za-z0-9]{6,20}$")]
 Ifsc = Annotated[str, constrain_code(r"^[A-Za-z]{4}0[A-Za-z0-9]{6}$")]
+SmsSenderId = Annotated[str, constrain_code(r"^[A-Za-z0-9]{3,11}$")]
+DltId = Annotated[str, constrain_code(r"^[0-9]{10,25}$")]
 UpiId = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[A-Za-z0-9._-]{2,100}@[A-Za-z0-9.]{2,64}$")]
 
 
@@ -56,6 +58,9 @@ class CompanyUpdate(Schema):
     upi_id: Annotated[UpiId | None, BlankAsNone] = None
     default_terms: OptionalLongText = None
     limits_agent_customers: bool = OMITTED
+    message_language: Language = OMITTED
+    sms_sender_id: Annotated[SmsSenderId | None, BlankAsNone] = None
+    dlt_entity_id: Annotated[DltId | None, BlankAsNone] = None
 
 
 class LogoRead(Schema):
@@ -88,6 +93,9 @@ class CompanyRead(Schema):
     bank_ifsc: str | None
     upi_id: str | None
     default_terms: str | None
+    message_language: Language
+    sms_sender_id: str | None
+    dlt_entity_id: str | None
     limits_agent_customers: bool
 
 

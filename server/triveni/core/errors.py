@@ -6,10 +6,14 @@ from enum import StrEnum, auto
 class ErrorCode(StrEnum):
     """Stable error identifiers. The app has a translated text for each."""
 
+    ADDRESS_MISSING = auto()
     ALREADY_MEMBER = auto()
     BATCH_TOO_LARGE = auto()
     BODY_TOO_LARGE = auto()
+    CHANNEL_NOT_CONNECTED = auto()
+    CONSENT_MISSING = auto()
     CUSTOMER_HAS_DUES = auto()
+    DELIVERY_FAILED = auto()
     EMAIL_TAKEN = auto()
     IDENTIFIER_TAKEN = auto()
     ID_CONFLICT = auto()
@@ -17,6 +21,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = auto()
     INVALID_INPUT = auto()
     INVALID_OTP = auto()
+    INVALID_SIGNATURE = auto()
     INVALID_TOKEN = auto()
     INVITATION_INVALID = auto()
     INVOICE_HAS_PAYMENTS = auto()
@@ -30,9 +35,12 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     NUMBER_TOO_LONG = auto()
     OVERPAYMENT = auto()
+    OWN_ADDRESS_MISSING = auto()
     PERMISSION_DENIED = auto()
     RATE_LIMITED = auto()
     SMS_UNAVAILABLE = auto()
+    TEMPLATE_BUILT_IN = auto()
+    TEMPLATE_VALUE_MISSING = auto()
 
 
 class FieldErrorCode(StrEnum):
@@ -61,6 +69,7 @@ class FieldErrorCode(StrEnum):
     TOO_LONG = auto()
     TOO_SHORT = auto()
     TOTAL_TOO_LARGE = auto()
+    VARIABLE_UNKNOWN = auto()
 
 
 class ApiError(Exception):

@@ -29,9 +29,15 @@ def get_enqueued_job_ids(session: Session) -> list[UUID]:
     return job_ids
 
 
-def enqueue_job(context: Context, kind: str, payload: dict[str, Any]) -> None:
+def enqueue_job(context: Context, kind: str, payload: dict[str, Any], delay: dt.timedelta | None = None) -> None:
+    """Run the job after the commit or, with `delay`, at the first sweep after that time."""
     job = OutboxJob(
-        id=uuid4(), kind=kind, payload=payload, created_at=context.now, lease_expires_at=context.now + LEASE_DURATION
+        id=uuid4(),
+        kind=kind,
+        payload=payload,
+        created_at=context.now,
+        lease_expires_at=context.now + (delay or LEASE_DURATION),
     )
     context.session.add(job)
-    get_enqueued_job_ids(context.session).append(job.id)
+    if not delay:
+        get_enqueued_job_ids(context.session).append(job.id)

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from triveni.core.errors import FieldErrorCode, InvalidInputError
@@ -67,3 +67,7 @@ def fetch_page(session: Session, statement: Select[ItemT], order: SortOrder, que
     rows = session.scalars(statement.order_by(*ordering).limit(query.limit + 1)).all()
     items = rows[: query.limit]
     return RowPage(items, order.encode_cursor(items[-1]) if len(rows) > query.limit else None)
+
+
+def count_rows(session: Session, statement: Select[Any]) -> int:
+    return session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()

@@ -19,6 +19,12 @@ class Schema(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True, from_attributes=True)
 
 
+class EventSchema(Schema):
+    """A WebSocket event from the server. Its `type` has a default and is still required in the generated client."""
+
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+
 class CreateSchema(Schema):
     """A create request. Repeating one with the same `id` has no second effect."""
 

@@ -26,18 +26,23 @@ class Settings(BaseSettings):
     smtp_sender: str
 
     messenger_url: str | None = None
-    messenger_secret: SecretStr | None = None
+    messenger_secret: SecretStr | None = Field(default=None, min_length=32)
+    push_url: str | None = None
+    push_secret: SecretStr | None = Field(default=None, min_length=32)
 
     auth_limit_per_address: str = "60/10 minutes"
     login_limit_per_account: str = "10/15 minutes"
     otp_limit_per_identifier: str = "5/hour"
     invitation_limit_per_user: str = "50/day"
+    test_message_limit_per_user: str = "20/hour"
 
     def build_public_url(self, path: str) -> str:
         return self.public_url.rstrip("/") + path
 
     @model_validator(mode="after")
-    def check_messenger_secret(self) -> Self:
+    def check_gateway_secrets(self) -> Self:
         if self.messenger_url and not self.messenger_secret:
             raise ValueError("MESSENGER_SECRET is required when MESSENGER_URL is set")
+        if self.push_url and not self.push_secret:
+            raise ValueError("PUSH_SECRET is required when PUSH_URL is set")
         return self

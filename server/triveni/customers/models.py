@@ -1,10 +1,13 @@
 import datetime as dt
+from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.schema import SchemaItem
 
-from triveni.core.database import build_trash_index
+from triveni.core.channels import Channel
+from triveni.core.database import Base, build_trash_index
 from triveni.core.text_search import build_search_index
 from triveni.custom_fields.models import CustomizableRecord
 
@@ -19,7 +22,10 @@ class Contact(CustomizableRecord):
     name: Mapped[str]
     phone: Mapped[str | None]
     email: Mapped[str | None]
+    # The chat provider's id of a sender who may not have revealed a phone number.
+    chat_id: Mapped[str | None]
     note: Mapped[str | None]
+    updated_at: Mapped[dt.datetime]
     # Maps each consented channel to when, how and by whom the consent was recorded.
     consents: Mapped[dict[str, dict[str, str]]] = mapped_column(JSONB)
     sort_name: Mapped[str] = mapped_column(Computed("lower(name)", persisted=True))
@@ -28,19 +34,41 @@ class Contact(CustomizableRecord):
     def consent_channels(self) -> list[str]:
         return sorted(self.consents)
 
+    def get_address(self, channel: Channel) -> str | None:
+        return {Channel.CHAT: self.phone or self.chat_id, Channel.EMAIL: self.email, Channel.SMS: self.phone}[channel]
+
+
+def build_contact_constraints() -> tuple[SchemaItem, ...]:
+    return (
+        UniqueConstraint("id", "company_id"),
+        CheckConstraint("num_nonnulls(phone, email, chat_id) > 0", name="reachable"),
+        Index(None, "company_id", "sort_name", "id"),
+        Index(None, "company_id", "created_at", "id"),
+        Index(None, "company_id", "phone"),
+        Index(None, "company_id", "email", postgresql_where=text("email IS NOT NULL")),
+        Index(None, "company_id", "chat_id", postgresql_where=text("chat_id IS NOT NULL")),
+        build_search_index(),
+        build_trash_index(),
+    )
+
+
+class OptOut(Base):
+    """A STOP. It belongs to an address, so it outlasts and overrides every record with that address."""
+
+    __tablename__ = "opt_outs"
+
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), primary_key=True)
+    channel: Mapped[Channel] = mapped_column(primary_key=True)
+    address: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[dt.datetime]
+
 
 class Customer(Contact):
     __tablename__ = "customers"
     __table_args__ = (
-        UniqueConstraint("id", "company_id"),
-        CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name="reachable"),
-        Index(None, "company_id", "sort_name", "id"),
-        Index(None, "company_id", "created_at", "id"),
+        *build_contact_constraints(),
         Index(None, "company_id", "updated_at", "id"),
-        Index(None, "company_id", "phone"),
         Index(None, "company_id", "created_by_id"),
-        build_search_index(),
-        build_trash_index(),
     )
 
     gstin: Mapped[str | None]
@@ -49,7 +77,6 @@ class Customer(Contact):
     city: Mapped[str | None]
     dob: Mapped[dt.date | None]
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    updated_at: Mapped[dt.datetime]
     search_text: Mapped[str] = mapped_column(
         Computed(f"lower({CONTACT_SEARCH_SQL} || ' ' || coalesce(gstin, ''))", persisted=True), deferred=True
     )

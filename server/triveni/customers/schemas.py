@@ -36,6 +36,7 @@ class ContactRead(Schema):
     name: str
     phone: str | None = None
     email: str | None = None
+    chat_id: str | None = None
     note: str | None = None
     consent_channels: list[Channel]
     custom: dict[str, str]

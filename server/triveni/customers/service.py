@@ -54,7 +54,7 @@ def retain_customer(context: CompanyContext, customer_id: UUID) -> Customer:
 def create_customer(context: CompanyContext, payload: CustomerCreate) -> CreateResult[Customer]:
     if replay := find_replay(context, select_visible_customers(context), payload.id):
         return replay
-    customer = Customer(**payload.model_dump(exclude=CONTACT_FIELD_NAMES), updated_at=context.now)
+    customer = Customer(**payload.model_dump(exclude=CONTACT_FIELD_NAMES))
     initialize_contact(context, customer, payload)
     customer.custom = build_custom_values(context, CustomEntity.CUSTOMER, payload.custom)
     customer.state_code = resolve_state_code(payload, context.company.state_code)
@@ -70,6 +70,7 @@ def create_customer_from_contact(context: CompanyContext, contact: Contact) -> C
         name=contact.name,
         phone=contact.phone,
         email=contact.email,
+        chat_id=contact.chat_id,
         consents=contact.consents,
         state_code=context.company.state_code,
         tags=[],
@@ -87,6 +88,6 @@ def update_customer(context: CompanyContext, customer_id: UUID, payload: Custome
     changes = apply_changes(customer, values) | update_contact(context, customer, payload)
     changes |= update_custom_values(context, CustomEntity.CUSTOMER, customer, payload.custom)
     check_gstin_state(customer.gstin, customer.state_code)
-    customer.updated_at = context.now
+
     log_update(context, describe_customer(customer), changes)
     return customer

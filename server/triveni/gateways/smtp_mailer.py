@@ -1,11 +1,18 @@
 import asyncio
+from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import formataddr, formatdate, make_msgid
+from email.utils import formatdate
+from uuid import uuid4
 
 import aiosmtplib
 
 from triveni.core.settings import Settings
-from triveni.gateways.protocols import PermanentDeliveryError, TemporaryDeliveryError
+from triveni.gateways.protocols import CompanyEnvelope, PermanentDeliveryError, TemporaryDeliveryError
+
+
+def sanitize_header(text: str) -> str:
+    """Keep users' text on one line. `=?` would start an encoded word, which can also hold a line break."""
+    return " ".join(text.split()).replace("=?", "= ?")
 
 
 class SmtpMailer:
@@ -13,14 +20,29 @@ class SmtpMailer:
         self.settings = settings
         self.timeout_seconds = timeout_seconds
 
-    def send(self, to: str, subject: str, body: str) -> None:
+    def build_message(self, to: str, subject: str, body: str, envelope: CompanyEnvelope | None) -> EmailMessage:
+        sender = Address(
+            sanitize_header(envelope.company_name) if envelope else "Triveni", addr_spec=self.settings.smtp_sender
+        )
         message = EmailMessage()
-        message["From"] = formataddr(("Triveni", self.settings.smtp_sender))
+        message["From"] = sender
         message["To"] = to
-        message["Subject"] = subject
+        message["Subject"] = sanitize_header(subject)
         message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=self.settings.smtp_sender.rpartition("@")[2])
+        # A stable id lets the recipient's mail server drop the copy that a retry may send.
+        message["Message-ID"] = f"<{envelope.message_id if envelope else uuid4()}@{sender.domain}>"
+        if envelope and envelope.reply_email:
+            message["Reply-To"] = envelope.reply_email
         message.set_content(body)
+        if envelope and (file := envelope.attachment):
+            main_type, _, subtype = file.content_type.partition("/")
+            message.add_attachment(
+                file.content, maintype=main_type, subtype=subtype, filename=sanitize_header(file.file_name)
+            )
+        return message
+
+    def send(self, to: str, subject: str, body: str, envelope: CompanyEnvelope | None = None) -> None:
+        message = self.build_message(to, subject, body, envelope)
         try:
             asyncio.run(self.transmit_message(message))
         except aiosmtplib.SMTPRecipientsRefused as error:

@@ -3,13 +3,12 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKeyConstraint, Index, UniqueConstraint, select
+from sqlalchemy import Computed, ForeignKeyConstraint, Index, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from triveni.auth.models import User
-from triveni.core.database import build_company_foreign_key, build_trash_index
-from triveni.core.text_search import build_search_index
-from triveni.customers.models import CONTACT_SEARCH_SQL, Contact
+from triveni.core.database import build_company_foreign_key
+from triveni.customers.models import CONTACT_SEARCH_SQL, Contact, build_contact_constraints
 
 
 class LeadSource(StrEnum):
@@ -36,19 +35,14 @@ OPEN_STAGES = (LeadStage.NEW, LeadStage.CONTACTED, LeadStage.QUALIFIED, LeadStag
 class Lead(Contact):
     __tablename__ = "leads"
     __table_args__ = (
-        UniqueConstraint("id", "company_id"),
+        *build_contact_constraints(),
         build_company_foreign_key("customer_id", "customers", ondelete="SET NULL (customer_id)"),
         ForeignKeyConstraint(["assignee_id", "company_id"], ["memberships.user_id", "memberships.company_id"]),
-        CheckConstraint("phone IS NOT NULL OR email IS NOT NULL", name="reachable"),
-        Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "stage", "created_at", "id"),
         Index(None, "company_id", "assignee_id", "created_at", "id"),
-        Index(None, "company_id", "sort_name", "id"),
         Index(None, "company_id", "sort_value", "id"),
         Index(None, "company_id", "sort_follow_up", "id"),
         Index(None, "customer_id"),
-        build_search_index(),
-        build_trash_index(),
     )
 
     source: Mapped[LeadSource]

@@ -1,13 +1,14 @@
 import datetime as dt
 from decimal import Decimal
 from enum import StrEnum, auto
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from triveni.core.money import Money
 from triveni.core.pagination import SearchQuery
-from triveni.core.schemas import OMITTED, CreateSchema, Instant, Name, Schema
+from triveni.core.schemas import OMITTED, CreateSchema, EventSchema, Instant, Name, Schema
 from triveni.custom_fields.schemas import CustomFilters
 from triveni.customers.schemas import ContactFields, ContactRead
 from triveni.leads.models import LeadSource, LeadStage
@@ -74,3 +75,10 @@ class Pipeline(Schema):
     stages: list[StageTotal]
     open_count: int
     open_value: Decimal
+
+
+class LeadAssignedEvent(EventSchema):
+    type: Literal["lead.assigned"] = "lead.assigned"
+    company_id: UUID
+    lead_id: UUID
+    assignee_id: UUID | None

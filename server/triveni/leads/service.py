@@ -11,6 +11,7 @@ from triveni.core.records import CreateResult, apply_changes, find_replay, lock_
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import build_custom_values, update_custom_values
 from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact, update_contact
+from triveni.leads.assignment import announce_assignment
 from triveni.leads.models import OPEN_STAGES, Lead, LeadStage
 from triveni.leads.schemas import LeadCreate, LeadUpdate
 from triveni.leads.visibility import select_visible_leads
@@ -34,6 +35,12 @@ def check_assignee(context: CompanyContext, assignee_id: UUID | None) -> None:
         require_permitted_member(context, "assigneeId", assignee_id, Permission.LEAD_ACCESS)
 
 
+def insert_lead(context: CompanyContext, lead: Lead) -> None:
+    context.insert_record(lead)
+    log_activity(context, Action.CREATED, describe_lead(lead))
+    announce_assignment(context, lead)
+
+
 def create_lead(context: CompanyContext, payload: LeadCreate) -> CreateResult[Lead]:
     context.require_permission(Permission.LEAD_ACCESS)
     if replay := find_replay(context, select_visible_leads(context), payload.id):
@@ -44,9 +51,17 @@ def create_lead(context: CompanyContext, payload: LeadCreate) -> CreateResult[Le
     if "assignee_id" not in payload.model_fields_set:
         lead.assignee_id = context.user_id
     check_assignee(context, lead.assignee_id)
-    context.insert_record(lead)
-    log_activity(context, Action.CREATED, describe_lead(lead))
+    insert_lead(context, lead)
     return CreateResult(lead)
+
+
+def capture_lead(context: CompanyContext, lead: Lead) -> Lead:
+    """Store a lead that arrived by itself. No one is there to fill required custom fields."""
+    lead.stage = LeadStage.NEW
+    lead.consents = {}
+    lead.updated_at = context.now
+    insert_lead(context, lead)
+    return lead
 
 
 def update_lead(context: CompanyContext, lead_id: UUID, payload: LeadUpdate) -> Lead:
@@ -61,6 +76,8 @@ def update_lead(context: CompanyContext, lead_id: UUID, payload: LeadUpdate) -> 
     changes = apply_changes(lead, values) | update_contact(context, lead, payload)
     changes |= update_custom_values(context, CustomEntity.LEAD, lead, payload.custom)
     log_update(context, describe_lead(lead), changes)
+    if "assignee_id" in changes:
+        announce_assignment(context, lead)
     # The flush expires `assignee_name`, so that the response has the new assignee's.
     context.session.flush()
     return lead
@@ -74,6 +91,9 @@ def reassign_open_leads(context: CompanyContext, old_assignee_id: UUID, new_assi
         require_permitted_member(context, "reassignToId", new_assignee_id, Permission.LEAD_ACCESS)
     for lead in leads:
         log_update(context, describe_lead(lead), apply_changes(lead, {"assignee_id": new_assignee_id}))
+    if leads:
+        # One announcement refreshes the new assignee's list without a push for every lead.
+        announce_assignment(context, leads[0])
 
 
 LEAD_DELETION = DeletionPolicy(

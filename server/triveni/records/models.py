@@ -14,3 +14,4 @@ class RecordType(StrEnum):
     LEAD = auto()
     MEMBER = auto()
     PAYMENT = auto()
+    TEMPLATE = auto()

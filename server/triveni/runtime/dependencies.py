@@ -24,6 +24,12 @@ async def reserve_connection(request: Request) -> AsyncIterator[Runtime]:
         yield await get_runtime(request)
 
 
+async def read_raw_body(request: Request) -> bytes:
+    return await request.body()
+
+
+# List this before any database dependency, so that a slow upload holds no connection.
+RawBodyDep = Annotated[bytes, Depends(read_raw_body)]
 RuntimeDep = Annotated[Runtime, Depends(get_runtime)]
 ReservedRuntimeDep = Annotated[Runtime, Depends(reserve_connection, scope="function")]
 

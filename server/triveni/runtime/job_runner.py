@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from triveni.core.context import Context
+from triveni.core.live_events import get_pending_envelopes
 from triveni.core.outbox import LEASE_DURATION, OutboxJob, get_enqueued_job_ids
 from triveni.gateways.protocols import Gateways, PermanentDeliveryError
 from triveni.runtime.resources import Runtime
@@ -30,6 +31,8 @@ def run_job(runtime: Runtime, handlers: Mapping[str, JobHandler], job_id: UUID) 
             with context.session.begin_nested():
                 handlers[job.kind](context, runtime.gateways, job.payload)
         except Exception as error:
+            # The handler's writes were rolled back, so its events must not be published.
+            get_pending_envelopes(context.session).clear()
             job.failure_count += 1
             logger.exception("job id=%s kind=%s failed, failure_count=%d", job.id, job.kind, job.failure_count)
             if job.failure_count < MAX_FAILURE_COUNT and not isinstance(error, PermanentDeliveryError):

@@ -1,15 +1,22 @@
+import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from redis import Redis, RedisError
+from redis.backoff import NoBackoff
+from redis.retry import Retry
 from sqlalchemy.orm import Session
 
 from triveni.core.context import Context
 from triveni.core.database import create_database_engine
+from triveni.core.live_events import LiveEnvelope, get_company_channel, get_pending_envelopes
 from triveni.core.outbox import get_enqueued_job_ids
 from triveni.core.rate_limiter import RateLimiter
 from triveni.core.settings import Settings
 from triveni.gateways.protocols import Gateways
 from triveni.runtime.broker import create_broker_client, dispatch_jobs
+
+logger = logging.getLogger(__name__)
 
 
 class Runtime:
@@ -21,16 +28,28 @@ class Runtime:
         self.engine = create_database_engine(settings.database_url, settings.database_pool_size)
         self.celery = create_broker_client(settings)
         self.rate_limiter = RateLimiter(settings)
+        # One immediate retry replaces a connection that a Redis restart has broken.
+        self.redis = Redis.from_url(
+            settings.redis_url, socket_timeout=1, socket_connect_timeout=1, retry=Retry(NoBackoff(), 1)
+        )
 
     def create_context(self) -> Context:
         session = Session(self.engine, expire_on_commit=False)
         return Context(session, self.settings, self.gateways.clock.get_current_time())
 
     def commit_transaction(self, context: Context) -> None:
-        """Commit, release the connection, then dispatch the jobs that the transaction enqueued."""
+        """Commit, release the connection, then publish the transaction's events and dispatch its jobs."""
         with context.session as session:
             session.commit()
+        self.publish_envelopes(get_pending_envelopes(session))
         dispatch_jobs(self.celery, get_enqueued_job_ids(session))
+
+    def publish_envelopes(self, envelopes: list[LiveEnvelope]) -> None:
+        try:
+            for envelope in envelopes:
+                self.redis.publish(get_company_channel(self.settings, envelope.company_id), envelope.model_dump_json())
+        except RedisError:
+            logger.warning("Redis is unreachable; clients will catch up when their sockets reconnect")
 
     @contextmanager
     def begin_transaction(self) -> Iterator[Context]:

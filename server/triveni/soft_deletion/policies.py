@@ -8,6 +8,7 @@ from triveni.custom_fields.definitions import CUSTOM_FIELD_DELETION
 from triveni.customers.deletion import CUSTOMER_DELETION
 from triveni.expenses.service import EXPENSE_DELETION
 from triveni.leads.service import LEAD_DELETION
+from triveni.messaging.templates import TEMPLATE_DELETION
 
 
 class Collection(StrEnum):
@@ -19,6 +20,7 @@ class Collection(StrEnum):
     EXPENSES = "expenses"
     INVOICES = "invoices"
     LEADS = "leads"
+    TEMPLATES = "templates"
 
 
 # In purge order: a record comes before those that it refers to.
@@ -27,6 +29,7 @@ DELETION_POLICIES: dict[Collection, DeletionPolicy[Any]] = {
     Collection.CUSTOM_FIELDS: CUSTOM_FIELD_DELETION,
     Collection.EXPENSES: EXPENSE_DELETION,
     Collection.INVOICES: DRAFT_DELETION,
+    Collection.TEMPLATES: TEMPLATE_DELETION,
     Collection.LEADS: LEAD_DELETION,
     Collection.CUSTOMERS: CUSTOMER_DELETION,
 }

@@ -11,6 +11,7 @@ from triveni.companies.memberships import list_other_active_roles, update_member
 from triveni.companies.models import Membership, Role
 from triveni.companies.permissions import Permission
 from triveni.core.errors import ConflictError, ErrorCode, NotFoundError
+from triveni.core.live_events import publish_event
 from triveni.leads.service import reassign_open_leads
 from triveni.records.models import RecordType
 from triveni.team.invitations import revoke_known_invitations
@@ -54,6 +55,9 @@ def update_member(context: CompanyContext, membership_id: UUID, payload: MemberU
         revoke_known_invitations(context, membership)
     changes = update_membership(membership, payload.model_dump(include={"role", "active"}, exclude_unset=True))
     log_update(context, describe_member(membership, membership.user), changes)
+    if not membership.active:
+        # The member's sockets find the membership gone and close.
+        publish_event(context, context.company.id, None, [], membership.user_id)
     if payload.reassign_to_id:
         for reassign_work in REASSIGN_FUNCTIONS:
             reassign_work(context, membership.user_id, payload.reassign_to_id)

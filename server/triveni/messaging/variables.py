@@ -1,0 +1,40 @@
+"""The variables that templates can use, and where their values come from."""
+
+from collections.abc import Callable
+from uuid import UUID
+
+from triveni.companies.context import CompanyContext
+from triveni.customers.models import Contact
+from triveni.messaging.invoice_values import load_invoice_values
+from triveni.messaging.models import TemplatePurpose
+from triveni.messaging.schemas import MessageTarget, TemplateVariable
+from triveni.records.models import RecordType
+
+ALL_PURPOSES = list(TemplatePurpose)
+INVOICE_PURPOSES = [TemplatePurpose.INVOICE, TemplatePurpose.PAYMENT_REMINDER]
+POLICY_PURPOSES = [TemplatePurpose.RENEWAL, TemplatePurpose.PREMIUM]
+
+VARIABLES = [
+    TemplateVariable(name="name", example="Sunita Deshpande", purposes=ALL_PURPOSES),
+    TemplateVariable(name="company", example="Your company", purposes=ALL_PURPOSES),
+    TemplateVariable(name="invoice_number", example="INV/26-27/0042", purposes=INVOICE_PURPOSES),
+    TemplateVariable(name="amount", example="₹1,180", purposes=INVOICE_PURPOSES),
+    TemplateVariable(name="amount_due", example="₹680", purposes=INVOICE_PURPOSES),
+    TemplateVariable(name="due_date", example="12 Jan 2027", purposes=[*INVOICE_PURPOSES, TemplatePurpose.PREMIUM]),
+    TemplateVariable(name="policy_number", example="D104582231", purposes=POLICY_PURPOSES),
+    TemplateVariable(name="insurer", example="Go Digit", purposes=POLICY_PURPOSES),
+    TemplateVariable(name="expiry_date", example="13 Jan 2027", purposes=POLICY_PURPOSES),
+    TemplateVariable(name="premium", example="₹14,220", purposes=POLICY_PURPOSES),
+]
+
+# Each takes the contact, the record's id and the language, and refuses a record that is not the contact's.
+VALUE_LOADERS: dict[RecordType, Callable[[CompanyContext, Contact, UUID, str], dict[str, str]]] = {
+    RecordType.INVOICE: load_invoice_values,
+}
+
+
+def load_values(context: CompanyContext, contact: Contact, target: MessageTarget, language: str) -> dict[str, str]:
+    values = {"name": contact.name, "company": context.company.name}
+    if target.record_id and target.record_type in VALUE_LOADERS:
+        values |= VALUE_LOADERS[target.record_type](context, contact, target.record_id, language)
+    return values

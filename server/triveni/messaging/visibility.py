@@ -1,0 +1,26 @@
+from sqlalchemy import Select, or_, select
+
+from triveni.companies.context import CompanyContext
+from triveni.customers.models import Customer
+from triveni.customers.visibility import select_visible_customers
+from triveni.leads.models import Lead
+from triveni.leads.visibility import select_visible_leads
+from triveni.messaging.models import Message, MessageTemplate
+from triveni.records.visibility import is_record_visible
+
+
+def select_visible_messages(context: CompanyContext) -> Select[Message]:
+    has_visible_contact = or_(
+        select_visible_customers(context).where(Customer.id == Message.customer_id).exists(),
+        select_visible_leads(context).where(Lead.id == Message.lead_id).exists(),
+    )
+    has_visible_subject = or_(
+        Message.record_id.is_(None), is_record_visible(context, Message.record_type, Message.record_id)
+    )
+    return select(Message).where(Message.company_id == context.company.id, has_visible_contact, has_visible_subject)
+
+
+def select_visible_templates(context: CompanyContext, *, deleted: bool = False) -> Select[MessageTemplate]:
+    return select(MessageTemplate).where(
+        MessageTemplate.company_id == context.company.id, MessageTemplate.match_deleted(deleted)
+    )

@@ -1,0 +1,48 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from triveni.auth.dependencies import ClaimsDep
+from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep
+from triveni.core.pagination import Page, PageQuery
+from triveni.notifications import devices, inbox
+from triveni.notifications.schemas import (
+    NotificationPreferences,
+    NotificationRead,
+    PushRegistration,
+    ReadMarker,
+    UnreadCount,
+)
+from triveni.runtime.dependencies import ContextDep
+
+router = APIRouter(tags=["notifications"])
+
+
+@router.put("/me/push-token", status_code=204)
+def register_push_token(claims: ClaimsDep, context: ContextDep, payload: PushRegistration) -> None:
+    devices.register_device(context, claims, payload)
+
+
+@router.get(f"{COMPANY_PATH}/notifications")
+def list_notifications(context: CompanyContextDep, query: Annotated[PageQuery, Query()]) -> Page[NotificationRead]:
+    return Page[NotificationRead].model_validate(inbox.list_notifications(context, query))
+
+
+@router.get(f"{COMPANY_PATH}/notifications/unread-count")
+def count_unread_notifications(context: CompanyContextDep) -> UnreadCount:
+    return inbox.count_unread(context)
+
+
+@router.post(f"{COMPANY_PATH}/notifications/read", status_code=204)
+def mark_notifications_read(context: CompanyContextDep, payload: ReadMarker) -> None:
+    inbox.mark_read(context, payload)
+
+
+@router.get(f"{COMPANY_PATH}/notification-preferences")
+def get_notification_preferences(context: CompanyContextDep) -> NotificationPreferences:
+    return inbox.get_preferences(context)
+
+
+@router.put(f"{COMPANY_PATH}/notification-preferences", status_code=204)
+def set_notification_preferences(context: CompanyContextDep, payload: NotificationPreferences) -> None:
+    inbox.set_preferences(context, payload)

@@ -1,0 +1,122 @@
+import datetime as dt
+from collections.abc import Callable
+from typing import TypeVar
+from uuid import UUID
+
+import anyio
+from fastapi import WebSocket, WebSocketDisconnect, status
+from fastapi.concurrency import run_in_threadpool
+from pydantic import ValidationError
+from redis import RedisError
+from redis.asyncio import Redis
+from redis.asyncio.client import PubSub
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
+
+from triveni.auth.tokens import AccessClaims
+from triveni.core.context import Context
+from triveni.core.error_responses import convert_validation_errors
+from triveni.core.errors import ApiError
+from triveni.core.live_events import LiveEnvelope, get_company_channel
+from triveni.core.schemas import Schema
+from triveni.realtime import service
+from triveni.realtime.schemas import MessageAckEvent, MessageSendEvent, ReadyEvent
+from triveni.realtime.tokens import redeem_socket_token
+from triveni.runtime.resources import Runtime
+
+ResultT = TypeVar("ResultT")
+
+HEARTBEAT_INTERVAL_SECONDS = 30
+# A message's `updated_at` is its transaction's start time, which can be well before its commit.
+CATCH_UP_OVERLAP = dt.timedelta(minutes=1)
+
+
+class FrameIdentity(Schema):
+    client_id: UUID
+
+
+class Connection:
+    """One user's socket. It has its own Redis subscription, so API processes share nothing else."""
+
+    def __init__(self, websocket: WebSocket, claims: AccessClaims) -> None:
+        self.websocket = websocket
+        self.claims = claims
+        self.runtime: Runtime = websocket.app.state.runtime
+
+    async def run_transaction(self, function: Callable[[Context], ResultT]) -> ResultT:
+        def run_function() -> ResultT:
+            with self.runtime.begin_transaction() as context:
+                return function(context)
+
+        async with self.websocket.app.state.connection_semaphore:
+            return await run_in_threadpool(run_function)
+
+    async def send_event(self, event: Schema) -> None:
+        await self.websocket.send_text(event.model_dump_json(by_alias=True))
+
+    async def send_heartbeats(self) -> None:
+        while True:
+            await self.send_event(ReadyEvent(since=self.runtime.gateways.clock.get_current_time() - CATCH_UP_OVERLAP))
+            await anyio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+
+    async def forward_envelope(self, envelope: LiveEnvelope) -> None:
+        if envelope.user_id not in (None, self.claims.user_id):
+            return
+        is_visible = await self.run_transaction(lambda context: service.can_see_event(context, self.claims, envelope))
+        if is_visible and envelope.event:
+            await self.websocket.send_json(envelope.event)
+
+    async def forward_events(self, subscription: PubSub) -> None:
+        async for publication in subscription.listen():
+            await self.forward_envelope(LiveEnvelope.model_validate_json(publication["data"]))
+
+    async def handle_frame(self, frame: str | bytes) -> MessageAckEvent:
+        client_id = None
+        try:
+            client_id = FrameIdentity.model_validate_json(frame).client_id
+            event = MessageSendEvent.model_validate_json(frame)
+            message = await self.run_transaction(
+                lambda context: service.send_socket_message(context, self.claims, event)
+            )
+        except ValidationError as error:
+            return MessageAckEvent(
+                client_id=client_id, status=422, error=convert_validation_errors(error.errors(), path_start_index=0)
+            )
+        except ApiError as error:
+            return MessageAckEvent(client_id=client_id, status=error.status, error=error)
+        return MessageAckEvent(client_id=client_id, message=message)
+
+    async def answer_frames(self) -> None:
+        while (frame := await self.websocket.receive())["type"] != "websocket.disconnect":
+            await self.send_event(await self.handle_frame(frame.get("text") or frame.get("bytes") or ""))
+
+    async def serve_events(self) -> None:
+        settings = self.runtime.settings
+        company_ids = await self.run_transaction(lambda context: service.list_company_ids(context, self.claims))
+        # A silent reconnect would hide lost events. Without one the socket closes, and the client catches up.
+        redis = Redis.from_url(
+            settings.redis_url, retry=Retry(NoBackoff(), 0), socket_timeout=None, socket_keepalive=True
+        )
+        async with redis, redis.pubsub() as subscription, anyio.create_task_group() as tasks:
+            if company_ids:
+                await subscription.subscribe(*(get_company_channel(settings, company_id) for company_id in company_ids))
+            # Redis confirms each channel. `ready` must not be sent before events can arrive.
+            for _ in company_ids:
+                await subscription.get_message(timeout=None)
+            tasks.start_soon(self.send_heartbeats)
+            tasks.start_soon(self.forward_events, subscription)
+            await self.answer_frames()
+            tasks.cancel_scope.cancel()
+
+
+async def serve_socket(websocket: WebSocket, token: str) -> None:
+    try:
+        claims = await run_in_threadpool(redeem_socket_token, websocket.app.state.runtime, token)
+        await websocket.accept()
+        await Connection(websocket, claims).serve_events()
+    except* ApiError:
+        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+    except* RedisError:
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+    except* WebSocketDisconnect:
+        pass
