@@ -1,12 +1,13 @@
+import { AppRoot } from '@/root';
+import { phoneServices } from '@/services/phone-services';
+import { setPreferences } from '@/stores/preferences';
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { AppRoot } from '@/root';
-import { phoneServices } from '@/services/phone-services';
-import { setPreferences } from '@/stores/preferences';
 import { browserServices } from './browser/browser-services';
 import { fakeCrashReporter } from './fake-crash-reporter';
+import { browserPush, fakePhonePush } from './fake-push';
 
 const isBrowser = Platform.OS === 'web';
 // A phone reaches the API on the host that serves its bundle.
@@ -14,7 +15,10 @@ const apiHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 // The browser tests build the preview once and point it at a server on a free port.
 const storedApiUrl = isBrowser ? localStorage.getItem('triveni.apiUrl') : null;
 const apiUrl = storedApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? `http://${apiHost}:8000`;
-const services = { ...(isBrowser ? browserServices : phoneServices), crashReporter: fakeCrashReporter };
+const platformServices = isBrowser
+  ? { ...browserServices, push: browserPush }
+  : { ...phoneServices, push: fakePhonePush };
+const services = { ...platformServices, crashReporter: fakeCrashReporter };
 
 // Lets the browser console and the screenshots switch language or theme on any screen.
 Object.assign(globalThis, { setPreferences });

@@ -23,10 +23,18 @@ export function getQueryDescriptor({ queryKey }: { queryKey: QueryKey }): QueryD
   return queryKey[0] as QueryDescriptor;
 }
 
+const BROWSED_QUERIES = { predicate: (query: { queryKey: QueryKey }) => !getQueryDescriptor(query).isWorkingSet };
+
 /** Refetches what is on screen and marks the rest as stale. Call it after any write. */
 export async function invalidateServerData(): Promise<void> {
-  const filters = { predicate: (query: { queryKey: QueryKey }) => !getQueryDescriptor(query).isWorkingSet };
   // A response that was already in flight may not include the write.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+  await queryClient.cancelQueries(BROWSED_QUERIES);
+  await queryClient.invalidateQueries(BROWSED_QUERIES);
+}
+
+/** The same for someone else's write. It lets requests in flight finish, so frequent events cannot starve a slow one. */
+export async function refreshServerData(): Promise<void> {
+  const fetchingQueries = queryClient.getQueryCache().findAll({ ...BROWSED_QUERIES, fetchStatus: 'fetching' });
+  await Promise.allSettled(fetchingQueries.map((query) => query.promise));
+  await queryClient.invalidateQueries(BROWSED_QUERIES, { cancelRefetch: false });
 }

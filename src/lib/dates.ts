@@ -53,3 +53,9 @@ export function formatTime(instant: string, timeZone: string): string {
 export function formatInstant(instant: string, timeZone: string, today: string): string {
   return `${formatRelativeDay(getZonedDate(instant, timeZone), today)}, ${formatTime(instant, timeZone)}`;
 }
+
+/** 4:00 pm for an instant of today, otherwise 8 Jan. */
+export function formatTimeOrDate(instant: string, timeZone: string, today: string): string {
+  const date = getZonedDate(instant, timeZone);
+  return date === today ? formatTime(instant, timeZone) : formatShortDate(date, today);
+}

@@ -1,20 +1,19 @@
-/** Sends the queue to `POST /sync`. This is the only code that retries a write. */
+/** Sends the queue to the server. This is the only code that retries a write. */
 import { isAxiosError } from 'axios';
 import { retryAfter } from 'axios-retry';
+import { calculateRetryDelay } from '@/api/backoff';
 import { getErrorStatus } from '@/api/errors';
-import { syncMutations, type MutationResult } from '@/api/generated';
+import type { MutationResult } from '@/api/generated';
 import { invalidateServerData } from '@/api/query-client';
 import { i18n } from '@/i18n';
 import { showToast } from '@/lib/toast';
 import type { FileService } from '@/services/files';
 import { useConnectionStore } from '@/stores/connection';
+import { requestResults } from './batch-request';
 import { classifyResults, MAX_BATCH_SIZE, selectBatch, type BatchOutcome } from './batching';
 import { isUnsynced, type QueueItem } from './queue-item';
 import { changeQueue, useQueueStore } from './queue-store';
-import { sendUpload } from './uploads';
 
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
 const RETAINED_APPLIED_COUNT = 100;
 
 interface Sender {
@@ -38,24 +37,16 @@ export function stopSender(): void {
   activeSender = null;
 }
 
-/** Doubles with each failure. The jitter keeps phones from returning to a recovering server together. */
-export function calculateRetryDelay(failureCount: number, jitter = Math.random()): number {
-  return Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS) * (1 + jitter / 4);
-}
-
-async function requestResults({ userId, files }: Sender, batch: QueueItem[]): Promise<MutationResult[]> {
-  const mutations = batch.map((item) => item.mutation);
-  if (mutations[0]?.type === 'attachment.create') return [await sendUpload(files, userId, mutations[0])];
-  const request = {
-    body: { mutations: mutations.filter((mutation) => mutation.type !== 'attachment.create') },
-    sessionUserId: userId,
-  };
-  return (await syncMutations(request)).data.results;
-}
-
 async function sendBatch(sender: Sender, batch: QueueItem[]): Promise<BatchOutcome> {
   try {
-    return classifyResults(batch, await requestResults(sender, batch));
+    return classifyResults(
+      batch,
+      await requestResults(
+        sender.userId,
+        sender.files,
+        batch.map((item) => item.mutation),
+      ),
+    );
   } catch (error) {
     if (getErrorStatus(error) !== 413) throw error;
     // A proxy may have a lower limit than the server.

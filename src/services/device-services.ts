@@ -13,6 +13,15 @@ export interface CrashReporter {
   recordError(error: Error): void;
 }
 
+export interface PushService {
+  /** Asks for permission the first time. Resolves to null if it is denied. */
+  getDeviceToken(): Promise<{ token: string; platform: 'android' | 'ios' } | null>;
+  /** Reports the `data` of each notification that the user taps, including the one that launched the app. */
+  addOpenListener(listener: (data: unknown) => void): () => void;
+  /** Shows a notification that arrived on the socket. A service that gets real pushes leaves this out. */
+  presentLiveNotification?(content: { title: string; body: string; data: Record<string, unknown> }): Promise<void>;
+}
+
 export interface Biometrics {
   /** Whether the phone has a fingerprint, face or screen lock set up. */
   isAvailable(): Promise<boolean>;
@@ -42,6 +51,7 @@ export interface PlatformServices {
 /** Everything that an entry point hands to `AppRoot`. */
 export interface DeviceServices extends PlatformServices {
   crashReporter: CrashReporter;
+  push: PushService;
 }
 
 export const ServicesContext = createContext<DeviceServices | null>(null);

@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 import { i18n } from '@/i18n';
 import { showToast } from '@/lib/toast';
 
@@ -19,4 +20,16 @@ export function openDialer(phone: string): Promise<boolean> {
 
 export function openMessengerApp(phone: string, text = ''): Promise<boolean> {
   return openExternalApp(`whatsapp://send?phone=${phone.replace('+', '')}&text=${encodeURIComponent(text)}`);
+}
+
+export function openSmsApp(phone: string, text: string): Promise<boolean> {
+  const separator = Platform.OS === 'ios' ? '&' : '?';
+  return openExternalApp(`sms:${phone}${separator}body=${encodeURIComponent(text)}`);
+}
+
+export function openMailApp(address: string, text: string, subject = ''): Promise<boolean> {
+  const encodedAddress = address.split('@').map(encodeURIComponent).join('@');
+  return openExternalApp(
+    `mailto:${encodedAddress}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(text)}`,
+  );
 }

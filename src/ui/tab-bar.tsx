@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { appendUnreadCount, CountBadge } from './count-badge';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -24,6 +25,7 @@ export interface Tab {
   label: string;
   icon: IconName;
   activeIcon: IconName;
+  unreadCount?: number;
 }
 
 interface TabBarProps {
@@ -43,7 +45,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
   };
   return (
     <Row role="tablist" gap={0} align="stretch" style={[styles.bar, barStyle]}>
-      {tabs.map(({ name, label, icon, activeIcon }) => {
+      {tabs.map(({ name, label, icon, activeIcon, unreadCount }) => {
         const isActive = name === activeName;
         const color = isActive ? 'info' : 'muted';
         return (
@@ -51,7 +53,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
             key={name}
             role="tab"
             aria-selected={isActive}
-            label={label}
+            label={appendUnreadCount(label, unreadCount)}
             onPress={() => onSelect(name)}
             style={styles.tab}
           >
@@ -62,6 +64,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
               style={[styles.iconBox, isActive && { backgroundColor: tints.info }]}
             >
               <Icon name={isActive ? activeIcon : icon} color={color} size={22} />
+              <CountBadge isOnIcon count={unreadCount} />
             </Column>
             <Text
               size={12}

@@ -3,13 +3,13 @@ import socket
 import uvicorn
 from fastapi import FastAPI
 
-from fake_server import accounts, controls, records
+from fake_server import accounts, controls, records, sockets
 from fake_server.faults import FaultMiddleware
 from triveni.core.error_responses import register_error_handlers
 
 api = FastAPI()
 register_error_handlers(api)
-for module in (accounts, controls, records):
+for module in (accounts, controls, records, sockets):
     api.include_router(module.router)
 
 listener = socket.create_server(("127.0.0.1", 0))

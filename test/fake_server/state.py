@@ -35,6 +35,7 @@ class Account:
     # Maps (entity name, record id) to the record's fields.
     records: dict = field(default_factory=dict)
     mutation_statuses: dict = field(default_factory=dict)
+    sockets: list = field(default_factory=list)
     faults: list[Fault] = field(default_factory=list)
     log: RequestLog = field(default_factory=RequestLog)
 

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { requestJson } from './api-user';
+import { randomUUID } from 'node:crypto';
+import { ApiUser, requestJson } from './api-user';
 
 /** Returns the newest message that the Celery worker has delivered to `address`. */
 export function waitForMessage(address: string): Promise<{ channel: string; body: string; providerId: string }> {
@@ -15,4 +16,15 @@ export function waitForMessage(address: string): Promise<{ channel: string; body
 
 export async function waitForCode(address: string) {
   return (await waitForMessage(address)).body.match(/\d{6}/)![0];
+}
+
+export function simulateInbound({ apiUrl, companyId }: ApiUser, from: string, body: string) {
+  return requestJson('POST', `${apiUrl}/dev/inbound`, {
+    type: 'inbound',
+    companyId,
+    providerId: randomUUID(),
+    channel: 'chat',
+    from,
+    body,
+  });
 }

@@ -1,4 +1,5 @@
 import { parse } from 'date-fns';
+import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import type { DatePickerProps, DeviceServices } from '@/services/device-services';
 import { createFakeFiles } from './fake-files';
@@ -16,6 +17,7 @@ function FakeDatePicker({ mode, value, onConfirm }: DatePickerProps) {
 /** One phone's services. Reuse the object to restart the app on the same phone. */
 export function createFakeServices() {
   let storedTokens: string | null = null;
+  const pushToken = randomUUID();
   return {
     tokenStorage: {
       readTokens: async () => storedTokens,
@@ -23,6 +25,10 @@ export function createFakeServices() {
       deleteTokens: async () => void (storedTokens = null),
     },
     crashReporter: { setUserId: jest.fn(), recordError: (error) => console.error(error) },
+    push: {
+      getDeviceToken: async () => ({ platform: 'android' as const, token: pushToken }),
+      addOpenListener: jest.fn((_listener: (data: unknown) => void) => () => {}),
+    },
     files: createFakeFiles(),
     biometrics: { isAvailable: async () => true, authenticate: jest.fn(async () => true) },
     shareText: jest.fn(),

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import Toast from 'react-native-toast-message';
+import { calculateRetryDelay } from '@/api/backoff';
 import { correctRefusedWrites, discardItem, enqueueWrite } from '@/offline/queue-actions';
-import { calculateRetryDelay, flushQueue } from '@/offline/queue-sender';
+import { flushQueue } from '@/offline/queue-sender';
 import { useSessionStore } from '@/stores/session';
 import { SERVICE_LINE, type ApiUser } from '../support/api-user';
 import {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { listActivitiesInfiniteOptions, type ActivityRead } from '@/api/generated';
 import { groupItems } from '@/lib/collections';
-import { countDaysBetween, formatMonth, formatShortDate, formatTime, getZonedDate } from '@/lib/dates';
+import { countDaysBetween, formatMonth, formatTimeOrDate, getZonedDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { usePagedList } from '@/offline/read-state';
 import { useIsLocalOnly } from '@/offline/use-record';
@@ -22,7 +22,6 @@ function ActivityRow({ activity, isOwnRecord }: { activity: ActivityRead; isOwnR
   const { timeZone } = useCompany();
   const today = useToday();
   const { title, icon, tone } = describeActivity(activity);
-  const date = getZonedDate(activity.createdAt, timeZone);
   const recordPath = isOwnRecord ? undefined : getRecordPath(activity);
   return (
     <ListRow
@@ -31,7 +30,7 @@ function ActivityRow({ activity, isOwnRecord }: { activity: ActivityRead; isOwnR
       subtitle={joinDetails(!isOwnRecord && formatRecordTitle(activity), activity.actorName ?? t('activity.automatic'))}
       trailing={
         <Text size={13} color="muted">
-          {date === today ? formatTime(activity.createdAt, timeZone) : formatShortDate(date, today)}
+          {formatTimeOrDate(activity.createdAt, timeZone, today)}
         </Text>
       }
       onPress={recordPath ? () => router.push(recordPath) : undefined}

@@ -18,6 +18,7 @@ const ACTION_STYLES: Partial<Record<Action, { icon: IconName; tone: Tone }>> = {
   updated: { icon: 'create', tone: 'muted' },
   converted: { icon: 'trophy', tone: 'success' },
   cancelled: { icon: 'close-circle', tone: 'danger' },
+  messaged: { icon: 'chatbubble', tone: 'success' },
   deleted: { icon: 'trash', tone: 'danger' },
   reversed: { icon: 'arrow-undo', tone: 'danger' },
 };

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns';
+import { validate as isUuid } from 'uuid';
 import { i18n } from '@/i18n';
 import { formatDate, formatTime, getZonedDate } from '@/lib/dates';
 import type { Member } from '@/stores/membership';
@@ -7,6 +8,7 @@ import { findCachedMemberName } from '../team/queries';
 /** The catalog sections that name the values of enum fields. The first that has a value is used. */
 const VALUE_CATALOGS: Record<string, string[]> = {
   category: ['expenses.categories'],
+  channel: ['common.channels'],
   consentChannels: ['common.channels'],
   mode: ['billing.modes'],
   modes: ['companies.modes'],
@@ -21,7 +23,7 @@ function formatText(member: Member, field: string, text: string): string {
   const { timeZone } = member.company;
   const catalogKeys = VALUE_CATALOGS[field]?.map((catalog) => `${catalog}.${text}`);
   if (catalogKeys && i18n.exists(catalogKeys)) return i18n.t(catalogKeys, { defaultValue: '' });
-  if (field.endsWith('Id')) return findCachedMemberName(member, text) ?? i18n.t('activity.anotherRecord');
+  if (isUuid(text)) return findCachedMemberName(member, text) ?? i18n.t('activity.anotherRecord');
   if (Number.isNaN(parseISO(text).getTime())) return text;
   if (/^\d{4}-\d\d-\d\d$/.test(text)) return formatDate(text);
   return /^\d{4}-\d\d-\d\dT/.test(text)

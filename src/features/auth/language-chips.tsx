@@ -2,7 +2,7 @@ import { setPreferences, usePreferences } from '@/stores/preferences';
 import { ChipGroup } from '@/ui/chips';
 
 // Each language is named in itself, so that it can be found from any other.
-const LANGUAGE_OPTIONS = [
+export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
   { value: 'hi', label: 'हिन्दी' },
 ] as const;

@@ -49,7 +49,7 @@ function CustomerSummary({
       />
       <HeaderActions
         actions={[
-          ...listContactActions(customer),
+          ...listContactActions('customer', customer),
           canInvoice && {
             label: t('billing.newInvoice'),
             icon: 'receipt-outline',

@@ -1,25 +1,31 @@
 /** What the forms and screens of leads and customers share. */
+import { router } from 'expo-router';
 import { z } from 'zod';
 import { Channel, type CustomerRead } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { formatPhone } from '@/lib/phone';
-import { openDialer, openMessengerApp } from '@/services/external-apps';
+import { openDialer } from '@/services/external-apps';
 import type { ActionList } from '@/ui/action-grid';
 import type { Option } from '@/ui/chips';
-import { optionalEmail, optionalLongText, optionalPhone, requiredText } from '@/ui/form/schemas';
+import { optionalEmail, optionalLongText, optionalPhone, optionalText, requiredText } from '@/ui/form/schemas';
 
-export type Contact = Pick<CustomerRead, 'id' | 'name' | 'phone' | 'email' | 'note' | 'consentChannels' | 'custom'>;
+export type Contact = Pick<
+  CustomerRead,
+  'id' | 'name' | 'phone' | 'email' | 'chatId' | 'note' | 'consentChannels' | 'custom'
+>;
 
 export const contactShape = {
   name: requiredText,
   phone: optionalPhone,
   email: optionalEmail,
+  // Not shown. A chat sender who has not revealed a phone number is still reachable.
+  chatId: optionalText,
   note: optionalLongText,
   consentChannels: z.array(z.enum(Channel)),
 };
 
-export const reachableCheck = z.refine<{ phone: string | null; email: string | null }>(
-  ({ phone, email }) => Boolean(phone || email),
+export const reachableCheck = z.refine<Pick<Contact, 'phone' | 'email' | 'chatId'>>(
+  ({ phone, email, chatId }) => Boolean(phone || email || chatId),
   {
     path: ['phone'],
     message: 'contact_required',
@@ -33,6 +39,7 @@ export function getContactFormValues(
     name: contact.name ?? '',
     phone: contact.phone ? formatPhone(contact.phone) : '',
     email: contact.email ?? '',
+    chatId: contact.chatId ?? '',
     note: contact.note ?? '',
     consentChannels: contact.consentChannels ?? [],
     custom: contact.custom ?? {},
@@ -49,13 +56,13 @@ export function describeConsent({ consentChannels }: Contact): string {
   );
 }
 
-export function listContactActions({ phone }: Contact): ActionList {
+export function listContactActions(type: 'lead' | 'customer', { id, phone }: Contact): ActionList {
   return [
-    phone && {
+    {
       label: i18n.t('common.channels.chat'),
       icon: 'chatbubble-outline',
       tone: 'success',
-      onPress: () => openMessengerApp(phone),
+      onPress: () => router.push(`/chats/${type}/${id}`),
     },
     phone && { label: i18n.t('common.call'), icon: 'call-outline', onPress: () => openDialer(phone) },
   ];

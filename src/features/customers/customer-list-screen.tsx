@@ -24,7 +24,7 @@ function CustomerCard({ customer }: { customer: Synced<CustomerRead> }) {
   const { t } = useTranslation();
   const gstBadge = customer.gstin ? <Badge label={t('customers.gstBadge')} tone="rental" /> : null;
   return (
-    <SwipeActions key={customer.id} actions={listContactActions(customer)}>
+    <SwipeActions key={customer.id} actions={listContactActions('customer', customer)}>
       <ListCard
         leading={<Avatar name={customer.name} />}
         title={customer.name}

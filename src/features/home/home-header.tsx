@@ -14,6 +14,7 @@ import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 import { CompanySwitcherSheet } from '../companies/company-switcher-sheet';
 import { listModeOptions } from '../companies/modes';
+import { NotificationsButton } from '../notifications/notifications-button';
 
 function getDayPeriod(timeZone: string): 'morning' | 'afternoon' | 'evening' {
   const hour = toZonedTime(new Date(), timeZone).getHours();
@@ -81,6 +82,7 @@ export function HomeHeader() {
             <Icon name="chevron-down" color="onHeader" size={16} />
           </Row>
         </Touchable>
+        <NotificationsButton />
         <HeaderButton isPrimary label={t('home.addNew')} icon="add" onPress={() => setIsAdding(true)} />
       </Row>
       {company.modes.length > 1 && (

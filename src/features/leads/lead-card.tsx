@@ -20,7 +20,7 @@ export function LeadCard({ lead }: { lead: Synced<LeadRead> }) {
   const followUp = useFollowUpStatus(lead.nextFollowUp);
   const stageBadge = <Badge label={t(`leads.stages.${lead.stage}`)} tone={STAGE_TONES[lead.stage]} />;
   return (
-    <SwipeActions key={lead.id} actions={listContactActions(lead)}>
+    <SwipeActions key={lead.id} actions={listContactActions('lead', lead)}>
       <ListCard
         leading={<Avatar name={lead.name} />}
         title={lead.name}

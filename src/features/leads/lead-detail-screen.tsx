@@ -82,7 +82,7 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
       />
       <HeaderActions
         actions={[
-          ...listContactActions(lead),
+          ...listContactActions('lead', lead),
           isOpen && {
             label: t('leads.followUp'),
             icon: 'alarm-outline',

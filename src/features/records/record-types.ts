@@ -26,6 +26,7 @@ export const RECORD_TYPES: Record<RecordType, RecordTypeInfo> = {
   lead: { icon: 'funnel', tone: 'info', basePath: '/leads' },
   member: { icon: 'people', tone: 'rental' },
   payment: { icon: 'wallet', tone: 'success', basePath: '/payments' },
+  template: { icon: 'flash', tone: 'info', basePath: '/templates' },
 };
 
 export function isRecordType(name: string): name is RecordType {

@@ -8,7 +8,9 @@ import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 import { Column } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
+import { useNotificationLinks, usePushRegistration } from '../notifications/use-push';
 import { useStackOptions } from './stack-options';
+import { useLiveUpdates } from './use-live-updates';
 import { useWorkingSetRefresh } from './use-working-set-refresh';
 
 function useSelectedMember(): Member | null {
@@ -22,6 +24,9 @@ function useSelectedMember(): Member | null {
 
 function CompanyStack() {
   useWorkingSetRefresh();
+  useLiveUpdates();
+  usePushRegistration();
+  useNotificationLinks();
   return (
     // Sheets render at their provider, so this one gives them the member.
     <BottomSheetModalProvider>

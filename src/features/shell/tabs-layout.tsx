@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { IsTabScreenContext, TabBar, type Tab } from '@/ui/tab-bar';
+import { useUnreadConversationCount } from '../messaging/queries';
 import { useMainList } from './main-list';
 
 export function TabsLayout() {
@@ -9,6 +10,13 @@ export function TabsLayout() {
     { name: 'index', label: t('home.title'), icon: 'home-outline', activeIcon: 'home' },
     { name: 'main', ...useMainList() },
     { name: 'customers', label: t('customers.title'), icon: 'people-outline', activeIcon: 'people' },
+    {
+      name: 'chats',
+      label: t('messaging.title'),
+      icon: 'chatbubbles-outline',
+      activeIcon: 'chatbubbles',
+      unreadCount: useUnreadConversationCount(),
+    },
     { name: 'more', label: t('more.title'), icon: 'grid-outline', activeIcon: 'grid' },
   ];
   return (

@@ -8,6 +8,7 @@ import { prefetchCustomFields } from '../custom-fields/queries';
 import { prefetchCustomerDirectory } from '../customers/directory';
 import { prefetchMonthExpenses } from '../expenses/queries';
 import { prefetchOpenLeads } from '../leads/queries';
+import { prefetchMessaging } from '../messaging/queries';
 import { prefetchMembers } from '../team/queries';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -17,6 +18,7 @@ const PREFETCH_FUNCTIONS: ((member: Member) => Promise<void>)[] = [
   prefetchCustomerDirectory,
   prefetchCustomFields,
   prefetchMembers,
+  prefetchMessaging,
   prefetchMonthExpenses,
   prefetchOpenLeads,
   prefetchUnpaidInvoices,

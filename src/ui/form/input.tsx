@@ -22,11 +22,13 @@ export interface InputProps extends TextInputProps {
   /** Marks the box: `danger` for an error, `warning` for a value to check. */
   tone?: Tone;
   prefix?: string;
+  /** Makes a multiline input start one line high, as in a chat. */
+  growsFromOneLine?: boolean;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function Input({ label, tone, prefix, trailing, onBlur, ...props }: InputProps) {
+export function Input({ label, tone, prefix, trailing, growsFromOneLine, onBlur, ...props }: InputProps) {
   const { colors, colorScheme } = useTheme();
   const { SheetTextInput } = useServices();
   const InputComponent = use(IsInSheetContext) ? SheetTextInput : TextInput;
@@ -41,6 +43,7 @@ export function Input({ label, tone, prefix, trailing, onBlur, ...props }: Input
       <InputComponent
         aria-label={label}
         placeholderTextColor={colors.muted}
+        numberOfLines={growsFromOneLine && !props.value ? 1 : undefined}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
@@ -48,7 +51,12 @@ export function Input({ label, tone, prefix, trailing, onBlur, ...props }: Input
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, { color: colors.text }]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          growsFromOneLine && styles.growing,
+          { color: colors.text },
+        ]}
         {...props}
       />
       {trailing}
@@ -91,5 +99,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 84, paddingVertical: 12, textAlignVertical: 'top' },
+  growing: { minHeight: 48, maxHeight: 132 },
   picker: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 12 },
 });

@@ -2,6 +2,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { appendUnreadCount, CountBadge } from '../count-badge';
 import { Icon, type IconName } from '../icon';
 import { Column, Row } from '../layout';
 import { goBack } from '../navigation';
@@ -33,17 +34,19 @@ interface HeaderButtonProps {
   icon: IconName;
   onPress: () => void;
   isPrimary?: boolean;
+  unreadCount?: number;
 }
 
-export function HeaderButton({ label, icon, onPress, isPrimary }: HeaderButtonProps) {
+export function HeaderButton({ label, icon, onPress, isPrimary, unreadCount }: HeaderButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
-      label={label}
+      label={appendUnreadCount(label, unreadCount)}
       onPress={onPress}
       style={[styles.button, { backgroundColor: isPrimary ? colors.primary : colors.headerFill }]}
     >
       <Icon name={icon} color="onHeader" size={22} />
+      <CountBadge isOnIcon count={unreadCount} />
     </Touchable>
   );
 }

@@ -1,0 +1,1 @@
+export { CustomerThreadScreen as default } from '@/features/messaging/thread-screen';

@@ -1,0 +1,1 @@
+export { LeadThreadScreen as default } from '@/features/messaging/thread-screen';

@@ -1,0 +1,168 @@
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { markThreadRead, type Channel, type MessageRead } from '@/api/generated';
+import { invalidateServerData } from '@/api/query-client';
+import { formatRelativeDay, getZonedDate } from '@/lib/dates';
+import { formatContactAddress } from '@/lib/phone';
+import type { Synced } from '@/offline/entity';
+import type { ListState } from '@/offline/read-state';
+import { openDialer } from '@/services/external-apps';
+import { useIsOnline } from '@/stores/connection';
+import { useCompany, useCompanyPath, useToday } from '@/stores/membership';
+import { Header, HeaderButton } from '@/ui/header/header';
+import { Column } from '@/ui/layout';
+import { useRouteId } from '@/ui/navigation';
+import { FallbackScreen, Screen, ScrollBody } from '@/ui/screens/screen';
+import { EmptyState } from '@/ui/states/empty-state';
+import { ReadFallback } from '@/ui/states/read-fallback';
+import { Text } from '@/ui/text';
+import { PAGE_GUTTER } from '@/ui/theme';
+import { useCustomer } from '../customers/queries';
+import { useLead } from '../leads/queries';
+import { Composer } from './composer';
+import { MessageBubble } from './message-bubble';
+import { MessageFailure } from './message-failure';
+import { getRecipientFields, useThreadMessages, type Recipient } from './queries';
+import { getPreferredChannel } from './sending';
+import { TemplatePicker } from './template-picker';
+
+/** Marks the thread as read whenever it is on screen with an unread message. */
+function useReadMarker({ type, id }: Recipient, messages: MessageRead[]): void {
+  const { companyId } = useCompanyPath();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const newestUnreadId = messages.find((message) => message.direction === 'in' && message.status !== 'read')?.id;
+  useEffect(() => {
+    if (!newestUnreadId || !isFocused || !isOnline) return;
+    void Promise.allSettled([
+      markThreadRead({ path: { companyId }, body: getRecipientFields({ type, id }) }).then(invalidateServerData),
+    ]);
+  }, [companyId, id, isFocused, isOnline, newestUnreadId, type]);
+}
+
+function MessageList({
+  list,
+  onChooseTemplate,
+}: {
+  list: ListState<Synced<MessageRead>>;
+  onChooseTemplate: () => void;
+}) {
+  const { t } = useTranslation();
+  const { timeZone } = useCompany();
+  const today = useToday();
+  const messages = list.data ?? [];
+
+  function renderMessage({ item: message, index }: { item: Synced<MessageRead>; index: number }) {
+    const date = getZonedDate(message.at, timeZone);
+    const olderMessage = messages[index + 1];
+    const startsDay = !olderMessage || getZonedDate(olderMessage.at, timeZone) !== date;
+    return (
+      <Column gap={8}>
+        {startsDay && (
+          <Text size={13} weight="medium" color="muted" align="center">
+            {formatRelativeDay(date, today)}
+          </Text>
+        )}
+        <MessageBubble message={message} />
+        {(message.status === 'failed' || message.syncStatus === 'needsAttention') && (
+          <MessageFailure message={message} onChooseTemplate={onChooseTemplate} />
+        )}
+      </Column>
+    );
+  }
+
+  if (messages.length === 0) {
+    return (
+      <ScrollBody>
+        {list.data ? (
+          <EmptyState icon="chatbubbles" tone="success" message={t('messaging.emptyThread')} />
+        ) : (
+          <ReadFallback state={list} />
+        )}
+      </ScrollBody>
+    );
+  }
+  return (
+    <FlatList
+      inverted
+      tabIndex={0}
+      data={messages}
+      renderItem={renderMessage}
+      onEndReached={list.fetchNextPage}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.messages}
+    />
+  );
+}
+
+function Thread({ recipient }: { recipient: Recipient }) {
+  const { t } = useTranslation();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const messages = useThreadMessages(recipient);
+  const [chosenChannel, setChosenChannel] = useState<Channel>();
+  const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
+  const channel = chosenChannel ?? messages.data?.[0]?.channel ?? getPreferredChannel(recipient);
+  const chooseTemplate = () => setIsChoosingTemplate(true);
+  const { type, id, name, phone } = recipient;
+  useReadMarker(recipient, messages.data ?? []);
+
+  const actions = (
+    <>
+      {phone ? <HeaderButton label={t('common.call')} icon="call-outline" onPress={() => openDialer(phone)} /> : null}
+      <HeaderButton
+        label={t(`records.types.${type}`)}
+        icon="person-outline"
+        onPress={() => router.push(`/${type}s/${id}`)}
+      />
+    </>
+  );
+  return (
+    <Screen header={<Header title={name} subtitle={formatContactAddress(recipient)} actions={actions} />}>
+      {/* The footer's own bottom inset is hidden by the keyboard, so it is taken off the padding. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.body}>
+        <MessageList list={messages} onChooseTemplate={chooseTemplate} />
+        <Composer
+          recipient={recipient}
+          channel={channel}
+          onChangeChannel={setChosenChannel}
+          onChooseTemplate={chooseTemplate}
+        />
+      </KeyboardAvoidingView>
+      {isChoosingTemplate && (
+        <TemplatePicker recipient={recipient} channel={channel} onClose={() => setIsChoosingTemplate(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function CustomerThreadScreen() {
+  const { t } = useTranslation();
+  const customer = useCustomer(useRouteId());
+  return customer.data ? (
+    <Thread recipient={{ ...customer.data, type: 'customer' }} />
+  ) : (
+    <FallbackScreen title={t('messaging.title')} state={customer} />
+  );
+}
+
+export function LeadThreadScreen() {
+  const { t } = useTranslation();
+  const lead = useLead(useRouteId());
+  // A converted lead's messages continue in its customer's thread.
+  const customer = useCustomer(lead.data?.customerId ?? '');
+  if (customer.data) return <Thread recipient={{ ...customer.data, type: 'customer' }} />;
+  return lead.data ? (
+    <Thread recipient={{ ...lead.data, type: 'lead' }} />
+  ) : (
+    <FallbackScreen title={t('messaging.title')} state={lead} />
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  messages: { padding: PAGE_GUTTER, gap: 10 },
+});

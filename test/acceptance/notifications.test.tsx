@@ -1,0 +1,47 @@
+import { act } from '@testing-library/react-native';
+import { addMember, createCompany, type ApiUser } from '../support/api-user';
+import { expectOnServer, expectText, launchApp, pressControl, setSwitch } from '../support/app-driver';
+import { waitForMessage } from '../support/dev-inbox';
+
+let admin: ApiUser;
+
+beforeEach(async () => {
+  admin = await createCompany();
+});
+
+test('a notification opens its lead and becomes read', async () => {
+  const agent = await addMember(admin, 'agent');
+  await admin.post('leads', { name: 'Rohan Mehta', phone: '9000000001', assigneeId: agent.tokens.userId });
+  await launchApp({ user: agent });
+
+  await pressControl('Notifications · 1 unread');
+  await pressControl(/New lead for you/);
+
+  await expectText('Convert to customer');
+  await expectOnServer(() => agent.get('notifications/unread-count'), { count: 0 });
+});
+
+test('a tapped push switches to its company and opens its record', async () => {
+  const { company } = await admin.post('/workspaces', { name: 'Goa Branch', stateCode: '30', modes: ['sales'] });
+  const lead = await admin.post(`/companies/${company.id}/leads`, { name: 'Goa Lead', phone: '9000000001' });
+  const { push } = await launchApp({ user: admin });
+  const [openNotification] = push.addOpenListener.mock.lastCall!;
+
+  act(() => openNotification({ companyId: company.id, kind: 'lead_assigned', recordType: 'lead', recordId: lead.id }));
+
+  await expectText('Goa Lead');
+});
+
+test('the device token reaches the push gateway', async () => {
+  await launchApp({ user: admin });
+
+  expect((await waitForMessage(admin.tokens.userId)).body).toBe('Device registered');
+});
+
+test('a kind of notification is switched off', async () => {
+  await launchApp({ user: admin, path: '/settings/notifications' });
+
+  await setSwitch('New message', false);
+
+  await expectOnServer(() => admin.get('notification-preferences'), { mutedKinds: ['message_received'] });
+});
