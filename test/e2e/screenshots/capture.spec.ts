@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { createCompany, signInToDemo } from '../../support/api-user';
 import { test, type AppPage } from '../support/app-page';
+import { auditPage } from './audit';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
@@ -69,10 +70,17 @@ for (const scene of scenes) {
     ...(scene.hasDataStates && DATA_STATE_VARIANTS),
   })) {
     test(`${variant}/${scene.name}`, async ({ app, page }) => {
+      const consoleProblems: string[] = [];
+      page.on('console', (message) => {
+        // Chromium itself logs each request that a scene makes fail on purpose.
+        const isNetworkReport = /^(Failed to load resource|WebSocket connection)/.test(message.text());
+        if (['error', 'warning'].includes(message.type()) && !isNetworkReport) consoleProblems.push(message.text());
+      });
       await openVariant(app, scene);
       if (variant !== 'loading') await waitUntilLoaded(app);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: `screenshots/${variant}/${scene.name}.png` });
+      expect([...(await auditPage(page)), ...consoleProblems]).toEqual([]);
     });
   }
 }

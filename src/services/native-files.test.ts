@@ -1,0 +1,63 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { PermissionDeniedError } from './files';
+import { nativeFiles } from './native-files';
+
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+function createCachedFile() {
+  const file = new File(Paths.cache, 'bill.jpg');
+  file.create({ overwrite: true });
+  file.write('photo');
+  return { uri: file.uri, name: 'bill.jpg', type: 'image/jpeg', byteCount: 5 };
+}
+
+test('a denied camera permission is reported as such', async () => {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
+
+  await expect(nativeFiles.pickFile('camera')).rejects.toThrow(PermissionDeniedError);
+});
+
+test('a cancelled picker gives null', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await nativeFiles.pickFile('document')).toBeNull();
+});
+
+test('a picked image without a name takes its name and size from the file', async () => {
+  const file = createCachedFile();
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, mimeType: 'image/jpeg', width: 1, height: 1 }] });
+
+  expect(await nativeFiles.pickFile('gallery')).toEqual(file);
+});
+
+test('a retained file outlives its original', async () => {
+  const file = createCachedFile();
+  await nativeFiles.retainFile('retained', file);
+
+  new File(file.uri).delete();
+
+  expect(await new File((await nativeFiles.findRetainedUri('retained'))!).text()).toBe('photo');
+});
+
+test('a released file is gone', async () => {
+  await nativeFiles.retainFile('released', createCachedFile());
+
+  await nativeFiles.releaseFile('released');
+
+  expect(await nativeFiles.findRetainedUri('released')).toBeNull();
+});
+
+test('a shared document has no slashes in its name', async () => {
+  await nativeFiles.shareContent({ name: 'INV/26-27/0001.pdf', type: 'application/pdf', content: new Uint8Array([1]) });
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/INV-26-27-0001\.pdf$/), {
+    mimeType: 'application/pdf',
+  });
+});
