@@ -3,14 +3,13 @@
 import sys
 from urllib.parse import urlsplit
 
-from alembic import command
-from alembic.config import Config
 from redis import AuthenticationError, Redis, RedisError
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
-from dev.environment import SERVER_DIRECTORY, DevEnvironment
+from dev.environment import DevEnvironment
 from triveni.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
+from triveni.core.schema_migration import migrate_database
 
 
 def connect_maintenance_database(database_url: str) -> Connection:
@@ -53,10 +52,6 @@ def drop_database(database_url: str) -> None:
         connection.execute(text(f"DROP DATABASE {quote_database_name(connection, database_url)} WITH (FORCE)"))
 
 
-def build_alembic_config(database_url: str) -> Config:
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-
-
 def check_redis(redis_url: str) -> None:
     url_parts = urlsplit(redis_url)
     address = url_parts.netloc.rpartition("@")[2] or url_parts.path
@@ -73,4 +68,4 @@ def prepare_services(environment: DevEnvironment) -> None:
     """Exit with the cause and its remedy if a service cannot be used."""
     check_redis(environment.redis_url)
     create_database(environment.database_url)
-    command.upgrade(build_alembic_config(environment.database_url), "head")
+    migrate_database(environment.database_url)

@@ -1,4 +1,6 @@
 import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -6,10 +8,12 @@ from fastapi import FastAPI
 from triveni.activity.router import router as activity_router
 from triveni.attachments.router import router as attachments_router
 from triveni.auth.router import router as auth_router
+from triveni.backups.router import router as backups_router
 from triveni.billing.router import router as billing_router
 from triveni.companies.router import router as companies_router
 from triveni.core.body_limit import BodyLimitMiddleware
 from triveni.core.error_responses import ErrorBody, register_error_handlers
+from triveni.core.request_logging import RequestLoggingMiddleware
 from triveni.core.settings import Settings
 from triveni.custom_fields.router import router as custom_fields_router
 from triveni.customer_overview.router import router as customer_overview_router
@@ -22,11 +26,14 @@ from triveni.messaging.router import router as messaging_router
 from triveni.notifications.router import router as notifications_router
 from triveni.realtime.router import router as realtime_router
 from triveni.runtime.resources import Runtime
+from triveni.runtime.router import router as runtime_router
 from triveni.soft_deletion.router import router as soft_deletion_router
 from triveni.sync.router import router as sync_router
 from triveni.team.router import router as team_router
 
 ROUTERS = [
+    runtime_router,
+    backups_router,
     activity_router,
     auth_router,
     billing_router,
@@ -48,23 +55,26 @@ ROUTERS = [
 ]
 
 
-async def check_health() -> dict[str, str]:
-    return {"status": "ok"}
+@asynccontextmanager
+async def close_connections_at_shutdown(api: FastAPI) -> AsyncIterator[None]:
+    yield
+    api.state.runtime.engine.dispose()
 
 
 def create_api(settings: Settings, gateways: Gateways) -> FastAPI:
     api = FastAPI(
+        lifespan=close_connections_at_shutdown,
         title="Triveni",
         version=version("triveni"),
         # The generated client takes its function names from the operation ids.
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody}},
     )
-    api.state.runtime = Runtime(settings, gateways)
+    api.state.runtime = Runtime(settings, gateways, settings.request_statement_timeout_seconds)
     api.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(api)
-    api.add_api_route("/health", check_health, tags=["health"])
     for router in ROUTERS:
         api.include_router(router)
     return api

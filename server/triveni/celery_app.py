@@ -1,4 +1,5 @@
 import datetime as dt
+import logging
 from collections.abc import Callable
 from typing import NamedTuple
 from uuid import UUID
@@ -7,6 +8,7 @@ from celery import Celery
 
 from triveni.attachments import jobs as attachments_jobs
 from triveni.auth import jobs as auth_jobs
+from triveni.backups import jobs as backups_jobs
 from triveni.core.settings import Settings
 from triveni.gateways.protocols import Gateways
 from triveni.messaging import jobs as messaging_jobs
@@ -36,6 +38,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
 }
 
 SCHEDULED_JOBS = {
+    "create_nightly_backup": ScheduledJob(backups_jobs.create_nightly_backup, dt.timedelta(minutes=15)),
     "sweep_outbox": ScheduledJob(sweep_outbox, dt.timedelta(seconds=15)),
     "purge_expired_credentials": ScheduledJob(auth_jobs.purge_expired_credentials, dt.timedelta(hours=1)),
     "purge_deleted_records": ScheduledJob(soft_deletion_jobs.purge_deleted_records, dt.timedelta(hours=6)),
@@ -43,7 +46,7 @@ SCHEDULED_JOBS = {
 
 
 def create_celery(settings: Settings, gateways: Gateways) -> Celery:
-    runtime = Runtime(settings, gateways)
+    runtime = Runtime(settings, gateways, settings.job_statement_timeout_seconds)
     celery = runtime.celery
 
     @celery.task(name=RUN_JOB_TASK, shared=False)
@@ -52,7 +55,11 @@ def create_celery(settings: Settings, gateways: Gateways) -> Celery:
 
     @celery.task(name=RUN_SCHEDULED_JOB_TASK, shared=False)
     def run_scheduled_job(name: str) -> None:
-        SCHEDULED_JOBS[name].function(runtime)
+        try:
+            SCHEDULED_JOBS[name].function(runtime)
+        except Exception:
+            # Celery's own report would include the exception's message, which can quote data.
+            logging.getLogger(__name__).exception("scheduled job name=%s failed", name)
 
     celery.conf.beat_schedule = {
         name: {"task": RUN_SCHEDULED_JOB_TASK, "args": (name,), "schedule": job.interval}

@@ -16,6 +16,13 @@ def upgrade() -> None:
 
 def create_tables() -> None:
     op.create_table(
+        "backups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_backups")),
+    )
+    op.create_table(
         "otp_challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("identifier", sa.Text(), nullable=False),

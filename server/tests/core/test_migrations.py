@@ -2,8 +2,8 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 
-from dev.services import build_alembic_config
 from triveni.core.database import Base
+from triveni.core.schema_migration import build_alembic_config
 
 
 def test_migrations_match_the_models(server):

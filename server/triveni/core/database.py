@@ -91,12 +91,15 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
+def create_database_engine(database_url: str, pool_size: int = 1, statement_timeout_seconds: float = 0) -> Engine:
+    """A `statement_timeout_seconds` of 0 means no limit."""
+    # JIT compilation takes longer than any of this server's statements.
+    options = f"-c timezone=UTC -c jit=off -c statement_timeout={round(statement_timeout_seconds * 1000)}"
     return create_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": options},
     )

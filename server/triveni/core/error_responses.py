@@ -1,11 +1,13 @@
 """Converts every failure to the API's error body."""
 
+import logging
 from collections.abc import Sequence
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from triveni.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidInputError
@@ -63,6 +65,11 @@ def register_error_handlers(api: FastAPI) -> None:
         response = build_error_response(ApiError(error.status_code, code, error.detail))
         response.headers.update(error.headers or {})
         return response
+
+    @api.exception_handler(OperationalError)
+    async def handle_database_error(request: Request, error: OperationalError) -> JSONResponse:
+        logging.getLogger(__name__).error("database operation failed", exc_info=error)
+        return build_error_response(ApiError(503, ErrorCode.INTERNAL_ERROR, "the database is unavailable or timed out"))
 
     @api.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

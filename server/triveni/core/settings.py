@@ -11,6 +11,8 @@ class Settings(BaseSettings):
 
     database_url: str
     database_pool_size: int = Field(default=16, ge=1, le=32)
+    request_statement_timeout_seconds: float = 10
+    job_statement_timeout_seconds: float = 300
     redis_url: str
     redis_key_prefix: str = "triveni"
     secret_key: SecretStr = Field(min_length=32)
@@ -30,6 +32,10 @@ class Settings(BaseSettings):
     push_url: str | None = None
     push_secret: SecretStr | None = Field(default=None, min_length=32)
 
+    backup_url: str | None = None
+    backup_public_key: str | None = Field(default=None, pattern=r"^age1[0-9a-z]{58}$")
+    backup_retention_days: int = Field(default=30, ge=1)
+
     auth_limit_per_address: str = "60/10 minutes"
     login_limit_per_account: str = "10/15 minutes"
     otp_limit_per_identifier: str = "5/hour"
@@ -40,7 +46,9 @@ class Settings(BaseSettings):
         return self.public_url.rstrip("/") + path
 
     @model_validator(mode="after")
-    def check_gateway_secrets(self) -> Self:
+    def check_paired_settings(self) -> Self:
+        if self.backup_url and not self.backup_public_key:
+            raise ValueError("BACKUP_PUBLIC_KEY is required when BACKUP_URL is set")
         if self.messenger_url and not self.messenger_secret:
             raise ValueError("MESSENGER_SECRET is required when MESSENGER_URL is set")
         if self.push_url and not self.push_secret:

@@ -22,3 +22,6 @@ class UrlFileStorage:
     def delete_file(self, key: str) -> None:
         if self.file_system.exists(self.get_path(key)):
             self.file_system.rm_file(self.get_path(key))
+
+    def list_keys(self) -> list[str]:
+        return [posixpath.relpath(path, self.root_path) for path in self.file_system.find(self.root_path)]

@@ -22,10 +22,12 @@ logger = logging.getLogger(__name__)
 class Runtime:
     """The connections and gateways of one API or worker process. Nothing connects until it is first used."""
 
-    def __init__(self, settings: Settings, gateways: Gateways) -> None:
+    def __init__(self, settings: Settings, gateways: Gateways, statement_timeout_seconds: float = 0) -> None:
         self.settings = settings
         self.gateways = gateways
-        self.engine = create_database_engine(settings.database_url, settings.database_pool_size)
+        self.engine = create_database_engine(
+            settings.database_url, settings.database_pool_size, statement_timeout_seconds
+        )
         self.celery = create_broker_client(settings)
         self.rate_limiter = RateLimiter(settings)
         # One immediate retry replaces a connection that a Redis restart has broken.

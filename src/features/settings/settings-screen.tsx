@@ -13,6 +13,7 @@ import { SectionLabel } from '@/ui/sections';
 import { LanguageChips } from '../auth/language-chips';
 import { SignOutButton } from '../auth/sign-out-button';
 import { AppLockSwitch } from './app-lock';
+import { BackupRow } from './backup-row';
 import { SETTINGS_LINKS } from './links';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -44,6 +45,7 @@ export function SettingsScreen() {
               onPress={() => router.push(path)}
             />
           ))}
+          {permissions.includes('company_manage') && <BackupRow />}
         </DividedList>
       </Card>
       <SectionLabel title={t('settings.thisPhone')} />

@@ -1,0 +1,17 @@
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+# The wheel installs `migrations` beside `triveni`, as it is in the repository.
+MIGRATIONS_DIRECTORY = Path(__file__).resolve().parents[2] / "migrations"
+
+
+def build_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")
