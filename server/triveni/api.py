@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -56,14 +57,16 @@ ROUTERS = [
 
 
 @asynccontextmanager
-async def close_connections_at_shutdown(api: FastAPI) -> AsyncIterator[None]:
+async def manage_process(api: FastAPI) -> AsyncIterator[None]:
+    # Otherwise each full collection scans every schema and route, and pauses a request for about 100 ms.
+    gc.freeze()
     yield
     api.state.runtime.engine.dispose()
 
 
 def create_api(settings: Settings, gateways: Gateways) -> FastAPI:
     api = FastAPI(
-        lifespan=close_connections_at_shutdown,
+        lifespan=manage_process,
         title="Triveni",
         version=version("triveni"),
         # The generated client takes its function names from the operation ids.

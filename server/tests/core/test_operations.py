@@ -59,3 +59,13 @@ def test_statement_past_the_timeout_is_cancelled(settings):
     with engine.connect() as connection, pytest.raises(OperationalError, match="statement timeout"):
         connection.execute(select(func.pg_sleep(30)))
     engine.dispose()
+
+
+def test_pooled_connection_that_postgresql_closed_is_replaced(server, settings, admin):
+    [(backend_id,)] = server.execute_statement(select(func.pg_backend_pid()))
+    other_engine = create_database_engine(settings.database_url)
+    with other_engine.connect() as connection:
+        connection.execute(select(func.pg_terminate_backend(backend_id, 10_000)))
+    other_engine.dispose()
+
+    assert admin.get("customers").status_code == 200

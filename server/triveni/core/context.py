@@ -1,10 +1,12 @@
 import datetime as dt
 from dataclasses import dataclass
 
-from sqlalchemy import func, select
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from triveni.core.settings import Settings
+
+ACQUIRE_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:key, 0))")
 
 
 @dataclass(frozen=True)
@@ -17,4 +19,4 @@ class Context:
 
     def acquire_lock(self, key: str) -> None:
         """Serialize the transactions that use `key`, for cases where no row exists yet to lock."""
-        self.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+        self.session.execute(ACQUIRE_LOCK, {"key": key})

@@ -1,8 +1,11 @@
 import datetime as dt
 import enum
+import selectors
 from decimal import Decimal
 from uuid import UUID, uuid4
 
+import psycopg
+from pydantic_core import from_json
 from sqlalchemy import (
     URL,
     ColumnElement,
@@ -16,9 +19,11 @@ from sqlalchemy import (
     Numeric,
     Text,
     create_engine,
+    event,
     make_url,
     text,
 )
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -91,15 +96,27 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def discard_closed_connection(connection: psycopg.Connection, *_: object) -> None:
+    """Does the job of `pool_pre_ping` without its round trip: an idle socket is readable only once it is closed."""
+    with selectors.DefaultSelector() as selector:
+        selector.register(connection, selectors.EVENT_READ)
+        if selector.select(timeout=0):
+            raise DisconnectionError("PostgreSQL closed the pooled connection")
+
+
 def create_database_engine(database_url: str, pool_size: int = 1, statement_timeout_seconds: float = 0) -> Engine:
     """A `statement_timeout_seconds` of 0 means no limit."""
     # JIT compilation takes longer than any of this server's statements.
     options = f"-c timezone=UTC -c jit=off -c statement_timeout={round(statement_timeout_seconds * 1000)}"
-    return create_engine(
+    engine = create_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
-        pool_pre_ping=True,
+        pool_use_lifo=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": options},
+        # Several times faster than the standard library's, which was a fifth of a list request.
+        json_deserializer=from_json,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "keepalives_idle": 60, "options": options},
     )
+    event.listen(engine, "checkout", discard_closed_connection)
+    return engine

@@ -21,11 +21,11 @@ def issue_socket_token(context: Context, claims: AccessClaims) -> str:
         "sid": str(claims.device_session_id),
         "exp": context.now + SOCKET_TOKEN_LIFETIME,
     }
-    return jwt.encode(token_claims, load_signing_key(context.settings), ALGORITHM)
+    return jwt.encode(token_claims, load_signing_key(context.settings.secret_key), ALGORITHM)
 
 
 def redeem_socket_token(runtime: Runtime, token: str) -> AccessClaims:
-    claims = decode_token(runtime.settings, token, "socket")
+    claims = decode_token(runtime.settings.secret_key, token, "socket")
     is_expired = claims["exp"] <= runtime.gateways.clock.get_current_time().timestamp()
     redeemed_key = f"{runtime.settings.redis_key_prefix}:socket_tokens:{claims['jti']}"
     if is_expired or not runtime.redis.set(redeemed_key, 1, nx=True, ex=SOCKET_TOKEN_LIFETIME):

@@ -28,6 +28,7 @@ class Runtime:
         self.engine = create_database_engine(
             settings.database_url, settings.database_pool_size, statement_timeout_seconds
         )
+        self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.celery = create_broker_client(settings)
         self.rate_limiter = RateLimiter(settings)
         # One immediate retry replaces a connection that a Redis restart has broken.
@@ -59,3 +60,9 @@ class Runtime:
         with context.session:
             yield context
             self.commit_transaction(context)
+
+    @contextmanager
+    def begin_read(self) -> Iterator[Context]:
+        """For work that writes nothing. It saves the BEGIN and COMMIT, which give READ COMMITTED reads nothing."""
+        with Session(self.read_engine) as session:
+            yield Context(session, self.settings, self.gateways.clock.get_current_time())
