@@ -3,34 +3,38 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
+from sqlalchemy import update
 
 from triveni.activity.deletion import DeletionPolicy, OwnerRule
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
-from triveni.billing.gst import PricedLine, calculate_line_amount, calculate_totals
-from triveni.billing.models import Invoice, InvoiceLine, InvoiceStatus
+from triveni.billing.gst import PricedLine, Totals, calculate_line_amount, calculate_totals
+from triveni.billing.models import CreditNote, Invoice, InvoiceKind, InvoiceLine, InvoiceStatus
 from triveni.billing.queries import lock_invoice, select_invoices_with_lines
 from triveni.billing.schemas import InvoiceCreate, InvoiceLineWrite, InvoiceUpdate
-from triveni.billing.visibility import select_visible_invoices
+from triveni.billing.visibility import select_visible_invoices_and_quotes
 from triveni.companies.context import CompanyContext
 from triveni.companies.models import Company
 from triveni.companies.permissions import Permission
 from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError
 from triveni.core.money import MAX_AMOUNT, ZERO
-from triveni.core.records import Change, CreateResult, apply_changes, find_replay
+from triveni.core.records import Change, CreateResult, apply_changes, find_replay, get_record
+from triveni.customers.models import Customer
 from triveni.customers.service import get_customer
-from triveni.records.models import RecordType
+from triveni.leads.models import Lead
+from triveni.leads.visibility import select_visible_leads
+from triveni.ledger.models import Account
 
 DEFAULT_PAYMENT_TERM = dt.timedelta(days=15)
 
 
 def describe_invoice(invoice: Invoice) -> Subject:
-    return Subject(RecordType.INVOICE, invoice.id, invoice.number, invoice.total, customer_id=invoice.customer_id)
+    return Subject(invoice.record_type, invoice.id, invoice.number, invoice.total, customer_id=invoice.customer_id)
 
 
 def describe_draft(invoice: Invoice) -> Subject:
     """A draft can still move to another customer, so it stays out of customer timelines."""
-    return Subject(RecordType.INVOICE, invoice.id, invoice.customer_name, invoice.total)
+    return Subject(invoice.record_type, invoice.id, invoice.customer_name, invoice.total)
 
 
 def require_draft(invoice: Invoice) -> None:
@@ -59,41 +63,65 @@ def check_lines(company: Company, lines: Sequence[PricedLine]) -> None:
             )
 
 
-def recalculate_draft(company: Company, invoice: Invoice) -> None:
-    """Validate the draft against the company's current settings and store its totals."""
+def check_due_date(invoice: Invoice) -> None:
     if invoice.due_date < invoice.date:
         raise InvalidInputError(
             {"dueDate": FieldErrorCode.DUE_DATE_TOO_EARLY}, f"dueDate={invoice.due_date} is before date={invoice.date}"
         )
+
+
+def store_totals(document: Invoice | CreditNote, totals: Totals) -> None:
+    document.tax_groups = to_jsonable_python(totals.tax_groups)
+    document.taxable = totals.taxable
+    document.cgst = totals.cgst
+    document.sgst = totals.sgst
+    document.igst = totals.igst
+    document.round_off = totals.round_off
+    document.total = totals.total
+
+
+def recalculate_draft(company: Company, invoice: Invoice) -> None:
+    """Validate the draft against the company's current settings and store its totals."""
+    check_due_date(invoice)
     check_lines(company, invoice.lines)
     is_intra_state = invoice.place_of_supply == company.state_code
     totals = calculate_totals(invoice.lines, is_intra_state=is_intra_state, rounds_total=company.rounds_total)
     if totals.total > MAX_AMOUNT:
         raise InvalidInputError({"lines": FieldErrorCode.TOTAL_TOO_LARGE}, f"total={totals.total} exceeds {MAX_AMOUNT}")
-    invoice.tax_groups = to_jsonable_python(totals.tax_groups)
-    invoice.taxable = totals.taxable
-    invoice.cgst = totals.cgst
-    invoice.sgst = totals.sgst
-    invoice.igst = totals.igst
-    invoice.round_off = totals.round_off
-    invoice.total = totals.total
+    store_totals(invoice, totals)
 
 
-def create_draft(context: CompanyContext, payload: InvoiceCreate) -> CreateResult[Invoice]:
+def get_buyer(context: CompanyContext, payload: InvoiceCreate) -> Customer | Lead:
+    if payload.customer_id:
+        return get_customer(context, payload.customer_id)
+    if payload.lead_id and payload.kind == InvoiceKind.QUOTE:
+        lead = get_record(context, select_visible_leads(context), payload.lead_id)
+        return get_customer(context, lead.customer_id) if lead.customer_id else lead
+    raise InvalidInputError(
+        {"customerId": FieldErrorCode.REQUIRED}, "customerId is required, unless kind=quote and leadId is given"
+    )
+
+
+def create_draft(
+    context: CompanyContext, payload: InvoiceCreate, income_account: Account = Account.SALES
+) -> CreateResult[Invoice]:
     context.require_permission(Permission.INVOICE_WRITE)
     if replay := find_replay(context, select_invoices_with_lines(context), payload.id):
         return replay
-    customer = get_customer(context, payload.customer_id)
+    buyer = get_buyer(context, payload)
+    customer = buyer if isinstance(buyer, Customer) else None
     date = payload.date or context.today
     invoice = Invoice(
         id=payload.id,
-        customer_id=customer.id,
-        customer_name=customer.name,
+        customer_id=customer.id if customer else None,
+        lead_id=None if payload.customer_id else payload.lead_id,
+        customer_name=buyer.name,
+        income_account=income_account,
         kind=payload.kind,
         status=InvoiceStatus.DRAFT,
         date=date,
         due_date=payload.due_date or date + DEFAULT_PAYMENT_TERM,
-        place_of_supply=payload.place_of_supply or customer.state_code,
+        place_of_supply=payload.place_of_supply or (customer or context.company).state_code,
         notes=payload.notes,
         terms=payload.terms if "terms" in payload.model_fields_set else context.company.default_terms,
         lines=build_lines(payload.lines),
@@ -113,6 +141,7 @@ def update_draft(context: CompanyContext, invoice_id: UUID, payload: InvoiceUpda
     if payload.customer_id and payload.customer_id != invoice.customer_id:
         customer = get_customer(context, payload.customer_id)
         invoice.customer_id = customer.id
+        invoice.lead_id = None
         values = {"customer_name": customer.name, "place_of_supply": customer.state_code} | values
     changes = apply_changes(invoice, values)
     old_lines = [InvoiceLineWrite.model_validate(line) for line in invoice.lines]
@@ -124,10 +153,22 @@ def update_draft(context: CompanyContext, invoice_id: UUID, payload: InvoiceUpda
     return invoice
 
 
+def reopen_source_quote(context: CompanyContext, invoice: Invoice) -> None:
+    """Let the quotation that `invoice` came from be converted again."""
+    context.session.execute(
+        update(Invoice).filter_by(converted_invoice_id=invoice.id).values(converted_invoice_id=None)
+    )
+
+
+def prepare_draft_deletion(context: CompanyContext, invoice: Invoice) -> None:
+    require_draft(invoice)
+    reopen_source_quote(context, invoice)
+
+
 DRAFT_DELETION = DeletionPolicy(
     model=Invoice,
-    select_rows=select_visible_invoices,
+    select_rows=select_visible_invoices_and_quotes,
     describe=describe_draft,
     owner_rule=OwnerRule(Permission.RECORD_DELETE_OWN, lambda context: Invoice.created_by_id == context.user_id),
-    on_delete=lambda _context, invoice: require_draft(invoice),
+    on_delete=prepare_draft_deletion,
 )

@@ -9,6 +9,11 @@ from typing import Protocol
 from triveni.core.money import ZERO, round_money
 
 
+def is_service_code(hsn_sac: str | None) -> bool:
+    """Codes of chapter 99 are services (SAC); all others are goods (HSN)."""
+    return hsn_sac is not None and hsn_sac.startswith("99")
+
+
 class PricedLine(Protocol):
     @property
     def qty(self) -> Decimal: ...
@@ -42,6 +47,10 @@ class Totals:
     total: Decimal
 
 
+def parse_tax_groups(stored_groups: Iterable[dict[str, str]]) -> list[TaxGroup]:
+    return [TaxGroup(**{name: Decimal(value) for name, value in group.items()}) for group in stored_groups]
+
+
 def calculate_line_amount(line: PricedLine) -> Decimal:
     return round_money(line.qty * line.rate) - line.discount
 
@@ -58,6 +67,10 @@ def calculate_totals(lines: Iterable[PricedLine], *, is_intra_state: bool, round
     for line in lines:
         taxable_by_rate[line.gst_pct] += calculate_line_amount(line)
     groups = [calculate_tax_group(rate, taxable, is_intra_state) for rate, taxable in sorted(taxable_by_rate.items())]
+    return sum_tax_groups(groups, rounds_total=rounds_total)
+
+
+def sum_tax_groups(groups: list[TaxGroup], *, rounds_total: bool = False) -> Totals:
 
     taxable = sum((group.taxable for group in groups), ZERO)
     cgst = sum((group.cgst for group in groups), ZERO)
@@ -66,3 +79,11 @@ def calculate_totals(lines: Iterable[PricedLine], *, is_intra_state: bool, round
     exact_total = taxable + cgst + sgst + igst
     total = round_money(exact_total.quantize(Decimal(1), ROUND_HALF_UP)) if rounds_total else exact_total
     return Totals(groups, taxable, cgst, sgst, igst, round_off=total - exact_total, total=total)
+
+
+def calculate_incremental_tax(gst_pct: Decimal, taxable: Decimal, earlier: Totals, is_intra_state: bool) -> TaxGroup:
+    """Return the tax on the cumulative value less the tax in `earlier`, so that the parts add up to the whole."""
+    cumulative = calculate_tax_group(gst_pct, earlier.taxable + taxable, is_intra_state)
+    # After a cancellation the remaining parts can carry a paisa more than the tax on their sum.
+    half_tax = max(cumulative.cgst - earlier.cgst, ZERO)
+    return TaxGroup(gst_pct, taxable, half_tax, half_tax, max(cumulative.igst - earlier.igst, ZERO))

@@ -1,8 +1,10 @@
 """Document numbers such as `INV/26-27/0001`: consecutive per company, kind and financial year."""
 
 import datetime as dt
+import re
+from collections.abc import Iterable
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from triveni.billing.models import DocumentCounter
@@ -66,6 +68,25 @@ def raise_next_counter(context: CompanyContext, kind: str, next_counter: int) ->
     if stored_number is None:
         raise InvalidInputError(
             {"nextInvoiceNo": FieldErrorCode.NUMBER_TOO_LOW}, f"nextInvoiceNo={next_counter} is below the current one"
+        )
+
+
+def reserve_numbers(context: CompanyContext, kind: str, prefix: str, numbers: Iterable[str]) -> None:
+    """Move the counters past those of `numbers` that have this series' format, so that none is issued again."""
+    last_numbers: dict[int, int] = {}
+    for number in numbers:
+        match = re.fullmatch(rf"{re.escape(prefix)}/([0-9]{{2}})-[0-9]{{2}}/([0-9]{{4,}})", number)
+        if match and len(number) <= MAX_NUMBER_LENGTH:
+            financial_year = 2000 + int(match[1])
+            last_numbers[financial_year] = max(last_numbers.get(financial_year, 0), int(match[2]))
+    for financial_year, last_number in sorted(last_numbers.items()):
+        context.session.execute(
+            insert(DocumentCounter)
+            .values(company_id=context.company.id, kind=kind, financial_year=financial_year, last_number=last_number)
+            .on_conflict_do_update(
+                constraint="pk_document_counters",
+                set_={"last_number": func.greatest(DocumentCounter.last_number, last_number)},
+            )
         )
 
 

@@ -5,15 +5,20 @@ from uuid import UUID
 from sqlalchemy import CompoundSelect, Select, func, select, union
 from sqlalchemy.orm import selectinload
 
-from triveni.billing.models import UNPAID_STATUSES, Invoice, Payment
+from triveni.billing.models import AMOUNT_DUE, UNPAID_STATUSES, Invoice, Payment
 from triveni.billing.schemas import Dues, InvoiceQuery, InvoiceSort, PaymentQuery
-from triveni.billing.visibility import select_visible_invoices, select_visible_payments
+from triveni.billing.visibility import (
+    select_visible_invoices,
+    select_visible_invoices_and_quotes,
+    select_visible_payments,
+)
 from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record, lock_record
 from triveni.core.text_search import match_search_text
 from triveni.customers.models import Customer
+from triveni.leads.models import Lead
 
 INVOICE_SORT_ORDERS = {
     InvoiceSort.NEWEST: SortOrder(Invoice.date, Invoice.created_at, Invoice.id, descending=True),
@@ -23,7 +28,7 @@ PAYMENT_SORT_ORDER = SortOrder(Payment.date, Payment.created_at, Payment.id, des
 
 
 def select_invoices_with_lines(context: CompanyContext) -> Select[Invoice]:
-    return select_visible_invoices(context).options(selectinload(Invoice.lines))
+    return select_visible_invoices_and_quotes(context).options(selectinload(Invoice.lines))
 
 
 def get_invoice(context: CompanyContext, invoice_id: UUID) -> Invoice:
@@ -35,16 +40,19 @@ def lock_invoice(context: CompanyContext, invoice_id: UUID) -> Invoice:
 
 
 def select_matching_invoice_ids(context: CompanyContext, search_text: str) -> CompoundSelect[UUID]:
-    """Match by number or by customer. A union, unlike OR, lets each branch use its own index."""
+    """Match by number, customer or lead. A union, unlike OR, lets each branch use its own index."""
     invoice_ids = select(Invoice.id).where(Invoice.company_id == context.company.id)
     return union(
         invoice_ids.where(Invoice.number.icontains(search_text, autoescape=True)),
         invoice_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
+        invoice_ids.join(Lead).where(match_search_text(Lead.search_text, search_text)),
     )
 
 
 def list_invoices(context: CompanyContext, query: InvoiceQuery) -> RowPage[Invoice]:
-    invoices = select_invoices_with_lines(context)
+    invoices = select_invoices_with_lines(context).where(Invoice.kind == query.kind)
+    if query.lead_id:
+        invoices = invoices.where(Invoice.lead_id == query.lead_id)
     if query.q:
         invoices = invoices.where(Invoice.id.in_(select_matching_invoice_ids(context, query.q)))
     if query.status:
@@ -77,7 +85,7 @@ def summarize_dues(context: CompanyContext, customer_id: UUID | None = None) -> 
     invoices = select_visible_invoices(context).where(Invoice.status.in_(UNPAID_STATUSES))
     if customer_id:
         invoices = invoices.where(Invoice.customer_id == customer_id)
-    amount_due = func.sum(Invoice.total - Invoice.paid)
+    amount_due = func.sum(AMOUNT_DUE)
     invoice_count, amount, overdue_amount = context.session.execute(
         invoices.with_only_columns(func.count(), amount_due, amount_due.filter(Invoice.due_date < context.today))
     ).one()

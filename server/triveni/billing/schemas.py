@@ -6,15 +6,16 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from triveni.billing.models import InvoiceKind, InvoiceStatus
+from triveni.billing.models import InvoiceKind, InvoiceStatus, Unit
 from triveni.core.gstin import StateCode
-from triveni.core.money import ZERO, Money, Percentage, Quantity
+from triveni.core.money import ZERO, Money, Percentage, PositiveMoney, Quantity
 from triveni.core.pagination import SearchQuery
 from triveni.core.schemas import (
     OMITTED,
     BlankAsNone,
     CreateSchema,
     Date,
+    Label,
     OptionalLongText,
     OptionalShortText,
     Schema,
@@ -31,6 +32,7 @@ class InvoiceLineWrite(Schema):
     desc: Annotated[str, constrain_text(500, min_length=1)]
     hsn_sac: Annotated[HsnSac | None, BlankAsNone] = None
     qty: Quantity
+    unit: Unit | None = None
     rate: Money
     discount: Money = ZERO
     gst_pct: Percentage
@@ -40,7 +42,10 @@ InvoiceLines = Annotated[list[InvoiceLineWrite], Field(min_length=1, max_length=
 
 
 class InvoiceCreate(CreateSchema):
-    customer_id: UUID
+    """`customerId` is required, except that a quotation may give `leadId` in its place."""
+
+    customer_id: UUID | None = None
+    lead_id: UUID | None = None
     lines: InvoiceLines
     kind: InvoiceKind = InvoiceKind.INVOICE
     date: Date | None = None
@@ -60,10 +65,38 @@ class InvoiceUpdate(Schema):
     terms: OptionalLongText = None
 
 
+class OpeningInvoiceCreate(CreateSchema):
+    customer_id: UUID
+    number: Label
+    date: Date
+    due_date: Date | None = None
+    amount: PositiveMoney = Field(description="The amount that is still unpaid.")
+
+
+class BilledItem(Schema):
+    desc: str
+    hsn_sac: str | None
+    unit: Unit | None
+    rate: Decimal
+    gst_pct: Decimal
+
+
+class DocumentLink(Schema):
+    url: str
+
+
+class ReminderBatch(Schema):
+    sent_count: int
+    already_reminded_count: int
+    unreachable_count: int
+    next_cursor: str | None
+
+
 class InvoiceLineRead(Schema):
     desc: str
     hsn_sac: str | None = None
     qty: Decimal
+    unit: Unit | None = None
     rate: Decimal
     discount: Decimal
     gst_pct: Decimal
@@ -90,8 +123,11 @@ class InvoiceRead(Schema):
     id: UUID
     created_at: dt.datetime
     created_by_id: UUID
-    customer_id: UUID
+    customer_id: UUID | None = None
+    lead_id: UUID | None = None
+    converted_invoice_id: UUID | None = None
     customer_name: str
+    is_opening: bool
     kind: InvoiceKind
     status: InvoiceStatus
     number: str | None = None
@@ -109,6 +145,7 @@ class InvoiceRead(Schema):
     round_off: Decimal
     total: Decimal
     paid: Decimal
+    credited: Decimal
     amount_due: Decimal
     seller: Party | None = None
     buyer: Party | None = None
@@ -120,6 +157,8 @@ class InvoiceSort(StrEnum):
 
 
 class InvoiceQuery(SearchQuery):
+    kind: InvoiceKind = InvoiceKind.INVOICE
+    lead_id: UUID | None = None
     status: list[InvoiceStatus] = Field(default_factory=list)
     customer_id: UUID | None = None
     due_by: Date | None = Field(default=None, description="Only unpaid invoices due on or before this date.")

@@ -5,6 +5,7 @@ from decimal import ROUND_DOWN, Decimal
 from triveni.companies.models import Company
 from triveni.core.money import PAISA, ZERO
 from triveni.expenses.models import Expense
+from triveni.ledger.chart import get_expense_account
 from triveni.ledger.models import Account
 from triveni.ledger.service import Posting
 
@@ -37,7 +38,7 @@ def calculate_input_credit(company: Company, expense: Expense) -> Decimal:
 
 def build_expense_postings(company: Company, expense: Expense) -> list[Posting]:
     return [
-        Posting(f"expense:{expense.category.lower()}", debit=expense.amount - calculate_input_credit(company, expense)),
+        Posting(get_expense_account(expense.category), debit=expense.amount - calculate_input_credit(company, expense)),
         *build_input_tax_postings(company, expense),
         Posting(expense.mode.account, credit=expense.amount),
     ]

@@ -4,9 +4,10 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from triveni.core.database import Base, build_company_foreign_key
+from triveni.core.database import Base, CompanyRecord, build_company_foreign_key
 from triveni.records.models import RecordType
 
 
@@ -23,8 +24,20 @@ class Account(StrEnum):
     OUTPUT_CGST = auto()
     OUTPUT_SGST = auto()
     OUTPUT_IGST = auto()
+    FIXED_ASSETS = auto()
+    CUSTOMER_ADVANCES = auto()
+    DEPOSITS = auto()
+    PAYABLES = auto()
+    LOANS = auto()
+    CAPITAL = auto()
+    DRAWINGS = auto()
+    OPENING_EQUITY = auto()
     SALES = auto()
+    RENTAL_INCOME = auto()
+    COMMISSION_INCOME = auto()
+    OTHER_INCOME = auto()
     ROUND_OFF = auto()
+    DEPRECIATION = auto()
 
 
 class PaymentMode(StrEnum):
@@ -46,7 +59,8 @@ class LedgerEntry(Base):
     __table_args__ = (
         build_company_foreign_key("customer_id", "customers"),
         CheckConstraint("(debit > 0 AND credit = 0) OR (credit > 0 AND debit = 0)", name="one_sided"),
-        Index(None, "company_id", "account", "date", "id"),
+        # The included columns let balances be summed from the index alone.
+        Index(None, "company_id", "account", "date", "id", postgresql_include=["debit", "credit"]),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
@@ -59,3 +73,21 @@ class LedgerEntry(Base):
     credit: Mapped[Decimal]
     source_type: Mapped[RecordType]
     source_id: Mapped[UUID] = mapped_column(index=True)
+
+
+class JournalKind(StrEnum):
+    MANUAL = auto()
+    OPENING = auto()
+
+
+class Journal(CompanyRecord):
+    __tablename__ = "journals"
+    __table_args__ = (Index(None, "company_id", "date", "created_at", "id"),)
+
+    kind: Mapped[JournalKind]
+    date: Mapped[dt.date]
+    note: Mapped[str | None]
+    lines: Mapped[list[dict[str, str]]] = mapped_column(JSONB)
+    # The sum of the debits, which equals the sum of the credits.
+    amount: Mapped[Decimal]
+    reversed_at: Mapped[dt.datetime | None]

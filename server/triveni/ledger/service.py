@@ -1,12 +1,13 @@
 import datetime as dt
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, insert, select
 
+from triveni.companies.book_lock import require_open_period
 from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
 from triveni.ledger.models import LedgerEntry
@@ -14,6 +15,8 @@ from triveni.records.models import RecordType
 
 # The balance trigger runs per statement. RETURNING and render_nulls make SQLAlchemy send all rows in one.
 INSERT_ENTRIES = insert(LedgerEntry).returning(LedgerEntry.id).execution_options(render_nulls=True)
+# SQLAlchemy splits an insert at 1,000 rows, which could cut a transaction in two.
+BATCH_ROW_COUNT = 500
 
 
 @dataclass(frozen=True)
@@ -26,28 +29,51 @@ class Posting:
     customer_id: UUID | None = None
 
 
-def post_transaction(
-    context: CompanyContext, source_type: RecordType, source_id: UUID, date: dt.date, postings: Iterable[Posting]
-) -> None:
-    """Append one balanced transaction. Postings of zero are left out."""
+@dataclass(frozen=True)
+class Transaction:
+    source_type: RecordType
+    source_id: UUID
+    date: dt.date
+    postings: Iterable[Posting]
+
+
+def build_entry_rows(company_id: UUID, transaction: Transaction) -> list[dict[str, object]]:
     transaction_id = uuid4()
-    rows = [
+    return [
         {
-            "company_id": context.company.id,
+            "company_id": company_id,
             "transaction_id": transaction_id,
-            "date": date,
+            "date": transaction.date,
             "account": posting.account,
             "customer_id": posting.customer_id,
             "debit": max(posting.debit - posting.credit, ZERO),
             "credit": max(posting.credit - posting.debit, ZERO),
-            "source_type": source_type,
-            "source_id": source_id,
+            "source_type": transaction.source_type,
+            "source_id": transaction.source_id,
         }
-        for posting in postings
+        for posting in transaction.postings
         if posting.debit != posting.credit
     ]
+
+
+def post_transactions(context: CompanyContext, transactions: Sequence[Transaction]) -> None:
+    """Every posting goes through here, so the lock date holds for all of them."""
+    rows: list[dict[str, object]] = []
+    for transaction in transactions:
+        require_open_period(context.company, transaction.date)
+        rows += build_entry_rows(context.company.id, transaction)
+        if len(rows) >= BATCH_ROW_COUNT:
+            context.session.execute(INSERT_ENTRIES, rows)
+            rows = []
     if rows:
         context.session.execute(INSERT_ENTRIES, rows)
+
+
+def post_transaction(
+    context: CompanyContext, source_type: RecordType, source_id: UUID, date: dt.date, postings: Iterable[Posting]
+) -> None:
+    """Append one balanced transaction. Postings of zero are left out."""
+    post_transactions(context, [Transaction(source_type, source_id, date, postings)])
 
 
 def reverse_postings(context: CompanyContext, source_type: RecordType, source_id: UUID) -> None:
@@ -64,6 +90,7 @@ def reverse_postings(context: CompanyContext, source_type: RecordType, source_id
     )
     postings_by_date: dict[dt.date, list[Posting]] = defaultdict(list)
     for date, account, customer_id, net_debit in balances:
-        postings_by_date[date].append(Posting(account, credit=net_debit, customer_id=customer_id))
+        if net_debit:
+            postings_by_date[date].append(Posting(account, credit=net_debit, customer_id=customer_id))
     for date, postings in postings_by_date.items():
         post_transaction(context, source_type, source_id, date, postings)

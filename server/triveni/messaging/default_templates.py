@@ -24,25 +24,35 @@ DEFAULT_TEMPLATES: dict[tuple[TemplatePurpose, str], DefaultTemplate] = {
         "Invoice",
         "Invoice {{invoice_number}} from {{company}}",
         "Hello {{name}}, your invoice {{invoice_number}} from {{company}} is for {{amount}}, "
-        "due on {{due_date}}. Thank you.",
+        "due on {{due_date}}. View it here: {{link}}",
     ),
     (TemplatePurpose.INVOICE, "hi"): DefaultTemplate(
         "इनवॉइस",
         "{{company}} का इनवॉइस {{invoice_number}}",
         "नमस्ते {{name}}, {{company}} का आपका इनवॉइस {{invoice_number}} {{amount}} का है। "
-        "भुगतान की तारीख़ {{due_date}} है। धन्यवाद।",
+        "भुगतान की तारीख़ {{due_date}} है। यहाँ देखें: {{link}}",
     ),
     (TemplatePurpose.PAYMENT_REMINDER, "en"): DefaultTemplate(
         "Payment reminder",
         "Payment reminder for {{invoice_number}}",
         "Hello {{name}}, {{amount_due}} is pending on invoice {{invoice_number}} from {{company}}, "
-        "due on {{due_date}}. Please ignore this if you have already paid.",
+        "due on {{due_date}}. Please ignore this if you have already paid. View and pay: {{link}}",
     ),
     (TemplatePurpose.PAYMENT_REMINDER, "hi"): DefaultTemplate(
         "भुगतान रिमाइंडर",
         "{{invoice_number}} का भुगतान बाकी है",
         "नमस्ते {{name}}, {{company}} के इनवॉइस {{invoice_number}} पर {{amount_due}} बाकी हैं। "
-        "देय तारीख़ {{due_date}} है। भुगतान कर चुके हों तो इसे अनदेखा करें।",
+        "देय तारीख़ {{due_date}} है। भुगतान कर चुके हों तो इसे अनदेखा करें। देखें और भुगतान करें: {{link}}",
+    ),
+    (TemplatePurpose.DOCUMENT, "en"): DefaultTemplate(
+        "Quotation, receipt or credit note",
+        "{{document}} from {{company}}",
+        "Hello {{name}}, {{company}} has sent you {{document}} for {{amount}}. View it here: {{link}}",
+    ),
+    (TemplatePurpose.DOCUMENT, "hi"): DefaultTemplate(
+        "कोटेशन, रसीद या क्रेडिट नोट",
+        "{{company}} की ओर से {{document}}",
+        "नमस्ते {{name}}, {{company}} की ओर से {{document}}, राशि {{amount}}। यहाँ देखें: {{link}}",
     ),
     (TemplatePurpose.RENEWAL, "en"): DefaultTemplate(
         "Renewal reminder",

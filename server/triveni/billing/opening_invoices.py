@@ -1,0 +1,114 @@
+"""Unpaid invoices from before Triveni. They credit opening equity, and count in neither income nor GST reports."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+from uuid import UUID, uuid4
+
+from sqlalchemy import Text, Uuid, any_, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from triveni.activity.models import Action
+from triveni.activity.service import log_activity
+from triveni.billing.drafts import build_lines, check_due_date, describe_invoice, store_totals
+from triveni.billing.gst import TaxGroup, sum_tax_groups
+from triveni.billing.issuing import build_invoice_postings
+from triveni.billing.models import Invoice, InvoiceKind, InvoiceStatus
+from triveni.billing.numbering import reserve_numbers
+from triveni.billing.queries import select_invoices_with_lines
+from triveni.billing.schemas import InvoiceLineWrite, OpeningInvoiceCreate, Party
+from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
+from triveni.core.money import ZERO
+from triveni.core.records import CreateResult, find_replay
+from triveni.customers.models import Customer
+from triveni.customers.visibility import select_visible_customers
+from triveni.ledger.models import Account
+from triveni.ledger.service import Transaction, post_transactions
+from triveni.records.models import RecordType
+
+
+def find_used_numbers(context: CompanyContext, numbers: Sequence[str]) -> set[str | None]:
+    """A cancelled opening invoice frees its number, so that a mistaken one can be entered again."""
+    used_numbers = select(Invoice.number).where(
+        Invoice.company_id == context.company.id,
+        Invoice.kind == InvoiceKind.INVOICE,
+        Invoice.number == any_(literal(numbers, ARRAY(Text))),
+        or_(~Invoice.is_opening, Invoice.status != InvoiceStatus.CANCELLED),
+    )
+    return set(context.session.scalars(used_numbers))
+
+
+def check_unused_numbers(context: CompanyContext, numbers: Sequence[str]) -> None:
+    used_numbers = find_used_numbers(context, numbers)
+    for number in numbers:
+        if number in used_numbers:
+            raise InvalidInputError({"number": FieldErrorCode.DUPLICATE}, f"number={number} is already in use")
+        used_numbers.add(number)
+
+
+def retain_customers(context: CompanyContext, customer_ids: set[UUID]) -> dict[UUID, Customer]:
+    statement = select_visible_customers(context).where(Customer.id == any_(literal(list(customer_ids), ARRAY(Uuid))))
+    customers = {
+        customer.id: customer for customer in context.session.scalars(statement.with_for_update(of=Customer, read=True))
+    }
+    if missing_ids := customer_ids - customers.keys():
+        raise NotFoundError(f"Customer id={min(missing_ids)} does not exist or is not visible")
+    return customers
+
+
+def build_opening_invoice(context: CompanyContext, payload: OpeningInvoiceCreate, customer: Customer) -> Invoice:
+    line = InvoiceLineWrite(desc="Balance brought forward", qty=Decimal(1), rate=payload.amount, gst_pct=ZERO)
+    invoice = Invoice(
+        id=payload.id or uuid4(),
+        company_id=context.company.id,
+        created_by_id=context.user_id,
+        created_at=context.now,
+        customer_id=customer.id,
+        customer_name=customer.name,
+        kind=InvoiceKind.INVOICE,
+        is_opening=True,
+        income_account=Account.OPENING_EQUITY,
+        status=InvoiceStatus.ISSUED,
+        number=payload.number,
+        date=payload.date,
+        due_date=payload.due_date or payload.date,
+        place_of_supply=customer.state_code,
+        lines=build_lines([line]),
+        paid=ZERO,
+        seller=Party.model_validate(context.company).model_dump(),
+        buyer=Party.model_validate(customer).model_dump(),
+    )
+    check_due_date(invoice)
+    store_totals(invoice, sum_tax_groups([TaxGroup(ZERO, payload.amount)]))
+    return invoice
+
+
+def create_opening_invoices(context: CompanyContext, payloads: Sequence[OpeningInvoiceCreate]) -> list[Invoice]:
+    """Create all of `payloads` in batched statements. One refused payload refuses them all."""
+    context.require_permission(Permission.BOOKS_MANAGE)
+    context.acquire_lock(f"opening_invoices:{context.company.id}")
+    customers = retain_customers(context, {payload.customer_id for payload in payloads})
+    numbers = [payload.number for payload in payloads]
+    reserve_numbers(context, InvoiceKind.INVOICE, context.company.invoice_prefix, numbers)
+    check_unused_numbers(context, numbers)
+    invoices = [build_opening_invoice(context, payload, customers[payload.customer_id]) for payload in payloads]
+    context.session.add_all(invoices)
+    context.session.flush()
+    post_transactions(
+        context,
+        [
+            Transaction(RecordType.INVOICE, invoice.id, invoice.date, build_invoice_postings(invoice))
+            for invoice in invoices
+        ],
+    )
+    for invoice in invoices:
+        log_activity(context, Action.CREATED, describe_invoice(invoice))
+    return invoices
+
+
+def create_opening_invoice(context: CompanyContext, payload: OpeningInvoiceCreate) -> CreateResult[Invoice]:
+    context.require_permission(Permission.BOOKS_MANAGE)
+    if replay := find_replay(context, select_invoices_with_lines(context), payload.id):
+        return replay
+    return CreateResult(create_opening_invoices(context, [payload])[0])
