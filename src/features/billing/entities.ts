@@ -4,6 +4,7 @@ import { findLocalRecord } from '@/offline/cached-records';
 import type { Entity } from '@/offline/entity';
 import type { Member } from '@/stores/membership';
 import { customerEntity } from '../customers/queries';
+import { leadEntity } from '../leads/queries';
 import { calculateLineAmount, calculateTotals, type Totals } from './gst';
 
 export const DEFAULT_PAYMENT_TERM_DAYS = 15;
@@ -23,14 +24,18 @@ function previewLine(line: InvoiceLineWrite): InvoiceLineRead {
 function previewDraft(draft: DraftFields, member: Member): InvoiceRead {
   const { stateCode, roundsTotal } = member.company;
   const totals = calculateTotals(draft.lines, { isIntraState: draft.placeOfSupply === stateCode, roundsTotal });
-  const customerName = findLocalRecord(customerEntity, member, draft.customerId)?.name ?? draft.customerName;
+  const buyer = draft.customerId
+    ? findLocalRecord(customerEntity, member, draft.customerId)
+    : findLocalRecord(leadEntity, member, draft.leadId ?? '');
+  const customerName = buyer?.name ?? draft.customerName;
   return { ...draft, ...totals, customerName, lines: draft.lines.map(previewLine), amountDue: totals.total };
 }
 
 export const invoiceEntity: Entity<InvoiceRead> = {
   name: 'invoice',
   operationIds: ['listInvoices', 'getInvoice'],
-  listSearchValues: (invoice) => [invoice.number, invoice.customerName],
+  // Offline search serves only the invoice list, which must not show quotations.
+  listSearchValues: (invoice) => (invoice.kind === 'invoice' ? [invoice.number, invoice.customerName] : []),
   applyMutation(invoice, { mutation, queuedAt }, member) {
     if (mutation.type === 'invoice.create') {
       const { payload } = mutation;
@@ -47,6 +52,8 @@ export const invoiceEntity: Entity<InvoiceRead> = {
         dueDate: payload.dueDate ?? addDaysToDate(date, DEFAULT_PAYMENT_TERM_DAYS),
         placeOfSupply: payload.placeOfSupply ?? member.company.stateCode,
         paid: '0.00',
+        credited: '0.00',
+        isOpening: false,
       };
       return previewDraft(draft, member);
     }

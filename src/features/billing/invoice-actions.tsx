@@ -1,62 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cancelInvoice, type InvoiceRead } from '@/api/generated';
+import { convertQuote, type InvoiceRead } from '@/api/generated';
 import type { Synced } from '@/offline/entity';
-import { useCompanyPath, useMember, usePermission } from '@/stores/membership';
+import { useCompanyPath, usePermission } from '@/stores/membership';
 import { Button } from '@/ui/button';
-import { HeaderMenu } from '@/ui/header/header-menu';
 import { Row } from '@/ui/layout';
-import { ConfirmSheet } from '@/ui/sheets/confirm-sheet';
 import { useCommand } from '@/ui/use-command';
-import { useDeleteAction } from '../trash/deletion';
-import { isUnpaid } from './invoice-status';
+import { isIssued, isUnpaid } from './invoice-status';
 import { issueDraft } from './issue-draft';
-
-export function InvoiceMenu({ invoice }: { invoice: Synced<InvoiceRead> }) {
-  const { t } = useTranslation();
-  const path = { ...useCompanyPath(), id: invoice.id };
-  const canCancel = usePermission('books_manage') && invoice.status !== 'draft' && invoice.status !== 'cancelled';
-  const deleteAction = useDeleteAction('invoices', invoice, {
-    title: t('billing.draftInvoice'),
-    isOwn: invoice.createdById === useMember().userId,
-  });
-  const [isCancelling, setIsCancelling] = useState(false);
-  const cancellation = useCommand(() => cancelInvoice({ path }).finally(() => setIsCancelling(false)));
-  return (
-    <>
-      <HeaderMenu
-        title={invoice.number ?? t('billing.draftInvoice')}
-        icon="receipt-outline"
-        actions={[
-          {
-            label: t('records.types.customer'),
-            icon: 'person',
-            tone: 'rental',
-            onPress: () => router.push(`/customers/${invoice.customerId}`),
-          },
-          invoice.status === 'draft' && deleteAction,
-          canCancel && {
-            label: t('billing.cancelInvoice'),
-            icon: 'close-circle',
-            tone: 'danger',
-            onPress: () => setIsCancelling(true),
-          },
-        ]}
-      />
-      {isCancelling && (
-        <ConfirmSheet
-          title={t('billing.cancelTitle', { number: invoice.number })}
-          message={t('billing.cancelMessage')}
-          confirmLabel={t('billing.cancelInvoice')}
-          isLoading={cancellation.isRunning}
-          onConfirm={cancellation.run}
-          onClose={() => setIsCancelling(false)}
-        />
-      )}
-    </>
-  );
-}
+import { SendDocumentSheet } from './sharing/send-document-sheet';
 
 function DraftButtons({ draft }: { draft: Synced<InvoiceRead> }) {
   const { t } = useTranslation();
@@ -75,11 +28,54 @@ function DraftButtons({ draft }: { draft: Synced<InvoiceRead> }) {
       <Button
         grow
         needsConnection={!isWaitingForSync}
-        label={t(isWaitingForSync ? 'billing.issueAfterSync' : 'billing.issue')}
+        label={t(isWaitingForSync ? 'billing.issueAfterSync' : `billing.kinds.${draft.kind}.issue`)}
         isDisabled={isWaitingForSync}
         isLoading={issue.isRunning}
         onPress={issue.run}
       />
+    </Row>
+  );
+}
+
+function ConversionButton({ quote }: { quote: InvoiceRead }) {
+  const { t } = useTranslation();
+  const path = { ...useCompanyPath(), id: quote.id };
+  const conversion = useCommand(async () => router.push(`/invoices/${(await convertQuote({ path })).data.id}`));
+  return (
+    <Button
+      needsConnection
+      icon="receipt-outline"
+      label={t('billing.convertToInvoice')}
+      isLoading={conversion.isRunning}
+      onPress={conversion.run}
+    />
+  );
+}
+
+function CollectionButtons({ invoice }: { invoice: InvoiceRead }) {
+  const { t } = useTranslation();
+  const [isReminding, setIsReminding] = useState(false);
+  return (
+    <Row align="stretch">
+      <Button
+        variant="outline"
+        icon="notifications-outline"
+        label={t('billing.reminders.remind')}
+        onPress={() => setIsReminding(true)}
+      />
+      <Button
+        grow
+        label={t('billing.recordPayment')}
+        onPress={() => router.push(`/payments/new?invoiceId=${invoice.id}`)}
+      />
+      {isReminding && (
+        <SendDocumentSheet
+          record={{ recordType: 'invoice', recordId: invoice.id }}
+          buyer={invoice}
+          purpose="payment_reminder"
+          onClose={() => setIsReminding(false)}
+        />
+      )}
     </Row>
   );
 }
@@ -90,8 +86,14 @@ export function useInvoiceFooter(invoice: Synced<InvoiceRead>): ReactNode {
   const canWrite = usePermission('invoice_write');
   const canRecordPayment = usePermission('payment_create');
   if (invoice.status === 'draft' && canWrite) return <DraftButtons draft={invoice} />;
-  if (!isUnpaid(invoice) || !canRecordPayment) return null;
-  return (
-    <Button label={t('billing.recordPayment')} onPress={() => router.push(`/payments/new?invoiceId=${invoice.id}`)} />
-  );
+  if (invoice.convertedInvoiceId)
+    return (
+      <Button
+        variant="outline"
+        label={t('billing.openInvoice')}
+        onPress={() => router.push(`/invoices/${invoice.convertedInvoiceId}`)}
+      />
+    );
+  if (invoice.kind === 'quote' && isIssued(invoice) && canWrite) return <ConversionButton quote={invoice} />;
+  return isUnpaid(invoice) && canRecordPayment ? <CollectionButtons invoice={invoice} /> : null;
 }

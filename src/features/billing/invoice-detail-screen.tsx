@@ -10,19 +10,21 @@ import { HeaderAmount } from '@/ui/header/header-parts';
 import { Card, Divider } from '@/ui/layout';
 import { DividedList } from '@/ui/list-row';
 import { useRouteId } from '@/ui/navigation';
+import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
-import { TitledCard, ValueRow } from '@/ui/sections';
-import { InlineList } from '@/ui/states/inline-list';
+import { ValueRow } from '@/ui/sections';
 import { Text } from '@/ui/text';
 import { ActivityTimeline } from '../activity/activity-timeline';
 import { AttachmentsCard } from '../attachments/attachments-card';
-import { InvoiceMenu, useInvoiceFooter } from './invoice-actions';
-import { InvoiceStatusBadge, isUnpaid, useDueStatus } from './invoice-status';
+import { useInvoiceFooter } from './invoice-actions';
+import { InvoiceMenu } from './invoice-menu';
+import { HeldAdvanceNotice, InvoiceSettlements } from './invoice-settlements';
+import { InvoiceStatusBadge, isIssued, isUnpaid, useDueStatus } from './invoice-status';
 import { LineRow } from './line-row';
-import { PaymentRow } from './payments/payment-row';
-import { useInvoice, usePaymentList } from './queries';
+import { useInvoice } from './queries';
+import { ShareCard } from './sharing/share-card';
 import { TaxRows } from './tax-rows';
 
 function InvoiceSummary({ invoice }: { invoice: Synced<InvoiceRead> }) {
@@ -36,7 +38,7 @@ function InvoiceSummary({ invoice }: { invoice: Synced<InvoiceRead> }) {
       </HeaderAmount>
       {!isZero(invoice.paid) && (
         <>
-          <ProgressBar fraction={Number(invoice.paid) / Number(invoice.total)} trackColor="headerFill" />
+          <ProgressBar fraction={1 - Number(invoice.amountDue) / Number(invoice.total)} trackColor="headerFill" />
           <Text size={13} color="headerMuted">
             {t('billing.receivedOf', { paid: formatExactMoney(invoice.paid), total: formatExactMoney(invoice.total) })}
           </Text>
@@ -46,35 +48,21 @@ function InvoiceSummary({ invoice }: { invoice: Synced<InvoiceRead> }) {
   );
 }
 
-function InvoicePayments({ invoiceId }: { invoiceId: string }) {
-  const { t } = useTranslation();
-  const payments = usePaymentList({ invoiceId });
-  if (!payments.data?.length) return null;
-  return (
-    <TitledCard title={t('billing.payments')}>
-      <InlineList list={payments} emptyState={null}>
-        {(items) => (
-          <DividedList>
-            {items.map((payment) => (
-              <PaymentRow key={payment.id} payment={payment} title={formatDate(payment.date)} />
-            ))}
-          </DividedList>
-        )}
-      </InlineList>
-    </TitledCard>
-  );
-}
-
 function InvoiceDetail({ invoice }: { invoice: Synced<InvoiceRead> }) {
   const { t } = useTranslation();
+  const record = { recordType: invoice.kind, recordId: invoice.id };
+  const title = invoice.number ?? t(`billing.kinds.${invoice.kind}.draft`);
   return (
     <DetailScreen
-      title={invoice.number ?? t('billing.draftInvoice')}
+      title={title}
       subtitle={joinDetails(invoice.buyer?.name ?? invoice.customerName, formatDate(invoice.date))}
       actions={<InvoiceMenu invoice={invoice} />}
       summary={<InvoiceSummary invoice={invoice} />}
       footer={useInvoiceFooter(invoice)}
     >
+      {isIssued(invoice) && <ShareCard record={record} number={title} buyer={invoice} />}
+      {isUnpaid(invoice) && <HeldAdvanceNotice invoice={invoice} />}
+      {invoice.isOpening && <Notice tone="muted" text={t('billing.opening.hint')} />}
       <Card gap={9}>
         <DividedList>
           {invoice.lines.map((line, index) => (
@@ -84,17 +72,21 @@ function InvoiceDetail({ invoice }: { invoice: Synced<InvoiceRead> }) {
         <Divider />
         <TaxRows totals={invoice} placeOfSupply={invoice.placeOfSupply} />
         <ValueRow isTotal label={t('billing.total')} value={formatExactMoney(invoice.total)} />
+        <ValueRow
+          label={t('billing.statuses.credited')}
+          value={!isZero(invoice.credited) && formatExactMoney(invoice.credited)}
+        />
       </Card>
-      {invoice.status !== 'draft' && <InvoicePayments invoiceId={invoice.id} />}
+      {invoice.kind === 'invoice' && invoice.status !== 'draft' && <InvoiceSettlements invoiceId={invoice.id} />}
       <Card gap={10}>
-        <ValueRow label={t('fields.dueDate')} value={formatDate(invoice.dueDate)} />
+        <ValueRow label={t(`billing.kinds.${invoice.kind}.dueDate`)} value={formatDate(invoice.dueDate)} />
         <ValueRow label={t('fields.placeOfSupply')} value={formatState(invoice.placeOfSupply)} />
         <ValueRow label={t('billing.buyerGstin')} value={invoice.buyer?.gstin} />
         <ValueRow label={t('fields.notes')} value={invoice.notes} />
         <ValueRow label={t('fields.terms')} value={invoice.terms} />
       </Card>
-      <AttachmentsCard recordType="invoice" recordId={invoice.id} canAttach={usePermission('invoice_write')} />
-      <ActivityTimeline recordType="invoice" recordId={invoice.id} />
+      <AttachmentsCard {...record} canAttach={usePermission('invoice_write')} />
+      <ActivityTimeline {...record} />
     </DetailScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InvoiceSort } from '@/api/generated';
+import { InvoiceKind, InvoiceSort } from '@/api/generated';
 import { addDaysToDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { usePermission, useToday } from '@/stores/membership';
@@ -17,6 +17,7 @@ import { UNPAID_STATUSES, useInvoiceList, type InvoiceQuery } from './queries';
 
 const VIEWS = ['all', 'unpaid', 'overdue', 'drafts', 'paid'] as const;
 
+const QUOTE_VIEWS = ['all', 'drafts'] as const;
 type View = (typeof VIEWS)[number];
 
 function buildViewQuery(view: View, today: string): InvoiceQuery {
@@ -30,18 +31,19 @@ function buildViewQuery(view: View, today: string): InvoiceQuery {
   return queries[view];
 }
 
-export function InvoiceListScreen() {
+function DocumentListScreen({ kind }: { kind: InvoiceKind }) {
+  const isQuote = kind === 'quote';
   const { t } = useTranslation();
   const today = useToday();
   const search = useSearch();
   const [view, setView] = useState(useLocalSearchParams<{ view?: View }>().view ?? 'all');
   const [sort, setSort] = useState<InvoiceSort>('newest');
   const [isSorting, setIsSorting] = useState(false);
-  const invoices = useInvoiceList({ ...buildViewQuery(view, today), q: search.query, sort });
+  const invoices = useInvoiceList({ ...buildViewQuery(view, today), ...(isQuote && { kind }), q: search.query, sort });
   const dues = useDashboard().data?.dues;
   const addAction = usePermission('invoice_write') && {
-    label: t('billing.newInvoice'),
-    onPress: () => router.push('/invoices/new'),
+    label: t(`billing.kinds.${kind}.new`),
+    onPress: () => router.push(`/invoices/new?kind=${kind}`),
   };
 
   function clearFilters() {
@@ -51,14 +53,18 @@ export function InvoiceListScreen() {
 
   return (
     <ListScreen
-      title={t('billing.invoices')}
-      subtitle={dues && t('billing.amountToCollect', { amount: formatMoney(dues.amount) })}
+      title={t(`billing.kinds.${kind}.title`)}
+      subtitle={isQuote ? undefined : dues && t('billing.amountToCollect', { amount: formatMoney(dues.amount) })}
       actions={addAction && <HeaderButton isPrimary icon="add" {...addAction} />}
       headerContent={
         <>
-          <SearchBar search={search} placeholder={t('billing.searchPlaceholder')} onSort={() => setIsSorting(true)} />
+          <SearchBar
+            search={search}
+            placeholder={t(`billing.kinds.${kind}.search`)}
+            onSort={() => setIsSorting(true)}
+          />
           <HeaderPills
-            options={VIEWS.map((value) => ({ value, label: t(`billing.views.${value}`) }))}
+            options={(isQuote ? QUOTE_VIEWS : VIEWS).map((value) => ({ value, label: t(`billing.views.${value}`) }))}
             value={view}
             onChange={setView}
           />
@@ -70,8 +76,8 @@ export function InvoiceListScreen() {
         <EmptyState
           icon="receipt"
           tone="success"
-          message={t('billing.noInvoices')}
-          action={addAction && { ...addAction, label: t('billing.addFirstInvoice') }}
+          message={t(`billing.kinds.${kind}.empty`)}
+          action={addAction && { ...addAction, label: t(`billing.kinds.${kind}.addFirst`) }}
         />
       }
       onClearFilters={(view !== 'all' || Boolean(search.query)) && clearFilters}
@@ -86,4 +92,12 @@ export function InvoiceListScreen() {
       )}
     </ListScreen>
   );
+}
+
+export function InvoiceListScreen() {
+  return <DocumentListScreen kind="invoice" />;
+}
+
+export function QuoteListScreen() {
+  return <DocumentListScreen kind="quote" />;
 }

@@ -10,9 +10,10 @@ const SERVICE_CODE_PREFIX = '99';
 
 export function LineRow({ line, onPress }: { line: InvoiceLineWrite; onPress?: () => void }) {
   const { t } = useTranslation();
-  const { desc, qty, rate, discount = 0, hsnSac, gstPct } = line;
+  const { desc, qty, unit, rate, discount = 0, hsnSac, gstPct } = line;
+  const quantity = unit ? `${formatDecimal(qty)} ${t(`billing.units.${unit}`)}` : formatDecimal(qty);
   const subtitle = joinDetails(
-    `${formatDecimal(qty)} × ${formatMoney(rate)}`,
+    `${quantity} × ${formatMoney(rate)}`,
     !isZero(discount) && t('billing.discountOff', { amount: formatMoney(discount) }),
     hsnSac && `${hsnSac.startsWith(SERVICE_CODE_PREFIX) ? 'SAC' : 'HSN'} ${hsnSac}`,
     `${formatDecimal(gstPct)}%`,

@@ -1,6 +1,7 @@
 import {
   getInvoiceOptions,
   getPaymentOptions,
+  listBilledItemsOptions,
   listInvoices,
   listInvoicesInfiniteOptions,
   listPaymentsInfiniteOptions,
@@ -14,7 +15,7 @@ import type { Synced } from '@/offline/entity';
 import type { ListState, ReadState } from '@/offline/read-state';
 import { useRecord } from '@/offline/use-record';
 import { hasSameFilters, useRecordList } from '@/offline/use-record-list';
-import { prefetchFirstPage, prefetchWorkingSet } from '@/offline/working-set';
+import { prefetchFirstPage, prefetchRead, prefetchWorkingSet } from '@/offline/working-set';
 import { useCompanyPath, type Member } from '@/stores/membership';
 import { invoiceEntity, paymentEntity } from './entities';
 
@@ -33,7 +34,12 @@ export function useInvoiceList(query: InvoiceQuery): ListState<Synced<InvoiceRea
   return useRecordList(invoiceEntity, listInvoicesInfiniteOptions({ path: useCompanyPath(), query }), {
     matchesWorkingSet: hasSameFilters(query, WORKING_SET_QUERY),
     isUnfiltered: hasSameFilters(query, { sort: query.sort }),
-    includesCreated: (draft) => includesDrafts && (!query.customerId || draft.customerId === query.customerId),
+    parentId: query.leadId ?? undefined,
+    includesCreated: (draft) =>
+      includesDrafts &&
+      draft.kind === (query.kind ?? 'invoice') &&
+      (!query.leadId || draft.leadId === query.leadId) &&
+      (!query.customerId || draft.customerId === query.customerId),
   });
 }
 
@@ -55,6 +61,7 @@ export async function prefetchUnpaidInvoices({ companyId }: Member): Promise<voi
       listInvoices({ path, query: { ...WORKING_SET_QUERY, ...page } }),
     ),
     prefetchFirstPage(listInvoicesInfiniteOptions({ path, query: { sort: 'newest' } })),
+    prefetchRead(listBilledItemsOptions({ path })),
     prefetchFirstPage(listPaymentsInfiniteOptions({ path, query: {} })),
   ]);
 }

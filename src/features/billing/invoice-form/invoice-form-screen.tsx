@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { describeError } from '@/api/errors';
-import type { CustomerRead, InvoiceRead } from '@/api/generated';
+import type { InvoiceRead } from '@/api/generated';
 import { addDaysToDate } from '@/lib/dates';
 import { showToast } from '@/lib/toast';
 import { useSave, type SaveResult } from '@/offline/use-save';
@@ -15,6 +15,7 @@ import { goBack, useRouteId } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { useCustomer, useFindCustomerName } from '../../customers/queries';
+import { useLead } from '../../leads/queries';
 import { DEFAULT_PAYMENT_TERM_DAYS } from '../entities';
 import { issueDraft } from '../issue-draft';
 import { useInvoice } from '../queries';
@@ -23,7 +24,15 @@ import { PartyCard } from './party-card';
 import { convertStoredLine, invoiceSchema } from './schema';
 import { TotalsCard } from './totals-card';
 
-function InvoiceFormScreen({ draft, customer }: { draft?: InvoiceRead; customer?: CustomerRead }) {
+interface InvoiceFormProps {
+  /** The draft to edit. Without it the form creates a document, dated today. */
+  draft?: InvoiceRead;
+  /** The buyer and the content to start from. */
+  source: Partial<InvoiceRead> & Pick<InvoiceRead, 'kind'>;
+}
+
+function InvoiceFormScreen({ draft, source }: InvoiceFormProps) {
+  const { kind } = source;
   const { t } = useTranslation();
   const company = useCompany();
   const today = useToday();
@@ -31,19 +40,21 @@ function InvoiceFormScreen({ draft, customer }: { draft?: InvoiceRead; customer?
   const findCustomerName = useFindCustomerName();
   const recordId = useRecordId(draft?.id);
   const form = useAppForm(invoiceSchema, {
-    customerId: draft?.customerId ?? customer?.id ?? '',
+    customerId: source.customerId ?? '',
+    leadId: source.leadId ?? '',
     date: draft?.date ?? today,
     dueDate: draft?.dueDate ?? addDaysToDate(today, DEFAULT_PAYMENT_TERM_DAYS),
-    placeOfSupply: draft?.placeOfSupply ?? customer?.stateCode ?? company.stateCode,
-    lines: draft?.lines.map(convertStoredLine) ?? [],
-    notes: draft?.notes ?? '',
-    terms: (draft ? draft.terms : company.defaultTerms) ?? '',
+    placeOfSupply: source.placeOfSupply ?? company.stateCode,
+    lines: source.lines?.map(convertStoredLine) ?? [],
+    notes: source.notes ?? '',
+    terms: (source.id ? source.terms : company.defaultTerms) ?? '',
   });
 
   function saveDraft(payload: z.output<typeof invoiceSchema>): Promise<SaveResult> {
-    const options = { title: findCustomerName(payload.customerId), isFullEdit: true };
+    const title = payload.customerId ? findCustomerName(payload.customerId) : (source.customerName ?? '');
+    const options = { title, isFullEdit: true };
     if (draft) return save({ type: 'invoice.update', recordId, payload: form.pickChangedFields(payload) }, options);
-    return save({ type: 'invoice.create', recordId, payload }, options);
+    return save({ type: 'invoice.create', recordId, payload: { ...payload, kind } }, options);
   }
 
   function showInvoice() {
@@ -70,13 +81,13 @@ function InvoiceFormScreen({ draft, customer }: { draft?: InvoiceRead; customer?
     <FormScreen
       needsConnection
       control={form.control}
-      title={t(draft ? 'billing.editDraft' : 'billing.newInvoice')}
+      title={t(draft ? 'billing.editDraft' : `billing.kinds.${kind}.new`)}
       subtitle={t('billing.numberedAtIssue')}
-      submitLabel={t('billing.issue')}
+      submitLabel={t(`billing.kinds.${kind}.issue`)}
       onSubmit={submitInvoice}
       secondaryButton={<Button variant="outline" label={t('billing.saveDraft')} onPress={submitDraft} />}
     >
-      <PartyCard form={form} />
+      <PartyCard form={form} kind={kind} />
       <LinesCard form={form} />
       <TotalsCard form={form} />
       <CollapsibleCard control={form.control} title={t('billing.notesAndTerms')} fieldNames={['notes', 'terms']}>
@@ -89,17 +100,38 @@ function InvoiceFormScreen({ draft, customer }: { draft?: InvoiceRead; customer?
 
 export function NewInvoiceScreen() {
   const { t } = useTranslation();
-  const { customerId = '' } = useLocalSearchParams<{ customerId?: string }>();
+  const {
+    customerId = '',
+    leadId = '',
+    ...params
+  } = useLocalSearchParams<{ customerId?: string; leadId?: string; kind?: string }>();
+  const kind = params.kind === 'quote' ? 'quote' : 'invoice';
+  const title = t(`billing.kinds.${kind}.new`);
   const customer = useCustomer(customerId);
-  if (customerId && !customer.data) return <FallbackScreen title={t('billing.newInvoice')} state={customer} />;
-  return <InvoiceFormScreen customer={customer.data} />;
+  const lead = useLead(leadId);
+  const leadCustomer = useCustomer(lead.data?.customerId ?? '');
+  if (customerId && !customer.data) return <FallbackScreen title={title} state={customer} />;
+  if (leadId && !lead.data) return <FallbackScreen title={title} state={lead} />;
+  if (lead.data?.customerId && !leadCustomer.data) return <FallbackScreen title={title} state={leadCustomer} />;
+  const placeOfSupply = (customer.data ?? leadCustomer.data)?.stateCode;
+  return <InvoiceFormScreen source={{ kind, customerId, leadId, placeOfSupply, customerName: lead.data?.name }} />;
+}
+
+export function DuplicateInvoiceScreen() {
+  const { t } = useTranslation();
+  const original = useInvoice(useRouteId());
+  return original.data ? (
+    <InvoiceFormScreen source={original.data} />
+  ) : (
+    <FallbackScreen title={t('billing.duplicate')} state={original} />
+  );
 }
 
 export function EditInvoiceScreen() {
   const { t } = useTranslation();
   const invoice = useInvoice(useRouteId());
   return invoice.data ? (
-    <InvoiceFormScreen draft={invoice.data} />
+    <InvoiceFormScreen draft={invoice.data} source={invoice.data} />
   ) : (
     <FallbackScreen title={t('billing.editDraft')} state={invoice} />
   );

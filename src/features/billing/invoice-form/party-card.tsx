@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { InvoiceKind } from '@/api/generated';
 import { addDaysToDate, countDaysBetween, formatDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { DateDialog } from '@/ui/form/date-input';
@@ -14,6 +15,7 @@ import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 import { CustomerPickerSheet, type PickedCustomer } from '../../customers/customer-picker-sheet';
 import { useCustomer } from '../../customers/queries';
+import { useLead } from '../../leads/queries';
 import type { InvoiceForm } from './schema';
 
 type PartyField = 'customerId' | 'date' | 'dueDate' | 'placeOfSupply';
@@ -31,9 +33,12 @@ function InlineValue({ label, value, onPress }: { label: string; value: string; 
   );
 }
 
-function CustomerRow({ customerId, onPress }: { customerId: string; onPress: () => void }) {
+function BuyerRow({ customerId, leadId, onPress }: { customerId: string; leadId: string; onPress: () => void }) {
   const { t } = useTranslation();
   const customer = useCustomer(customerId).data;
+  const lead = useLead(customerId ? '' : leadId).data;
+  if (lead)
+    return <ListRow leading={<Avatar name={lead.name} />} title={lead.name} subtitle={t('records.types.lead')} />;
   if (!customer)
     return (
       <ListRow
@@ -56,11 +61,11 @@ function CustomerRow({ customerId, onPress }: { customerId: string; onPress: () 
 }
 
 /** The customer, the dates and the place of supply. */
-export function PartyCard({ form: { control, setValue } }: { form: InvoiceForm }) {
+export function PartyCard({ form: { control, setValue }, kind }: { form: InvoiceForm; kind: InvoiceKind }) {
   const { t } = useTranslation();
-  const [customerId, date, dueDate, placeOfSupply] = useWatch({
+  const [customerId, leadId, date, dueDate, placeOfSupply] = useWatch({
     control,
-    name: ['customerId', 'date', 'dueDate', 'placeOfSupply'],
+    name: ['customerId', 'leadId', 'date', 'dueDate', 'placeOfSupply'],
   });
   const { errors } = useFormState({ control });
   const [editedField, setEditedField] = useState<PartyField | null>(null);
@@ -81,13 +86,13 @@ export function PartyCard({ form: { control, setValue } }: { form: InvoiceForm }
 
   return (
     <Card gap={10}>
-      <CustomerRow customerId={customerId} onPress={() => setEditedField('customerId')} />
+      <BuyerRow customerId={customerId} leadId={leadId} onPress={() => setEditedField('customerId')} />
       <FieldErrorText error={errors.customerId} />
       <Divider />
       <Row wrap gap={8} justify="space-between">
         <InlineValue label={t('fields.date')} value={formatDate(date)} onPress={() => setEditedField('date')} />
         <InlineValue
-          label={t('fields.dueDate')}
+          label={t(`billing.kinds.${kind}.dueDate`)}
           value={formatDate(dueDate)}
           onPress={() => setEditedField('dueDate')}
         />

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { InvoiceLineRead } from '@/api/generated';
+import { Unit, type InvoiceLineRead } from '@/api/generated';
 import { formatDecimal, isZero } from '@/lib/money';
 import {
   allowBlank,
@@ -16,11 +16,20 @@ import { calculateLineAmount } from '../gst';
 
 const MAX_LINE_COUNT = 2000;
 
+export const quantitySchema = createDecimalSchema(
+  { decimalPlaces: 3, min: '0.001', max: '999999999' },
+  'quantity_invalid',
+);
+
 export const lineSchema = z
   .object({
     desc: createRequiredText(500),
     hsnSac: allowBlank(createPatternSchema(/^\d{2,8}$/, 'hsn_invalid'), null),
-    qty: createDecimalSchema({ decimalPlaces: 3, min: '0.001', max: '999999999' }, 'quantity_invalid'),
+    qty: quantitySchema,
+    unit: z
+      .enum(Unit)
+      .or(z.literal(''))
+      .transform((unit) => unit || null),
     rate: money,
     discount: moneyOrZero,
     gstPct: requiredText,
@@ -35,7 +44,8 @@ export type Line = z.output<typeof lineSchema>;
 
 export const invoiceSchema = z
   .object({
-    customerId: z.string().min(1, 'customer_required'),
+    customerId: z.string().transform((id) => id || undefined),
+    leadId: z.string().transform((id) => id || undefined),
     date: requiredText,
     dueDate: requiredText,
     placeOfSupply: requiredText,
@@ -44,19 +54,29 @@ export const invoiceSchema = z
     notes: optionalLongText,
     terms: optionalLongText,
   })
+  .refine(({ customerId, leadId }) => customerId || leadId, { path: ['customerId'], message: 'customer_required' })
   .refine(({ date, dueDate }) => dueDate >= date, { path: ['dueDate'], message: 'due_date_too_early' });
 
 export type InvoiceForm = AppForm<z.input<typeof invoiceSchema>, z.output<typeof invoiceSchema>>;
 
-export function convertStoredLine({ desc, hsnSac, qty, rate, discount, gstPct }: InvoiceLineRead): Line {
-  return { desc, hsnSac: hsnSac ?? null, qty, rate, discount, gstPct };
+export function convertStoredLine({ desc, hsnSac, qty, unit, rate, discount, gstPct }: InvoiceLineRead): Line {
+  return { desc, hsnSac: hsnSac ?? null, qty, unit: unit ?? null, rate, discount, gstPct };
 }
 
-export function getLineFormValues({ desc, hsnSac, qty, rate, discount, gstPct }: Line): z.input<typeof lineSchema> {
+export function getLineFormValues({
+  desc,
+  hsnSac,
+  qty,
+  unit,
+  rate,
+  discount,
+  gstPct,
+}: Line): z.input<typeof lineSchema> {
   return {
     desc,
     hsnSac: hsnSac ?? '',
     qty: formatDecimal(qty),
+    unit: unit ?? '',
     rate: formatDecimal(rate),
     discount: isZero(discount) ? '' : formatDecimal(discount),
     gstPct: formatDecimal(gstPct),

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reversePayment, type PaymentRead } from '@/api/generated';
 import { formatDate } from '@/lib/dates';
 import { formatExactMoney, isZero } from '@/lib/money';
 import type { Synced } from '@/offline/entity';
 import { useCompanyPath, usePermission } from '@/stores/membership';
-import { Button } from '@/ui/button';
 import { HeaderAmount } from '@/ui/header/header-parts';
 import { IconTile } from '@/ui/icon';
 import { Card } from '@/ui/layout';
@@ -15,44 +13,20 @@ import { useRouteId } from '@/ui/navigation';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { ValueRow } from '@/ui/sections';
-import { ConfirmSheet } from '@/ui/sheets/confirm-sheet';
-import { useCommand } from '@/ui/use-command';
 import { ActivityTimeline } from '../../activity/activity-timeline';
 import { AttachmentsCard } from '../../attachments/attachments-card';
-import { usePayment } from '../queries';
+import { useInvoice, usePayment } from '../queries';
+import { ReverseButton } from '../reverse-button';
+import { DocumentMenu } from '../sharing/document-menu';
+import { ShareCard } from '../sharing/share-card';
 import { PaymentBadge } from './payment-row';
-
-function ReverseButton({ payment }: { payment: PaymentRead }) {
-  const { t } = useTranslation();
-  const path = { ...useCompanyPath(), id: payment.id };
-  const [isConfirming, setIsConfirming] = useState(false);
-  const reversal = useCommand(() => reversePayment({ path }).finally(() => setIsConfirming(false)));
-  return (
-    <>
-      <Button
-        needsConnection
-        variant="outline"
-        icon="arrow-undo-outline"
-        label={t('billing.reversePayment')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('billing.reverseTitle', { amount: formatExactMoney(payment.amount) })}
-          message={t('billing.reverseMessage')}
-          confirmLabel={t('billing.reverse')}
-          isLoading={reversal.isRunning}
-          onConfirm={reversal.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
 
 function PaymentDetail({ payment }: { payment: Synced<PaymentRead> }) {
   const { t } = useTranslation();
-  const canReverse = usePermission('books_manage') && !payment.reversedAt && !payment.syncStatus;
+  const path = { ...useCompanyPath(), id: payment.id };
+  const invoice = useInvoice(payment.invoiceId).data;
+  const hasReceipt = !payment.reversedAt && !payment.syncStatus;
+  const canReverse = usePermission('books_manage') && hasReceipt;
   const summary = (
     <HeaderAmount label={t('billing.amountReceived')} amount={formatExactMoney(payment.amount)}>
       <PaymentBadge payment={payment} />
@@ -63,8 +37,25 @@ function PaymentDetail({ payment }: { payment: Synced<PaymentRead> }) {
       title={t('records.types.payment')}
       subtitle={payment.customerName}
       summary={summary}
-      footer={canReverse && <ReverseButton payment={payment} />}
+      actions={<DocumentMenu title={t('records.types.payment')} recordId={payment.id} hasLink={!payment.syncStatus} />}
+      footer={
+        canReverse && (
+          <ReverseButton
+            label={t('billing.reversePayment')}
+            amount={payment.amount}
+            message={t('billing.reverseMessage')}
+            onReverse={() => reversePayment({ path })}
+          />
+        )
+      }
     >
+      {hasReceipt && invoice && (
+        <ShareCard
+          record={{ recordType: 'payment', recordId: payment.id }}
+          number={payment.invoiceNumber}
+          buyer={invoice}
+        />
+      )}
       <ListCard
         hasChevron
         leading={<IconTile icon="receipt" tone="warning" />}

@@ -1,0 +1,1 @@
+export { AdvanceDetailScreen as default } from '@/features/billing/advances/advance-detail-screen';

@@ -1,0 +1,1 @@
+export { AdvanceListScreen as default } from '@/features/billing/advances/advance-list-screen';

@@ -1,0 +1,1 @@
+export { NewAdvanceScreen as default } from '@/features/billing/advances/advance-form-screen';

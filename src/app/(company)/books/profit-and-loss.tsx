@@ -1,0 +1,1 @@
+export { ProfitAndLossScreen as default } from '@/features/books/book-report-screens';

@@ -1,0 +1,1 @@
+export { CreditNoteDetailScreen as default } from '@/features/billing/credit-notes/credit-note-detail-screen';

@@ -1,0 +1,1 @@
+export { CreditNoteListScreen as default } from '@/features/billing/credit-notes/credit-note-list-screen';

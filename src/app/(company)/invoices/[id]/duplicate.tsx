@@ -1,0 +1,1 @@
+export { DuplicateInvoiceScreen as default } from '@/features/billing/invoice-form/invoice-form-screen';

@@ -1,0 +1,1 @@
+export { OpeningInvoiceScreen as default } from '@/features/billing/opening-invoice-screen';

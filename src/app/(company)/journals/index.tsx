@@ -1,0 +1,1 @@
+export { JournalListScreen as default } from '@/features/books/journal-list-screen';

@@ -1,0 +1,1 @@
+export { NewJournalScreen as default } from '@/features/books/journal-form-screen';

@@ -1,0 +1,99 @@
+import { waitFor } from '@testing-library/react-native';
+import { createCompany } from '../support/api-user';
+import { expectOnServer, expectText, fillFields, launchApp, pressControl } from '../support/app-driver';
+
+test("a lead's quotation is issued and converted to an invoice", async () => {
+  const user = await createCompany();
+  const lead = await user.post('leads', { name: 'Rohan Mehta', phone: '9000000001' });
+  await launchApp({ user, path: `/leads/${lead.id}` });
+
+  await pressControl('New quotation');
+  await pressControl('Add item');
+  await fillFields({ Description: 'Service', 'Rate before GST': '1000' });
+  await pressControl('Save item');
+  await expectText('₹1,180.00');
+  await pressControl('Issue quotation');
+  await pressControl('Convert to invoice');
+
+  await expectText('Draft invoice');
+  await expectOnServer(() => user.get(`leads/${lead.id}`), { stage: 'won' });
+});
+
+test('an item billed before fills the line', async () => {
+  const user = await createCompany();
+  await user.issueInvoice();
+  await launchApp({ user, path: '/invoices/new' });
+
+  await pressControl('Add item');
+  await pressControl('Service', 'radio');
+  await pressControl('Save item');
+
+  await expectText('₹1,180.00');
+});
+
+test('a duplicate is saved as a new draft', async () => {
+  const user = await createCompany();
+  await launchApp({ user, path: `/invoices/${(await user.issueInvoice()).id}/duplicate` });
+
+  await pressControl('Save draft');
+
+  await expectText('Draft invoice');
+  await expectOnServer(() => user.listItems('invoices'), [{ status: 'draft', total: '1180.00' }, { status: 'issued' }]);
+});
+
+test("PDF prints the server's document", async () => {
+  const user = await createCompany();
+  const { sharePdf } = await launchApp({ user, path: `/invoices/${(await user.issueInvoice()).id}` });
+
+  await pressControl('PDF');
+
+  await waitFor(() => expect(sharePdf.mock.lastCall[0].html).toContain('Tax Invoice'));
+});
+
+test('a reminder carries the public link', async () => {
+  const user = await createCompany();
+  await launchApp({ user, path: `/invoices/${(await user.issueInvoice()).id}` });
+
+  await pressControl('Remind');
+
+  await expectText(/₹1,180 is pending.*\/d\/[\w-]+$/);
+});
+
+test('a credit note credits part of a line', async () => {
+  const user = await createCompany();
+  const invoice = await user.issueInvoice();
+  await launchApp({ user, path: `/credit-notes/new?invoiceId=${invoice.id}` });
+
+  await fillFields({ 'Quantity returned': '0.25' });
+  await pressControl('Issue credit note');
+
+  await expectText(/^CN\//);
+  await expectOnServer(() => user.get(`invoices/${invoice.id}`), { amountDue: '885.00' });
+});
+
+test.each([
+  ['1001', 'This is more than what is left to credit.'],
+  ['abc', 'Enter an amount like 1,250 or 99.50.'],
+  ['', 'Enter an amount like 1,250 or 99.50.'],
+])('a credit of "%s" is refused beside its field', async (amount, expectedMessage) => {
+  const user = await createCompany();
+  await launchApp({ user, path: `/credit-notes/new?invoiceId=${(await user.issueInvoice()).id}` });
+
+  await fillFields({ 'Credit before GST': amount });
+  await pressControl('Issue credit note');
+
+  await expectText(expectedMessage);
+});
+
+test("an invoice offers the customer's advance", async () => {
+  const user = await createCompany();
+  const { id, customerId, date } = await user.issueInvoice();
+  await user.post('advances', { customerId, date, amount: '500', mode: 'upi' });
+  await launchApp({ user, path: `/invoices/${id}` });
+
+  await pressControl('Apply');
+  await expectText('Apply to invoice');
+  await pressControl('Apply');
+
+  await expectText('Partly paid', '₹680.00');
+});

@@ -1,0 +1,67 @@
+import { waitFor } from '@testing-library/react-native';
+import { read } from 'xlsx';
+import { createCompany, SERVICE_LINE } from '../support/api-user';
+import { expectText, fillFields, launchApp, pickDate, pressControl } from '../support/app-driver';
+
+async function exportWorkbook(path: string, buttonLabel: string) {
+  const user = await createCompany();
+  const customer = await user.post('customers', { name: '=1+1', phone: '9000000005', gstin: '29AAGCN5527P1ZQ' });
+  const draft = await user.post('invoices', { customerId: customer.id, date: '2026-06-15', lines: [SERVICE_LINE] });
+  await user.post(`invoices/${draft.id}/issue`);
+  await user.post('payments', { invoiceId: draft.id, amount: '500', date: '2026-06-15', mode: 'upi' });
+  const { files } = await launchApp({ user, path: `${path}?startDate=2026-06-01&endDate=2026-06-30` });
+  await pressControl(buttonLabel);
+  await waitFor(() => expect(files.shareContent).toHaveBeenCalled());
+  return read(files.shareContent.mock.lastCall[0].content).Sheets;
+}
+
+test('an exported report keeps text as text, and dates and amounts as numbers', async () => {
+  const sheets = await exportWorkbook('/books/payments', 'Excel');
+
+  expect(sheets.Report).toMatchObject({
+    A9: { t: 'n', w: '15-Jun-26' },
+    B9: { t: 's', v: '=1+1' },
+    G9: { t: 'n', v: 500 },
+  });
+});
+
+test('the GSTR-1 workbook has its headers in row 4', async () => {
+  const sheets = await exportWorkbook('/books/gst', 'GSTR-1 workbook');
+
+  expect(sheets['b2b,sez,de']).toMatchObject({
+    A4: { v: 'GSTIN/UIN of Recipient' },
+    B5: { t: 's', v: '=1+1' },
+    L5: { v: 1000 },
+  });
+});
+
+test('a balance leads to its ledger and on to the source record', async () => {
+  const user = await createCompany();
+  await user.issueInvoice();
+  await launchApp({ user, path: '/books/balance-sheet' });
+
+  await pressControl(/^Receivables/);
+  await pressControl(/^Invoice ·/);
+
+  await expectText('Record payment');
+});
+
+test('opening balances put their difference in opening equity', async () => {
+  await launchApp({ user: await createCompany(), path: '/journals/new?kind=opening' });
+
+  await pressControl('Remove');
+  await fillFields({ Amount: '5000' });
+  await pressControl('Save');
+
+  await expectText('₹5,000 Dr', '₹5,000 Cr');
+});
+
+test('the lock date is set from the Books screen', async () => {
+  await launchApp({ user: await createCompany(), path: '/books' });
+
+  await pressControl(/^Lock the books/);
+  await pickDate('Locked through', '2025-03-31');
+  await pressControl('Save');
+
+  await expectText('Locked through 31 Mar 2025');
+});
