@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { z } from 'zod';
 import type { CreditNoteLineRead } from '@/api/generated';
 import { isZero } from '@/lib/money';
