@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import type { PlatformServices } from '@/services/device-services';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFiles } from './browser-files';
+import { printInBrowser } from './browser-pdf';
 
 const TOKEN_KEY = 'triveni.tokens';
 
@@ -14,6 +15,7 @@ export const browserServices: PlatformServices = {
   },
   files: browserFiles,
   biometrics: { isAvailable: async () => true, authenticate: async (promptMessage) => confirm(promptMessage) },
+  sharePdf: printInBrowser,
   shareText: async (text) => void prompt('Copy to share', text),
   DatePicker: BrowserDatePicker,
   SheetTextInput: TextInput,

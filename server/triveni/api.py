@@ -23,9 +23,11 @@ from triveni.dashboard.router import router as dashboard_router
 from triveni.expenses.router import router as expenses_router
 from triveni.gateways.protocols import Gateways
 from triveni.leads.router import router as leads_router
+from triveni.ledger.router import router as ledger_router
 from triveni.messaging.router import router as messaging_router
 from triveni.notifications.router import router as notifications_router
 from triveni.realtime.router import router as realtime_router
+from triveni.reports.router import router as reports_router
 from triveni.runtime.resources import Runtime
 from triveni.runtime.router import router as runtime_router
 from triveni.soft_deletion.router import router as soft_deletion_router
@@ -44,6 +46,8 @@ ROUTERS = [
     dashboard_router,
     expenses_router,
     leads_router,
+    ledger_router,
+    reports_router,
     attachments_router,
     custom_fields_router,
     messaging_router,

@@ -43,6 +43,8 @@ export interface PlatformServices {
   tokenStorage: TokenStorage;
   files: FileService;
   biometrics: Biometrics;
+  /** Prints `html` to an A4 PDF and opens the system's share sheet. */
+  sharePdf: (document: { baseName: string; html: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;

@@ -4,12 +4,14 @@ import type { PlatformServices } from './device-services';
 import { nativeBiometrics } from './native-biometrics';
 import { NativeDatePicker } from './native-date-picker';
 import { nativeFiles } from './native-files';
+import { shareNativePdf } from './native-pdf';
 import { secureTokenStorage } from './secure-token-storage';
 
 export const phoneServices: PlatformServices = {
   tokenStorage: secureTokenStorage,
   files: nativeFiles,
   biometrics: nativeBiometrics,
+  sharePdf: shareNativePdf,
   shareText: async (message) => void (await Share.share({ message })),
   DatePicker: NativeDatePicker,
   // The library types its ref as gesture-handler's wrapper of the same native input.

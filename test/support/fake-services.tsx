@@ -31,6 +31,7 @@ export function createFakeServices() {
     },
     files: createFakeFiles(),
     biometrics: { isAvailable: async () => true, authenticate: jest.fn(async () => true) },
+    sharePdf: jest.fn(),
     shareText: jest.fn(),
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,

@@ -10,6 +10,7 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     create_tables()
     create_ledger_triggers()
 
@@ -87,6 +88,7 @@ def create_tables() -> None:
         sa.Column("gst_rates", postgresql.ARRAY(sa.Numeric(precision=5, scale=2)), nullable=False),
         sa.Column("invoice_prefix", sa.Text(), nullable=False),
         sa.Column("rounds_total", sa.Boolean(), nullable=False),
+        sa.Column("locked_through_date", sa.Date(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("bank_name", sa.Text(), nullable=True),
@@ -124,12 +126,15 @@ def create_tables() -> None:
         sa.Column(
             "action",
             sa.Enum(
+                "applied",
                 "cancelled",
                 "converted",
                 "created",
                 "deleted",
                 "issued",
+                "link_revoked",
                 "messaged",
+                "refunded",
                 "restored",
                 "reversed",
                 "updated",
@@ -142,16 +147,20 @@ def create_tables() -> None:
         sa.Column(
             "record_type",
             sa.Enum(
+                "advance",
                 "attachment",
                 "company",
+                "credit_note",
                 "customer",
                 "custom_field",
                 "expense",
                 "invitation",
                 "invoice",
+                "journal",
                 "lead",
                 "member",
                 "payment",
+                "quote",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -166,16 +175,20 @@ def create_tables() -> None:
         sa.Column(
             "parent_type",
             sa.Enum(
+                "advance",
                 "attachment",
                 "company",
+                "credit_note",
                 "customer",
                 "custom_field",
                 "expense",
                 "invitation",
                 "invoice",
+                "journal",
                 "lead",
                 "member",
                 "payment",
+                "quote",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -214,16 +227,20 @@ def create_tables() -> None:
         sa.Column(
             "record_type",
             sa.Enum(
+                "advance",
                 "attachment",
                 "company",
+                "credit_note",
                 "customer",
                 "custom_field",
                 "expense",
                 "invitation",
                 "invoice",
+                "journal",
                 "lead",
                 "member",
                 "payment",
+                "quote",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -459,6 +476,30 @@ def create_tables() -> None:
         op.f("ix_invitations_company_id_created_at_id"), "invitations", ["company_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "journals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("manual", "opening", name="journalkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_journals_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_journals_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_journals")),
+    )
+    op.create_index(
+        op.f("ix_journals_company_id_date_created_at_id"),
+        "journals",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -487,6 +528,7 @@ def create_tables() -> None:
                 "general",
                 "invoice",
                 "payment_reminder",
+                "document",
                 "renewal",
                 "premium",
                 "birthday",
@@ -560,16 +602,20 @@ def create_tables() -> None:
         sa.Column(
             "record_type",
             sa.Enum(
+                "advance",
                 "attachment",
                 "company",
+                "credit_note",
                 "customer",
                 "custom_field",
                 "expense",
                 "invitation",
                 "invoice",
+                "journal",
                 "lead",
                 "member",
                 "payment",
+                "quote",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -632,89 +678,6 @@ def create_tables() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
-    op.create_table(
-        "invoices",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("customer_id", sa.Uuid(), nullable=False),
-        sa.Column("kind", sa.Enum("invoice", name="invoicekind", native_enum=False, length=40), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "draft", "issued", "partial", "paid", "cancelled", name="invoicestatus", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
-        sa.Column("number", sa.Text(), nullable=True),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.Column("due_date", sa.Date(), nullable=False),
-        sa.Column("place_of_supply", sa.Text(), nullable=False),
-        sa.Column("notes", sa.Text(), nullable=True),
-        sa.Column("terms", sa.Text(), nullable=True),
-        sa.Column("tax_groups", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("taxable", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("cgst", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("sgst", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("igst", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("round_off", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("paid", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("seller", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
-        sa.Column("buyer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
-        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_by_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("(status = 'draft') = (number IS NULL)", name=op.f("ck_invoices_numbered_when_issued")),
-        sa.CheckConstraint("paid BETWEEN 0 AND total", name=op.f("ck_invoices_paid_within_total")),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_invoices_company_id")),
-        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_invoices_created_by_id")),
-        sa.ForeignKeyConstraint(
-            ["customer_id", "company_id"],
-            ["customers.id", "customers.company_id"],
-            name=op.f("fk_invoices_customer_id_company_id"),
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
-        sa.UniqueConstraint("company_id", "kind", "number", name=op.f("uq_invoices_company_id_kind_number")),
-        sa.UniqueConstraint("id", "company_id", name=op.f("uq_invoices_id_company_id")),
-    )
-    op.create_index(
-        op.f("ix_invoices_company_id_date_created_at_id"),
-        "invoices",
-        ["company_id", "date", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_invoices_company_id_deleted_at"),
-        "invoices",
-        ["company_id", "deleted_at"],
-        unique=False,
-        postgresql_where=sa.text("deleted_at IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_invoices_company_id_due_date_id"), "invoices", ["company_id", "due_date", "id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_invoices_company_id_status_date_created_at_id"),
-        "invoices",
-        ["company_id", "status", "date", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_invoices_customer_id"), "invoices", ["customer_id"], unique=False)
-    op.create_index(
-        op.f("ix_invoices_number"),
-        "invoices",
-        ["number"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"number": "gin_trgm_ops"},
-    )
-    op.create_index(
-        "ix_invoices_unpaid",
-        "invoices",
-        ["company_id", "due_date", "id"],
-        unique=False,
-        postgresql_where=sa.text("status IN ('issued', 'partial')"),
-    )
     op.create_table(
         "leads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -867,16 +830,20 @@ def create_tables() -> None:
         sa.Column(
             "source_type",
             sa.Enum(
+                "advance",
                 "attachment",
                 "company",
+                "credit_note",
                 "customer",
                 "custom_field",
                 "expense",
                 "invitation",
                 "invoice",
+                "journal",
                 "lead",
                 "member",
                 "payment",
+                "quote",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -901,6 +868,7 @@ def create_tables() -> None:
         "ledger_entries",
         ["company_id", "account", "date", "id"],
         unique=False,
+        postgresql_include=["debit", "credit"],
     )
     op.create_index(op.f("ix_ledger_entries_customer_id"), "ledger_entries", ["customer_id"], unique=False)
     op.create_index(op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False)
@@ -940,6 +908,202 @@ def create_tables() -> None:
         unique=False,
     )
     op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("converted_invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("is_opening", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "income_account",
+            sa.Enum(
+                "cash",
+                "bank",
+                "receivables",
+                "tds_receivable",
+                "input_cgst",
+                "input_sgst",
+                "input_igst",
+                "output_cgst",
+                "output_sgst",
+                "output_igst",
+                "fixed_assets",
+                "customer_advances",
+                "deposits",
+                "payables",
+                "loans",
+                "capital",
+                "drawings",
+                "opening_equity",
+                "sales",
+                "rental_income",
+                "commission_income",
+                "other_income",
+                "round_off",
+                "depreciation",
+                name="account",
+                native_enum=False,
+                length=40,
+            ),
+            server_default="sales",
+            nullable=False,
+        ),
+        sa.Column(
+            "kind", sa.Enum("invoice", "quote", name="invoicekind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "issued", "partial", "paid", "cancelled", name="invoicestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("place_of_supply", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("terms", sa.Text(), nullable=True),
+        sa.Column("tax_groups", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("taxable", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("cgst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("sgst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("igst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("round_off", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("paid", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("credited", sa.Numeric(precision=16, scale=2), server_default="0", nullable=False),
+        sa.Column("seller", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("buyer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("link_version", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(status = 'draft') = (number IS NULL)", name=op.f("ck_invoices_numbered_when_issued")),
+        sa.CheckConstraint(
+            "customer_id IS NOT NULL OR (kind = 'quote' AND lead_id IS NOT NULL)", name=op.f("ck_invoices_has_buyer")
+        ),
+        sa.CheckConstraint(
+            "paid >= 0 AND credited >= 0 AND paid + credited <= total", name=op.f("ck_invoices_paid_within_total")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_invoices_company_id")),
+        sa.ForeignKeyConstraint(
+            ["converted_invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_invoices_converted_invoice_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_invoices_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_invoices_customer_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id", "company_id"], ["leads.id", "leads.company_id"], name=op.f("fk_invoices_lead_id_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_invoices_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_deleted_at"),
+        "invoices",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_due_date_id"), "invoices", ["company_id", "due_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_kind_date_created_at_id"),
+        "invoices",
+        ["company_id", "kind", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_status_date_created_at_id"),
+        "invoices",
+        ["company_id", "status", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_converted_invoice_id"),
+        "invoices",
+        ["converted_invoice_id"],
+        unique=False,
+        postgresql_where=sa.text("converted_invoice_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_invoices_customer_id"), "invoices", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_lead_id"),
+        "invoices",
+        ["lead_id"],
+        unique=False,
+        postgresql_where=sa.text("lead_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_invoices_number"),
+        "invoices",
+        ["number"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"number": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_invoices_unpaid",
+        "invoices",
+        ["company_id", "due_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('issued', 'partial')"),
+    )
+    op.create_index(
+        "uq_invoices_number",
+        "invoices",
+        ["company_id", "kind", "number", "is_opening"],
+        unique=True,
+        postgresql_where=sa.text("NOT is_opening OR status <> 'cancelled'"),
+    )
+    op.create_table(
+        "credit_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("tax_groups", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("taxable", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("cgst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("sgst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("igst", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("round_off", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("excess", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("link_version", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("excess BETWEEN 0 AND total", name=op.f("ck_credit_notes_excess_within_total")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_credit_notes_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_credit_notes_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_credit_notes_invoice_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_notes")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_credit_notes_company_id_number")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_credit_notes_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_credit_notes_company_id_date_created_at_id"),
+        "credit_notes",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_credit_notes_invoice_id"), "credit_notes", ["invoice_id"], unique=False)
+    op.create_table(
         "invoice_lines",
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
         sa.Column("line_index", sa.Integer(), nullable=False),
@@ -947,6 +1111,31 @@ def create_tables() -> None:
         sa.Column("desc", sa.Text(), nullable=False),
         sa.Column("hsn_sac", sa.Text(), nullable=True),
         sa.Column("qty", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "nos",
+                "pcs",
+                "set",
+                "box",
+                "pack",
+                "bag",
+                "dozen",
+                "kg",
+                "gram",
+                "tonne",
+                "litre",
+                "metre",
+                "sqft",
+                "hour",
+                "day",
+                "month",
+                name="unit",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("rate", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("gst_pct", sa.Numeric(precision=5, scale=2), nullable=False),
@@ -960,42 +1149,6 @@ def create_tables() -> None:
         sa.PrimaryKeyConstraint("invoice_id", "line_index", name=op.f("pk_invoice_lines")),
     )
     op.create_table(
-        "payments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("invoice_id", sa.Uuid(), nullable=False),
-        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("tds_amount", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.Column(
-            "mode",
-            sa.Enum("cash", "upi", "bank", "cheque", "card", name="paymentmode", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("ref", sa.Text(), nullable=True),
-        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_by_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "amount >= 0 AND tds_amount >= 0 AND amount + tds_amount > 0", name=op.f("ck_payments_positive")
-        ),
-        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payments_company_id")),
-        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_payments_created_by_id")),
-        sa.ForeignKeyConstraint(
-            ["invoice_id", "company_id"],
-            ["invoices.id", "invoices.company_id"],
-            name=op.f("fk_payments_invoice_id_company_id"),
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
-    )
-    op.create_index(
-        op.f("ix_payments_company_id_date_created_at_id"),
-        "payments",
-        ["company_id", "date", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
-    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1007,16 +1160,20 @@ def create_tables() -> None:
         sa.Column(
             "record_type",
             sa.Enum(
+                "advance",
                 "attachment",
                 "company",
+                "credit_note",
                 "customer",
                 "custom_field",
                 "expense",
                 "invitation",
                 "invoice",
+                "journal",
                 "lead",
                 "member",
                 "payment",
+                "quote",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -1123,6 +1280,170 @@ def create_tables() -> None:
         unique=True,
         postgresql_where=sa.text("direction = 'in'"),
     )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tds_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("cash", "upi", "bank", "cheque", "card", name="paymentmode", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("ref", sa.Text(), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("link_version", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "amount >= 0 AND tds_amount >= 0 AND amount + tds_amount > 0", name=op.f("ck_payments_positive")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_payments_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_payments_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_payments_invoice_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_date_created_at_id"),
+        "payments",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
+    op.create_table(
+        "advances",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("credit_note_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind", sa.Enum("advance", "deposit", name="advancekind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("cash", "upi", "bank", "cheque", "card", name="paymentmode", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("ref", sa.Text(), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "amount > 0 AND balance BETWEEN 0 AND amount", name=op.f("ck_advances_balance_within_amount")
+        ),
+        sa.CheckConstraint("num_nonnulls(credit_note_id, mode) = 1", name=op.f("ck_advances_received_or_credited")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_advances_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_advances_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["credit_note_id", "company_id"],
+            ["credit_notes.id", "credit_notes.company_id"],
+            name=op.f("fk_advances_credit_note_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_advances_customer_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_advances")),
+        sa.UniqueConstraint("credit_note_id", name=op.f("uq_advances_credit_note_id")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_advances_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_advances_company_id_date_created_at_id"),
+        "advances",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_advances_customer_id"), "advances", ["customer_id"], unique=False)
+    op.create_table(
+        "credit_note_lines",
+        sa.Column("credit_note_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("desc", sa.Text(), nullable=False),
+        sa.Column("hsn_sac", sa.Text(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "nos",
+                "pcs",
+                "set",
+                "box",
+                "pack",
+                "bag",
+                "dozen",
+                "kg",
+                "gram",
+                "tonne",
+                "litre",
+                "metre",
+                "sqft",
+                "hour",
+                "day",
+                "month",
+                name="unit",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("gst_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.CheckConstraint("amount > 0 AND qty >= 0", name=op.f("ck_credit_note_lines_positive")),
+        sa.ForeignKeyConstraint(
+            ["credit_note_id", "company_id"],
+            ["credit_notes.id", "credit_notes.company_id"],
+            name=op.f("fk_credit_note_lines_credit_note_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("credit_note_id", "line_index", name=op.f("pk_credit_note_lines")),
+    )
+    op.create_table(
+        "advance_allocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("advance_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("cash", "upi", "bank", "cheque", "card", name="paymentmode", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_advance_allocations_positive")),
+        sa.CheckConstraint(
+            "num_nonnulls(invoice_id, mode) = 1", name=op.f("ck_advance_allocations_applied_or_refunded")
+        ),
+        sa.ForeignKeyConstraint(
+            ["advance_id", "company_id"],
+            ["advances.id", "advances.company_id"],
+            name=op.f("fk_advance_allocations_advance_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_advance_allocations_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_advance_allocations_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_advance_allocations_invoice_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_advance_allocations")),
+    )
+    op.create_index(op.f("ix_advance_allocations_advance_id"), "advance_allocations", ["advance_id"], unique=False)
+    op.create_index(op.f("ix_advance_allocations_invoice_id"), "advance_allocations", ["invoice_id"], unique=False)
 
 
 def create_ledger_triggers() -> None:

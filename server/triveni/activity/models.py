@@ -14,12 +14,15 @@ from triveni.records.models import RecordType
 
 
 class Action(StrEnum):
+    APPLIED = auto()
     CANCELLED = auto()
     CONVERTED = auto()
     CREATED = auto()
     DELETED = auto()
     ISSUED = auto()
+    LINK_REVOKED = auto()
     MESSAGED = auto()
+    REFUNDED = auto()
     RESTORED = auto()
     REVERSED = auto()
     UPDATED = auto()

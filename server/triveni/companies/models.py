@@ -1,3 +1,4 @@
+import datetime as dt
 from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
@@ -43,6 +44,7 @@ class Company(Record):
     gst_rates: Mapped[list[Decimal]] = mapped_column(ARRAY(Numeric(5, 2)))
     invoice_prefix: Mapped[str] = mapped_column(default="INV")
     rounds_total: Mapped[bool] = mapped_column(default=False)
+    locked_through_date: Mapped[dt.date | None]
     phone: Mapped[str | None]
     email: Mapped[str | None]
     bank_name: Mapped[str | None]

@@ -6,6 +6,7 @@ from triveni.companies.models import Role
 
 
 class Permission(StrEnum):
+    BOOKS_LOCK = auto()
     BOOKS_MANAGE = auto()
     COMPANY_MANAGE = auto()
     EXPENSE_ACCESS_ALL = auto()
@@ -21,7 +22,7 @@ class Permission(StrEnum):
 # Every member may also read and write customers, read invoices and payments, and keep their own expenses.
 PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
     Role.ADMIN: set(Permission),
-    Role.MANAGER: set(Permission) - {Permission.COMPANY_MANAGE},
+    Role.MANAGER: set(Permission) - {Permission.COMPANY_MANAGE, Permission.BOOKS_LOCK},
     Role.AGENT: {
         Permission.LEAD_ACCESS,
         Permission.INVOICE_WRITE,
@@ -31,6 +32,7 @@ PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
     Role.ACCOUNTANT: {
         Permission.INVOICE_WRITE,
         Permission.PAYMENT_CREATE,
+        Permission.BOOKS_LOCK,
         Permission.BOOKS_MANAGE,
         Permission.EXPENSE_ACCESS_ALL,
     },

@@ -7,9 +7,12 @@ class ErrorCode(StrEnum):
     """Stable error identifiers. The app has a translated text for each."""
 
     ADDRESS_MISSING = auto()
+    ADVANCE_EXCEEDED = auto()
+    ADVANCE_IN_USE = auto()
     ALREADY_MEMBER = auto()
     BATCH_TOO_LARGE = auto()
     BODY_TOO_LARGE = auto()
+    BOOKS_LOCKED = auto()
     CHANNEL_NOT_CONNECTED = auto()
     CONSENT_MISSING = auto()
     CUSTOMER_HAS_DUES = auto()
@@ -24,6 +27,7 @@ class ErrorCode(StrEnum):
     INVALID_SIGNATURE = auto()
     INVALID_TOKEN = auto()
     INVITATION_INVALID = auto()
+    INVOICE_HAS_CREDIT_NOTES = auto()
     INVOICE_HAS_PAYMENTS = auto()
     INVOICE_NOT_DRAFT = auto()
     INVOICE_NOT_ISSUED = auto()
@@ -38,6 +42,7 @@ class ErrorCode(StrEnum):
     OWN_ADDRESS_MISSING = auto()
     PERMISSION_DENIED = auto()
     RATE_LIMITED = auto()
+    REPORT_TOO_LARGE = auto()
     SMS_UNAVAILABLE = auto()
     TEMPLATE_BUILT_IN = auto()
     TEMPLATE_VALUE_MISSING = auto()
@@ -46,9 +51,13 @@ class ErrorCode(StrEnum):
 class FieldErrorCode(StrEnum):
     """Stable identifiers of what is wrong with one request field."""
 
+    ACCOUNT_NOT_ALLOWED = auto()
     AMOUNT_INVALID = auto()
     CONTACT_REQUIRED = auto()
+    CREDIT_TOO_LARGE = auto()
     DATE_INVALID = auto()
+    DATE_IN_FUTURE = auto()
+    DATE_TOO_EARLY = auto()
     DISCOUNT_TOO_LARGE = auto()
     DUE_DATE_TOO_EARLY = auto()
     DUPLICATE = auto()
@@ -60,6 +69,7 @@ class FieldErrorCode(StrEnum):
     GST_RATE_NOT_ALLOWED = auto()
     IMAGE_INVALID = auto()
     INVALID = auto()
+    JOURNAL_UNBALANCED = auto()
     MEMBER_INVALID = auto()
     NUMBER_TOO_LOW = auto()
     PASSWORD_INCORRECT = auto()

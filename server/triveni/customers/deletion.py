@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from triveni.activity.deletion import DeletionPolicy
-from triveni.billing.models import UNPAID_STATUSES, Invoice
+from triveni.billing.models import UNPAID_STATUSES, Invoice, InvoiceKind
 from triveni.companies.context import CompanyContext
 from triveni.core.errors import ConflictError, ErrorCode
 from triveni.customers.models import Customer
@@ -17,7 +17,7 @@ def mark_updated(context: CompanyContext, customer: Customer) -> None:
 def prepare_deletion(context: CompanyContext, customer: Customer) -> None:
     blocking_rows = {
         ErrorCode.CUSTOMER_HAS_DUES: select(Invoice).where(
-            Invoice.customer_id == customer.id, Invoice.status.in_(UNPAID_STATUSES)
+            Invoice.customer_id == customer.id, Invoice.kind == InvoiceKind.INVOICE, Invoice.status.in_(UNPAID_STATUSES)
         ),
     }
     for code, rows in blocking_rows.items():

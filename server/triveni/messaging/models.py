@@ -42,6 +42,7 @@ class TemplatePurpose(StrEnum):
     GENERAL = auto()
     INVOICE = auto()
     PAYMENT_REMINDER = auto()
+    DOCUMENT = auto()
     RENEWAL = auto()
     PREMIUM = auto()
     BIRTHDAY = auto()

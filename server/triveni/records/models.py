@@ -4,14 +4,18 @@ from enum import StrEnum, auto
 class RecordType(StrEnum):
     """The kinds of record that activity entries, files, notifications and ledger entries can refer to."""
 
+    ADVANCE = auto()
     ATTACHMENT = auto()
     COMPANY = auto()
+    CREDIT_NOTE = auto()
     CUSTOMER = auto()
     CUSTOM_FIELD = auto()
     EXPENSE = auto()
     INVITATION = auto()
     INVOICE = auto()
+    JOURNAL = auto()
     LEAD = auto()
     MEMBER = auto()
     PAYMENT = auto()
+    QUOTE = auto()
     TEMPLATE = auto()

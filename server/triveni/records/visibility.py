@@ -6,7 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, false
 
-from triveni.billing.visibility import select_visible_invoices, select_visible_payments
+from triveni.billing.visibility import (
+    select_visible_advances,
+    select_visible_credit_notes,
+    select_visible_invoices,
+    select_visible_payments,
+    select_visible_quotes,
+)
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.errors import NotFoundError
@@ -14,6 +20,7 @@ from triveni.core.records import get_record, get_selected_model
 from triveni.customers.visibility import select_visible_customers
 from triveni.expenses.visibility import select_visible_expenses
 from triveni.leads.visibility import select_visible_leads
+from triveni.ledger.visibility import select_visible_journals
 from triveni.records.models import RecordType
 
 VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]] = {
@@ -22,6 +29,10 @@ VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]]
     RecordType.INVOICE: select_visible_invoices,
     RecordType.LEAD: select_visible_leads,
     RecordType.PAYMENT: select_visible_payments,
+    RecordType.ADVANCE: select_visible_advances,
+    RecordType.CREDIT_NOTE: select_visible_credit_notes,
+    RecordType.JOURNAL: select_visible_journals,
+    RecordType.QUOTE: select_visible_quotes,
 }
 
 
@@ -29,6 +40,8 @@ VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]]
 WRITE_PERMISSIONS = {
     RecordType.INVOICE: Permission.INVOICE_WRITE,
     RecordType.PAYMENT: Permission.PAYMENT_CREATE,
+    RecordType.ADVANCE: Permission.PAYMENT_CREATE,
+    RecordType.QUOTE: Permission.INVOICE_WRITE,
 }
 
 

@@ -20,6 +20,7 @@ import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { UnderlineTabs } from '@/ui/underline-tabs';
 import { ActivityTimeline } from '../activity/activity-timeline';
+import { useCustomerBillingActions } from '../billing/contact-billing';
 import { listContactActions } from '../customers/contact';
 import { useCustomer } from '../customers/queries';
 import { useDeleteAction } from '../trash/deletion';
@@ -75,6 +76,7 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
   }).data;
   const [selectedTab, setSelectedTab] = useState('activity');
   const deleteAction = useDeleteAction('customers', customer, { title: customer.name });
+  const billingActions = useCustomerBillingActions(id);
   const tabs = removeFalsy([
     {
       value: 'activity',
@@ -104,7 +106,7 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
             icon="create-outline"
             onPress={() => router.push(`/customers/${id}/edit`)}
           />
-          <HeaderMenu title={customer.name} icon="person-outline" actions={[deleteAction]} />
+          <HeaderMenu title={customer.name} icon="person-outline" actions={[...billingActions, deleteAction]} />
         </>
       }
       summary={<CustomerSummary customer={customer} overview={overview} />}

@@ -24,6 +24,7 @@ import { OptionSheet } from '@/ui/sheets/option-sheet';
 import { useCommand } from '@/ui/use-command';
 import { ActivityTimeline } from '../activity/activity-timeline';
 import { AttachmentsCard } from '../attachments/attachments-card';
+import { LeadQuotesCard } from '../billing/contact-billing';
 import { CustomValueRows } from '../custom-fields/custom-inputs';
 import { describeConsent, listContactActions } from '../customers/contact';
 import { useDeleteAction } from '../trash/deletion';
@@ -128,6 +129,7 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
         />
       )}
       <LeadFacts lead={lead} />
+      <LeadQuotesCard leadId={lead.id} />
       <AttachmentsCard recordType="lead" recordId={lead.id} />
       <ActivityTimeline recordType="lead" recordId={lead.id} />
       {openSheet === 'followUp' && <FollowUpSheet lead={lead} onClose={closeSheet} />}

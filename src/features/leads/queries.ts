@@ -20,7 +20,7 @@ export type LeadQuery = NonNullable<ListLeadsData['query']>;
 
 const WORKING_SET_QUERY: LeadQuery = { stage: OPEN_STAGES, sort: 'newest' };
 
-const leadEntity: Entity<LeadRead> = {
+export const leadEntity: Entity<LeadRead> = {
   name: 'lead',
   operationIds: ['listLeads', 'getLead'],
   listSearchValues: (lead) => [lead.name, lead.phone, lead.email],

@@ -26,6 +26,16 @@ const MENU_SECTIONS: MenuSection[] = [
       { labelKey: 'billing.invoices', icon: 'receipt', path: '/invoices' },
       { labelKey: 'billing.payments', icon: 'wallet', path: '/payments' },
       { labelKey: 'expenses.title', icon: 'card', path: '/expenses' },
+      { labelKey: 'billing.kinds.quote.title', icon: 'document-text', path: '/quotes' },
+      { labelKey: 'reports.names.dues', icon: 'hourglass', path: '/dues' },
+      { labelKey: 'billing.advances.title', icon: 'cash', path: '/advances' },
+      {
+        labelKey: 'billing.creditNotes.title',
+        icon: 'return-down-back',
+        path: '/credit-notes',
+        permission: 'books_manage',
+      },
+      { labelKey: 'books.title', icon: 'book', path: '/books', permission: 'books_manage' },
     ],
   },
   {

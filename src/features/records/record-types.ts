@@ -16,6 +16,10 @@ interface RecordTypeInfo {
 }
 
 export const RECORD_TYPES: Record<RecordType, RecordTypeInfo> = {
+  advance: { icon: 'cash', tone: 'success', basePath: '/advances' },
+  credit_note: { icon: 'return-down-back', tone: 'warning', basePath: '/credit-notes' },
+  journal: { icon: 'create', tone: 'info', basePath: '/journals' },
+  quote: { icon: 'document-text', tone: 'info', basePath: '/invoices' },
   attachment: { icon: 'attach', tone: 'info' },
   company: { icon: 'business', tone: 'info' },
   custom_field: { icon: 'options', tone: 'insurance' },
