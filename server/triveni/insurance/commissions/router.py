@@ -1,0 +1,51 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from triveni.companies.dependencies import CompanyContextDep, RecordId
+from triveni.core.pagination import Page
+from triveni.insurance.commissions import receipts, reports, shares
+from triveni.insurance.commissions.schemas import (
+    CommissionQuery,
+    CommissionRead,
+    CommissionReceipt,
+    InsurerBalance,
+    PerformanceQuery,
+    PerformanceReport,
+    ShareUpdate,
+)
+
+router = APIRouter(prefix="/commissions")
+
+
+@router.get("")
+def list_commissions(context: CompanyContextDep, query: Annotated[CommissionQuery, Query()]) -> Page[CommissionRead]:
+    return Page[CommissionRead].model_validate(reports.list_commissions(context, query))
+
+
+@router.get("/performance")
+def get_performance_report(
+    context: CompanyContextDep, query: Annotated[PerformanceQuery, Query()]
+) -> PerformanceReport:
+    return reports.build_performance_report(context, query)
+
+
+@router.get("/outstanding")
+def list_insurer_balances(context: CompanyContextDep) -> Page[InsurerBalance]:
+    return Page(items=reports.list_insurer_balances(context), next_cursor=None)
+
+
+@router.post("/receipts", status_code=204)
+def record_commission_receipt(context: CompanyContextDep, payload: CommissionReceipt) -> None:
+    receipts.record_receipt(context, payload)
+
+
+@router.post("/{id}/reverse-receipt", status_code=204)
+def reverse_commission_receipt(context: CompanyContextDep, commission_id: RecordId) -> None:
+    receipts.reverse_receipt(context, commission_id)
+
+
+@router.put("/shares/{id}", status_code=204)
+def set_commission_share(context: CompanyContextDep, agent_id: RecordId, payload: ShareUpdate) -> None:
+    """`id` is the member's user id."""
+    shares.set_commission_share(context, agent_id, payload)

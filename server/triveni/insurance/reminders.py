@@ -1,0 +1,174 @@
+"""Sends renewal and instalment reminders to customers, and alerts to agents."""
+
+import datetime as dt
+import logging
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, case, select
+
+from triveni.companies.context import CompanyContext
+from triveni.companies.models import Membership
+from triveni.companies.permissions import Permission
+from triveni.core.channels import Channel
+from triveni.core.errors import ApiError, NotFoundError
+from triveni.core.formatting import format_date
+from triveni.core.live_events import RecordReference
+from triveni.core.pagination import count_rows
+from triveni.customers.models import Customer
+from triveni.insurance.models import Policy, PolicyReminder, ReminderChannel, ReminderKind
+from triveni.insurance.reachability import list_reachable_channels, load_consent_states, match_consent
+from triveni.insurance.renewals import DUE_DATE_COLUMNS, match_remindable
+from triveni.insurance.rules import REMINDER_STAGES, find_reminder_stage
+from triveni.insurance.visibility import select_visible_policies
+from triveni.messaging.models import MessageTemplate, TemplatePurpose
+from triveni.messaging.schemas import MessageCreate
+from triveni.messaging.sending import send_message
+from triveni.messaging.templates import get_built_in_template
+from triveni.notifications.models import NotificationKind
+from triveni.notifications.service import notify_user
+from triveni.records.models import RecordType
+
+TEMPLATE_PURPOSES = {ReminderKind.EXPIRY: TemplatePurpose.RENEWAL, ReminderKind.INSTALMENT: TemplatePurpose.PREMIUM}
+ALERT_KINDS = {
+    ReminderKind.EXPIRY: NotificationKind.POLICY_EXPIRING,
+    ReminderKind.INSTALMENT: NotificationKind.PREMIUM_DUE,
+}
+# A member's repeated request within this time is a double tap or a retry.
+REPEAT_INTERVAL = dt.timedelta(minutes=10)
+
+logger = logging.getLogger(__name__)
+
+
+def lock_reminders(context: CompanyContext) -> None:
+    """Make concurrent senders wait, so that each sees what the other has recorded."""
+    context.acquire_lock(f"reminders:{context.company.id}")
+
+
+def get_due_date(policy: Policy, kind: ReminderKind) -> dt.date:
+    due_date: dt.date = getattr(policy, DUE_DATE_COLUMNS[kind].key)
+    return due_date
+
+
+def select_unreminded_policies(context: CompanyContext, kind: ReminderKind, channel: ReminderChannel) -> Select[Policy]:
+    """Select the policies whose current stage is unsent on `channel` and, for a customer's channel, has consent."""
+    due_date = DUE_DATE_COLUMNS[kind]
+    last_dates = {stage: context.today + dt.timedelta(days=stage) for stage in REMINDER_STAGES}
+    reminders = select(PolicyReminder.id).where(
+        PolicyReminder.policy_id == Policy.id,
+        PolicyReminder.kind == kind,
+        PolicyReminder.due_date == due_date,
+        PolicyReminder.stage == case(*((due_date <= last_date, stage) for stage, last_date in last_dates.items())),
+        PolicyReminder.channel == channel,
+    )
+    policies = select_visible_policies(context).where(
+        match_remindable(kind),
+        ~Policy.reminders_paused,
+        due_date.between(context.today, max(last_dates.values())),
+        ~reminders.exists(),
+    )
+    if channel == ReminderChannel.AGENT_ALERT:
+        return policies
+    return policies.join_from(Policy, Customer).where(match_consent(Channel(channel)))
+
+
+def record_reminder(
+    context: CompanyContext,
+    policy: Policy,
+    kind: ReminderKind,
+    channel: ReminderChannel,
+    message_id: UUID | None = None,
+) -> None:
+    due_date = get_due_date(policy, kind)
+    context.insert_record(
+        PolicyReminder(
+            policy_id=policy.id,
+            kind=kind,
+            due_date=due_date,
+            stage=find_reminder_stage(due_date, context.today),
+            channel=channel,
+            is_automatic=context.is_automatic,
+            message_id=message_id,
+        )
+    )
+
+
+def build_reminder_message(policy: Policy, template: MessageTemplate, channel: Channel) -> MessageCreate:
+    return MessageCreate(
+        customer_id=policy.customer_id,
+        channel=channel,
+        template_id=template.id,
+        record_type=RecordType.POLICY,
+        record_id=policy.id,
+    )
+
+
+def send_reminder(
+    context: CompanyContext, policy: Policy, kind: ReminderKind, template: MessageTemplate, channel: Channel
+) -> None:
+    message = send_message(context, build_reminder_message(policy, template, channel)).record
+    record_reminder(context, policy, kind, ReminderChannel(channel), message.id)
+
+
+def alert_agents(context: CompanyContext, policies: Sequence[Policy], kind: ReminderKind) -> None:
+    """The admin in whose name jobs act gets the alerts of an agent who has left."""
+    active_user_ids = set(
+        context.session.scalars(select(Membership.user_id).filter_by(company_id=context.company.id, active=True))
+    )
+    for policy in policies:
+        due_date = get_due_date(policy, kind)
+        notify_user(
+            context,
+            policy.agent_id if policy.agent_id in active_user_ids else context.user_id,
+            ALERT_KINDS[kind],
+            RecordReference(record_type=RecordType.POLICY, record_id=policy.id),
+            f"{policy.customer_name} · {policy.policy_no} · {format_date(due_date)}",
+            deduplication_key=f"policy:{policy.id}:{kind}:{due_date}:{find_reminder_stage(due_date, context.today)}",
+        )
+        record_reminder(context, policy, kind, ReminderChannel.AGENT_ALERT)
+
+
+def send_stage_reminders(
+    context: CompanyContext, policy_ids: Sequence[UUID], kind: ReminderKind, channel: ReminderChannel
+) -> None:
+    """Send the current stage of those `policy_ids` that still need it."""
+    lock_reminders(context)
+    policies = context.session.scalars(
+        select_unreminded_policies(context, kind, channel).where(Policy.id.in_(policy_ids))
+    ).all()
+    if channel == ReminderChannel.AGENT_ALERT:
+        alert_agents(context, policies, kind)
+        return
+    template = get_built_in_template(context, TEMPLATE_PURPOSES[kind])
+    for policy in policies:
+        try:
+            send_reminder(context, policy, kind, template, Channel(channel))
+        except ApiError as error:
+            # A refusal comes before any write, so the rest of the batch can go on.
+            logger.warning("reminder for policy id=%s was refused: %s", policy.id, error)
+
+
+def remind_customers(context: CompanyContext, policy_ids: Sequence[UUID], kind: ReminderKind) -> int:
+    """Remind now on every channel that reaches the customer, and return the number of policies reminded."""
+    context.require_permission(Permission.POLICY_WRITE)
+    lock_reminders(context)
+    requested_policies = select_visible_policies(context).where(Policy.id.in_(policy_ids))
+    if count_rows(context.session, requested_policies) < len(set(policy_ids)):
+        raise NotFoundError("policyIds has a policy that does not exist or is not visible")
+    recent_reminders = select(PolicyReminder.policy_id).where(
+        PolicyReminder.policy_id.in_(policy_ids),
+        PolicyReminder.kind == kind,
+        PolicyReminder.message_id.is_not(None),
+        PolicyReminder.created_at > context.now - REPEAT_INTERVAL,
+    )
+    reminded_ids = set(context.session.scalars(recent_reminders))
+    policies = context.session.scalars(
+        requested_policies.where(match_remindable(kind), Policy.id.not_in(reminded_ids))
+    ).all()
+    consent_states = load_consent_states(context, (policy.customer_id for policy in policies))
+    template = get_built_in_template(context, TEMPLATE_PURPOSES[kind])
+    for policy in policies:
+        for channel in list_reachable_channels(context, consent_states[policy.customer_id]):
+            send_reminder(context, policy, kind, template, channel)
+            reminded_ids.add(policy.id)
+    return len(reminded_ids)

@@ -1,0 +1,48 @@
+from uuid import UUID
+
+from sqlalchemy import Select, false, select
+
+from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.insurance.models import Claim, Commission, Policy, PremiumPayment
+
+
+def select_visible_policies(context: CompanyContext, *, deleted: bool = False) -> Select[Policy]:
+    policies = select(Policy).where(Policy.company_id == context.company.id, Policy.match_deleted(deleted))
+    if context.has_permission(Permission.POLICY_READ_ALL):
+        return policies
+    return policies.where(Policy.agent_id == context.user_id)
+
+
+def select_visible_policy_ids(context: CompanyContext) -> Select[UUID]:
+    return select_visible_policies(context).with_only_columns(Policy.id).correlate(None)
+
+
+def select_visible_premium_payments(context: CompanyContext, *, deleted: bool = False) -> Select[PremiumPayment]:
+    return select(PremiumPayment).where(
+        PremiumPayment.company_id == context.company.id,
+        PremiumPayment.match_deleted(deleted),
+        PremiumPayment.policy_id.in_(select_visible_policy_ids(context)),
+    )
+
+
+def select_visible_claims(context: CompanyContext, *, deleted: bool = False) -> Select[Claim]:
+    return select(Claim).where(
+        Claim.company_id == context.company.id,
+        Claim.match_deleted(deleted),
+        Claim.policy_id.in_(select_visible_policy_ids(context)),
+    )
+
+
+def select_visible_commissions(context: CompanyContext) -> Select[Commission]:
+    """The statement joins `Policy`. An agent keeps the commissions that they earned on a reassigned policy."""
+    commissions = (
+        select(Commission)
+        .join_from(Commission, Policy)
+        .where(Commission.company_id == context.company.id, Policy.deleted_at.is_(None))
+    )
+    if context.has_permission(Permission.COMMISSION_MANAGE):
+        return commissions
+    if context.has_permission(Permission.COMMISSION_READ):
+        return commissions.where(Commission.agent_id == context.user_id)
+    return commissions.where(false())
