@@ -1,0 +1,1 @@
+export { EditClaimScreen as default } from '@/features/insurance/claims/claim-form-screen';

@@ -1,0 +1,1 @@
+export { ClaimListScreen as default } from '@/features/insurance/claims/claim-list-screen';

@@ -1,0 +1,1 @@
+export { ClaimFormScreen as default } from '@/features/insurance/claims/claim-form-screen';

@@ -1,0 +1,1 @@
+export { CommissionListScreen as default } from '@/features/insurance/commissions/commission-list-screen';

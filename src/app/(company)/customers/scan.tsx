@@ -1,0 +1,1 @@
+export { IdCardScanScreen as default } from '@/features/scan/id-card-screen';

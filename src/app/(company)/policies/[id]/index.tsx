@@ -1,0 +1,1 @@
+export { PolicyDetailScreen as default } from '@/features/insurance/policy-detail/policy-detail-screen';

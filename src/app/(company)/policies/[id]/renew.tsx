@@ -1,0 +1,1 @@
+export { RenewPolicyScreen as default } from '@/features/insurance/policy-form/policy-form-screen';

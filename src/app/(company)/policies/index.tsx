@@ -1,0 +1,1 @@
+export { PolicyListScreen as default } from '@/features/insurance/policy-list-screen';

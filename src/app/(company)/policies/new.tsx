@@ -1,0 +1,1 @@
+export { NewPolicyScreen as default } from '@/features/insurance/policy-form/policy-form-screen';

@@ -1,0 +1,1 @@
+export { PolicyScanScreen as default } from '@/features/insurance/policy-form/policy-scan-screen';

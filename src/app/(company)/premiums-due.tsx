@@ -1,0 +1,1 @@
+export { PremiumsDueScreen as default } from '@/features/insurance/renewals/premiums-due-screen';

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PolicyRead } from '@/api/generated';
+import { usePermission, useToday } from '@/stores/membership';
+import { EmptyState } from '@/ui/states/empty-state';
+import { getRenewalGroup } from '../policy-display';
+import { NO_POLICY_FILTERS, toFilterQuery } from '../policy-filters';
+import { usePremiumsDue } from '../queries';
+import { DueListScreen } from './due-list-screen';
+import { getPolicyDueDate } from './due-policy-card';
+
+export function PremiumsDueScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [filters, setFilters] = useState(NO_POLICY_FILTERS);
+  const addAction = usePermission('policy_write') && {
+    label: t('insurance.add'),
+    onPress: () => router.push('/policies/new'),
+  };
+
+  function formatGroupTitle(policy: PolicyRead) {
+    const dueDate = getPolicyDueDate(policy, 'instalment');
+    return dueDate < today ? t('renewals.overdue') : t(`renewals.groups.${getRenewalGroup(dueDate, today)}`);
+  }
+
+  return (
+    <DueListScreen
+      kind="instalment"
+      title={t('renewals.premiumsDue')}
+      subtitle={t('renewals.toCollect')}
+      list={usePremiumsDue(toFilterQuery(filters))}
+      sections={{ hasSeparateCards: true, getTitle: formatGroupTitle }}
+      emptyState={
+        <EmptyState icon="calendar" tone="insurance" message={t('renewals.noPremiumsDue')} action={addAction} />
+      }
+      filters={filters}
+      onFilter={setFilters}
+    />
+  );
+}
