@@ -2,7 +2,6 @@ import { waitFor } from '@testing-library/react-native';
 import { read, utils } from 'xlsx';
 import { createCompany, requestJson, type ApiUser } from '../support/api-user';
 import {
-  expectNoText,
   expectOnServer,
   expectText,
   fillFields,
@@ -111,8 +110,9 @@ test('a recorded instalment leaves Premiums due', async () => {
   await pressControl('Record premium');
   await pressControl('Save payment');
 
-  await expectNoText('Sunita Deshpande');
+  await expectOnServer(() => user.listItems('premium-payments'), [{ amount: '10000.00' }]);
   await expectOnServer(() => user.listItems('premiums-due'), []);
+  await expectText('No instalment is due in the next 30 days.');
 });
 
 test('a claim moves from filed to settled', async () => {

@@ -4,6 +4,7 @@ from tests.support.insurance import create_life_policy, create_policy, post_prem
 from tests.support.member import read_error, read_field_errors, read_json
 from tests.support.records import create_customer, get_balances, pick_fields
 from tests.support.server import run_concurrently
+from tests.support.sync import build_mutation, sync_statuses
 
 
 @pytest.mark.parametrize(
@@ -131,6 +132,13 @@ def test_paying_an_instalment_moves_the_due_date(admin):
     read_json(post_premium(admin, policy))
 
     assert (policy["nextPremiumDate"], reload_policy(admin, policy)["nextPremiumDate"]) == ("2026-06-25", "2026-09-25")
+
+
+def test_queued_instalment_payment_is_applied(admin):
+    payload = {"amount": "10000", "date": "2026-06-15", "mode": "upi", "dueDate": "2026-06-25", "ref": None}
+    mutation = build_mutation(admin, "premium_payment.create", payload | {"policyId": create_life_policy(admin)["id"]})
+
+    assert sync_statuses(admin, mutation) == [201]
 
 
 def test_instalment_is_paid_once(admin):

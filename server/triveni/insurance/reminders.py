@@ -80,8 +80,12 @@ def record_reminder(
     message_id: UUID | None = None,
 ) -> None:
     due_date = get_due_date(policy, kind)
-    context.insert_record(
+    # Unlike `insert_record`, this does not flush, which saves the daily job one flush per reminder.
+    context.session.add(
         PolicyReminder(
+            company_id=context.company.id,
+            created_by_id=context.user_id,
+            created_at=context.now,
             policy_id=policy.id,
             kind=kind,
             due_date=due_date,

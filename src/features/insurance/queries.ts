@@ -16,7 +16,7 @@ import { getZonedDate } from '@/lib/dates';
 import { sumAmounts } from '@/lib/money';
 import { findLocalRecord } from '@/offline/cached-records';
 import type { Entity, Synced } from '@/offline/entity';
-import { isUnsynced } from '@/offline/queue-item';
+
 import { useQueueStore } from '@/offline/queue-store';
 import { useRead, type ListState, type ReadState } from '@/offline/read-state';
 import { useRecord } from '@/offline/use-record';
@@ -85,10 +85,10 @@ export function usePolicyList(query: PolicyQuery): ListState<Synced<PolicyRead>>
   });
 }
 
-/** The policies that have a renewal, or a premium payment, which the server does not have yet. */
-export function useQueuedPolicyIds(kind: ReminderKind): string[] {
+/** The policies with a queued renewal, or premium payment, that data fetched at `fetchedAt` does not reflect. */
+export function useQueuedPolicyIds(kind: ReminderKind, fetchedAt = Infinity): string[] {
   const mutations = useQueueStore((state) => state.items)
-    .filter((item) => isUnsynced(item) && !item.error)
+    .filter((item) => (item.appliedAt ?? Infinity) >= fetchedAt && !item.error)
     .map((item) => item.mutation);
   return removeFalsy(
     kind === 'expiry'
@@ -99,7 +99,7 @@ export function useQueuedPolicyIds(kind: ReminderKind): string[] {
 
 /** Leaves out the rows that a queued write has dealt with. */
 function useOpenRows(list: ListState<Synced<PolicyRead>>, kind: ReminderKind): ListState<Synced<PolicyRead>> {
-  const queuedIds = useQueuedPolicyIds(kind);
+  const queuedIds = useQueuedPolicyIds(kind, list.fetchedAt);
   return { ...list, data: list.data?.filter((policy) => !policy.notRenewingReason && !queuedIds.includes(policy.id)) };
 }
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { addPredecessorOfSample, createAgency } from '../../support/insurance';
 import { test } from '../support/app-page';
-import { pickSampleFromGallery } from '../support/scanning';
+import { pickSampleFromGallery, readCroppedImage } from '../support/scanning';
 
 test('an agent scans a renewal, records its commission and renews it again', async ({ app, page }) => {
   const user = await createAgency();
@@ -14,7 +14,7 @@ test('an agent scans a renewal, records its commission and renews it again', asy
   await page.mouse.down();
   await page.mouse.move(360, 600, { steps: 4 });
   await page.mouse.up();
-  await app.press('Read the details');
+  await readCroppedImage(app);
   await app.expectText('Existing customer');
   await app.press('This renews D104582231', 'switch');
   await app.press('Confirm and save');

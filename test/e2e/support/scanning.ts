@@ -7,3 +7,9 @@ export async function pickSampleFromGallery(app: AppPage, fileName: string) {
   await (await fileChooser).setFiles(getSamplePath(fileName));
   await app.expectText('Read the details');
 }
+
+export async function readCroppedImage(app: AppPage) {
+  const response = app.page.waitForResponse(/\/ocr/, { timeout: 60_000 });
+  await app.press('Read the details');
+  await response;
+}

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import type { PolicyRead, PolicyScan, PolicySuggestions } from '@/api/generated';
 import { shortenInsurerName } from '../insurers';
 import type { ScanMarks } from './scan-marks';

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 import { addYears, differenceInYears, parseISO } from 'date-fns';
 import { z } from 'zod';
 import { PolicyType, PremiumFrequency, type PolicyCreate, type PolicyRead } from '@/api/generated';

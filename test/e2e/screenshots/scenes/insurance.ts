@@ -1,6 +1,6 @@
 import { addPredecessorOfSample, createAgency } from '../../../support/insurance';
 import type { AppPage } from '../../support/app-page';
-import { pickSampleFromGallery } from '../../support/scanning';
+import { pickSampleFromGallery, readCroppedImage } from '../../support/scanning';
 import { locateRecord, type Scene } from '../scene';
 
 const lifePolicyPath = locateRecord('policies?q=937214508', '/policies/:id');
@@ -19,7 +19,7 @@ async function createScanningAgency() {
 
 async function reviewSample(app: AppPage) {
   await pickSampleFromGallery(app, 'motor_photo.jpg');
-  await app.press('Read the details');
+  await readCroppedImage(app);
   await app.expectText('This renews D104582231');
 }
 
@@ -102,7 +102,7 @@ const insuranceScenes: Scene[] = [
     path: '/customers/scan',
     async prepare(app) {
       await pickSampleFromGallery(app, 'pan.jpg');
-      await app.press('Read the details');
+      await readCroppedImage(app);
       await app.expectText(/^Read from the ID card/);
     },
   },
