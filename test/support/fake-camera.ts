@@ -5,7 +5,7 @@ import type { CameraPreviewProps, CameraService } from '@/services/camera';
 export function createFakeCamera() {
   const takePhoto = jest.fn();
   const camera = {
-    requestPermission: jest.fn(async () => true),
+    requestPermission: jest.fn(async (): Promise<boolean> => true),
     checkPermission: async () => true,
     CameraPreview({ ref, onReady }: CameraPreviewProps) {
       const reportReady = useEffectEvent(onReady);

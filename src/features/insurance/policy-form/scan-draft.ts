@@ -29,7 +29,10 @@ export function buildScanMarks(scan: PolicyScan): ScanMarks {
   const isUncertain = (name: string) =>
     scan.lowConfidenceFields.includes(name === 'premiumGst' ? 'totalPremium' : name);
   const filledEntries = Object.entries(readScannedValues(scan)).filter(([, value]) => value);
-  return Object.fromEntries(filledEntries.map(([name]) => [name, isUncertain(name) ? 'uncertain' : 'confident']));
+  const marks: ScanMarks = Object.fromEntries(
+    filledEntries.map(([name]) => [name, isUncertain(name) ? 'uncertain' : 'confident']),
+  );
+  return isUncertain('name') ? { ...marks, customerId: 'uncertain' } : marks;
 }
 
 export function buildScanDraft({ scan, suggestions }: ScannedPolicy): Partial<PolicyRead> {
