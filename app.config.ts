@@ -29,6 +29,7 @@ const config: ExpoConfig = {
     'expo-secure-store',
     'expo-font',
     'expo-sharing',
+    ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-notifications', { icon: './assets/adaptive-icon.png', color: NAVY, defaultChannel: 'default' }],
     ['expo-local-authentication', { faceIDPermission: 'Triveni uses Face ID to unlock the app.' }],
     [

@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import type { PlatformServices } from '@/services/device-services';
+import { browserCamera } from './browser-camera';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFiles } from './browser-files';
 import { printInBrowser } from './browser-pdf';
@@ -14,6 +15,7 @@ export const browserServices: PlatformServices = {
     deleteTokens: async () => localStorage.removeItem(TOKEN_KEY),
   },
   files: browserFiles,
+  camera: browserCamera,
   biometrics: { isAvailable: async () => true, authenticate: async (promptMessage) => confirm(promptMessage) },
   sharePdf: printInBrowser,
   shareText: async (text) => void prompt('Copy to share', text),

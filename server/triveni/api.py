@@ -22,10 +22,12 @@ from triveni.customers.router import router as customers_router
 from triveni.dashboard.router import router as dashboard_router
 from triveni.expenses.router import router as expenses_router
 from triveni.gateways.protocols import Gateways
+from triveni.insurance.router import router as insurance_router
 from triveni.leads.router import router as leads_router
 from triveni.ledger.router import router as ledger_router
 from triveni.messaging.router import router as messaging_router
 from triveni.notifications.router import router as notifications_router
+from triveni.ocr.router import router as ocr_router
 from triveni.realtime.router import router as realtime_router
 from triveni.reports.router import router as reports_router
 from triveni.runtime.resources import Runtime
@@ -45,9 +47,11 @@ ROUTERS = [
     customers_router,
     dashboard_router,
     expenses_router,
+    insurance_router,
     leads_router,
     ledger_router,
     reports_router,
+    ocr_router,
     attachments_router,
     custom_fields_router,
     messaging_router,

@@ -11,6 +11,7 @@ from triveni.auth import jobs as auth_jobs
 from triveni.backups import jobs as backups_jobs
 from triveni.core.settings import Settings
 from triveni.gateways.protocols import Gateways
+from triveni.insurance import jobs as insurance_jobs
 from triveni.messaging import jobs as messaging_jobs
 from triveni.notifications import jobs as notifications_jobs
 from triveni.runtime.broker import RUN_JOB_TASK
@@ -39,6 +40,8 @@ JOB_HANDLERS: dict[str, JobHandler] = {
 
 SCHEDULED_JOBS = {
     "create_nightly_backup": ScheduledJob(backups_jobs.create_nightly_backup, dt.timedelta(minutes=15)),
+    "process_policies": ScheduledJob(insurance_jobs.process_policies, dt.timedelta(minutes=5)),
+    "send_birthday_wishes": ScheduledJob(insurance_jobs.send_birthday_wishes, dt.timedelta(minutes=5)),
     "sweep_outbox": ScheduledJob(sweep_outbox, dt.timedelta(seconds=15)),
     "purge_expired_credentials": ScheduledJob(auth_jobs.purge_expired_credentials, dt.timedelta(hours=1)),
     "purge_deleted_records": ScheduledJob(soft_deletion_jobs.purge_deleted_records, dt.timedelta(hours=6)),

@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
+import type { CameraService } from './camera';
 import type { FileService } from './files';
 
 export interface TokenStorage {
@@ -42,6 +43,7 @@ export interface DatePickerProps {
 export interface PlatformServices {
   tokenStorage: TokenStorage;
   files: FileService;
+  camera: CameraService;
   biometrics: Biometrics;
   /** Prints `html` to an A4 PDF and opens the system's share sheet. */
   sharePdf: (document: { baseName: string; html: string }) => Promise<void>;

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Share } from 'react-native';
 import type { PlatformServices } from './device-services';
 import { nativeBiometrics } from './native-biometrics';
+import { nativeCamera } from './native-camera';
 import { NativeDatePicker } from './native-date-picker';
 import { nativeFiles } from './native-files';
 import { shareNativePdf } from './native-pdf';
@@ -10,6 +11,7 @@ import { secureTokenStorage } from './secure-token-storage';
 export const phoneServices: PlatformServices = {
   tokenStorage: secureTokenStorage,
   files: nativeFiles,
+  camera: nativeCamera,
   biometrics: nativeBiometrics,
   sharePdf: shareNativePdf,
   shareText: async (message) => void (await Share.share({ message })),

@@ -2,6 +2,7 @@ import { parse } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import type { DatePickerProps, DeviceServices } from '@/services/device-services';
+import { createFakeCamera } from './fake-camera';
 import { createFakeFiles } from './fake-files';
 
 /** Confirms whatever is typed into it: `yyyy-MM-dd` or `HH:mm`. */
@@ -30,6 +31,7 @@ export function createFakeServices() {
       addOpenListener: jest.fn((_listener: (data: unknown) => void) => () => {}),
     },
     files: createFakeFiles(),
+    camera: createFakeCamera(),
     biometrics: { isAvailable: async () => true, authenticate: jest.fn(async () => true) },
     sharePdf: jest.fn(),
     shareText: jest.fn(),

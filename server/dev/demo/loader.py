@@ -5,6 +5,7 @@ from sqlalchemy import select
 from dev.demo.billing import load_billing
 from dev.demo.customers import load_customers
 from dev.demo.expenses import load_expenses
+from dev.demo.insurance import load_insurance
 from dev.demo.leads import load_leads
 from dev.demo.messages import load_messages
 from dev.demo.settings import load_settings
@@ -23,6 +24,7 @@ LOADERS = [
     load_billing,
     load_expenses,
     load_messages,
+    load_insurance,
     load_trash,
 ]
 

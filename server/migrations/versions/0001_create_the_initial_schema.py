@@ -135,6 +135,8 @@ def create_tables() -> None:
                 "link_revoked",
                 "messaged",
                 "refunded",
+                "received",
+                "renewed",
                 "restored",
                 "reversed",
                 "updated",
@@ -149,6 +151,8 @@ def create_tables() -> None:
             sa.Enum(
                 "advance",
                 "attachment",
+                "claim",
+                "commission",
                 "company",
                 "credit_note",
                 "customer",
@@ -161,6 +165,8 @@ def create_tables() -> None:
                 "member",
                 "payment",
                 "quote",
+                "policy",
+                "premium_payment",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -177,6 +183,8 @@ def create_tables() -> None:
             sa.Enum(
                 "advance",
                 "attachment",
+                "claim",
+                "commission",
                 "company",
                 "credit_note",
                 "customer",
@@ -189,6 +197,8 @@ def create_tables() -> None:
                 "member",
                 "payment",
                 "quote",
+                "policy",
+                "premium_payment",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -229,6 +239,8 @@ def create_tables() -> None:
             sa.Enum(
                 "advance",
                 "attachment",
+                "claim",
+                "commission",
                 "company",
                 "credit_note",
                 "customer",
@@ -241,6 +253,8 @@ def create_tables() -> None:
                 "member",
                 "payment",
                 "quote",
+                "policy",
+                "premium_payment",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -451,6 +465,14 @@ def create_tables() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
+        "insurance_settings",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("sends_renewal_reminders", sa.Boolean(), nullable=False),
+        sa.Column("sends_birthday_wishes", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_insurance_settings_company_id")),
+        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_insurance_settings")),
+    )
+    op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -572,6 +594,8 @@ def create_tables() -> None:
                 "lead_assigned",
                 "message_failed",
                 "message_received",
+                "policy_expiring",
+                "premium_due",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -593,6 +617,8 @@ def create_tables() -> None:
                 "lead_assigned",
                 "message_failed",
                 "message_received",
+                "policy_expiring",
+                "premium_due",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -604,6 +630,8 @@ def create_tables() -> None:
             sa.Enum(
                 "advance",
                 "attachment",
+                "claim",
+                "commission",
                 "company",
                 "credit_note",
                 "customer",
@@ -616,6 +644,8 @@ def create_tables() -> None:
                 "member",
                 "payment",
                 "quote",
+                "policy",
+                "premium_payment",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -678,6 +708,34 @@ def create_tables() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
+    op.create_table(
+        "birthday_wishes",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_birthday_wishes_company_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_birthday_wishes_customer_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("customer_id", "year", name=op.f("pk_birthday_wishes")),
+    )
+    op.create_table(
+        "commission_shares",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("share_pct", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.CheckConstraint("share_pct BETWEEN 0 AND 100", name=op.f("ck_commission_shares_share")),
+        sa.ForeignKeyConstraint(
+            ["agent_id", "company_id"],
+            ["memberships.user_id", "memberships.company_id"],
+            name=op.f("fk_commission_shares_agent_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_commission_shares_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "agent_id", name=op.f("pk_commission_shares")),
+    )
     op.create_table(
         "leads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -832,6 +890,8 @@ def create_tables() -> None:
             sa.Enum(
                 "advance",
                 "attachment",
+                "claim",
+                "commission",
                 "company",
                 "credit_note",
                 "customer",
@@ -844,6 +904,8 @@ def create_tables() -> None:
                 "member",
                 "payment",
                 "quote",
+                "policy",
+                "premium_payment",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -872,6 +934,198 @@ def create_tables() -> None:
     )
     op.create_index(op.f("ix_ledger_entries_customer_id"), "ledger_entries", ["customer_id"], unique=False)
     op.create_index(op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False)
+    op.create_table(
+        "policies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("motor", "health", "life", "travel", "wc", name="policytype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("insurer", sa.Text(), nullable=False),
+        sa.Column("policy_no", sa.Text(), nullable=False),
+        sa.Column("plan_name", sa.Text(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "due", "expired", "renewed", "lapsed", name="policystatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("premium", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("premium_gst", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("sum_insured", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("commission_pct", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("vehicle_no", sa.Text(), nullable=True),
+        sa.Column("third_party_premium", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("third_party_commission_pct", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("no_claim_bonus_pct", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column(
+            "premium_frequency",
+            sa.Enum(
+                "yearly", "half_yearly", "quarterly", "monthly", name="premiumfrequency", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("renewal_commission_pct", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("premiums_paid_through", sa.Date(), nullable=False),
+        sa.Column("last_premium_date", sa.Date(), nullable=True),
+        sa.Column("next_premium_date", sa.Date(), nullable=True),
+        sa.Column("renewed_from_id", sa.Uuid(), nullable=True),
+        sa.Column("not_renewing_reason", sa.Text(), nullable=True),
+        sa.Column("reminders_paused", sa.Boolean(), nullable=False),
+        sa.Column(
+            "number_key",
+            sa.Text(),
+            sa.Computed("upper(regexp_replace(policy_no, '[^A-Za-z0-9]', '', 'g'))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(policy_no || ' ' || upper(regexp_replace(policy_no, '[^A-Za-z0-9]', '', 'g')) || ' ' || coalesce(vehicle_no, '') || ' ' || insurer)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "total_premium",
+            sa.Numeric(precision=16, scale=2),
+            sa.Computed("premium + coalesce(premium_gst, 0)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("custom", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("coalesce(third_party_premium, 0) BETWEEN 0 AND premium", name=op.f("ck_policies_premium")),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_policies_period")),
+        sa.ForeignKeyConstraint(
+            ["agent_id", "company_id"],
+            ["memberships.user_id", "memberships.company_id"],
+            name=op.f("fk_policies_agent_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_policies_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_policies_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_policies_customer_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["renewed_from_id", "company_id"],
+            ["policies.id", "policies.company_id"],
+            name=op.f("fk_policies_renewed_from_id_company_id"),
+            ondelete="SET NULL (renewed_from_id)",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_policies")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_policies_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_policies_company_id_agent_id_end_date_id"),
+        "policies",
+        ["company_id", "agent_id", "end_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_policies_company_id_created_at_id"), "policies", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_policies_company_id_deleted_at"),
+        "policies",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_policies_company_id_end_date_id"), "policies", ["company_id", "end_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_policies_company_id_next_premium_date_id"),
+        "policies",
+        ["company_id", "next_premium_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("next_premium_date IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_policies_company_id_number_key"), "policies", ["company_id", "number_key"], unique=False)
+    op.create_index(
+        op.f("ix_policies_company_id_status_end_date"), "policies", ["company_id", "status", "end_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_policies_company_id_vehicle_no"),
+        "policies",
+        ["company_id", "vehicle_no"],
+        unique=False,
+        postgresql_where=sa.text("vehicle_no IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_policies_customer_id"), "policies", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_policies_search_text"),
+        "policies",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "uq_policies_renewal",
+        "policies",
+        ["renewed_from_id"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
+        "claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("policy_id", sa.Uuid(), nullable=False),
+        sa.Column("claim_no", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "filed", "review", "approved", "settled", "rejected", name="claimstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("settled_amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(status = 'settled') = (settled_amount IS NOT NULL)", name=op.f("ck_claims_settlement")),
+        sa.CheckConstraint(
+            "amount > 0 AND coalesce(settled_amount, 0) BETWEEN 0 AND amount", name=op.f("ck_claims_amount")
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_claims_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_claims_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["policy_id", "company_id"],
+            ["policies.id", "policies.company_id"],
+            name=op.f("fk_claims_policy_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_claims")),
+    )
+    op.create_index(op.f("ix_claims_company_id_date_id"), "claims", ["company_id", "date", "id"], unique=False)
+    op.create_index(
+        op.f("ix_claims_company_id_deleted_at"),
+        "claims",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_claims_company_id_status_date_id"), "claims", ["company_id", "status", "date", "id"], unique=False
+    )
+    op.create_index(op.f("ix_claims_policy_id"), "claims", ["policy_id"], unique=False)
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1065,6 +1319,128 @@ def create_tables() -> None:
         postgresql_where=sa.text("NOT is_opening OR status <> 'cancelled'"),
     )
     op.create_table(
+        "premium_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("policy_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("cash", "upi", "bank", "cheque", "card", name="paymentmode", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("ref", sa.Text(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_premium_payments_amount")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_premium_payments_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_premium_payments_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["policy_id", "company_id"],
+            ["policies.id", "policies.company_id"],
+            name=op.f("fk_premium_payments_policy_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_premium_payments")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_premium_payments_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_premium_payments_company_id_date_id"), "premium_payments", ["company_id", "date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_premium_payments_company_id_deleted_at"),
+        "premium_payments",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_premium_payments_policy_id"), "premium_payments", ["policy_id"], unique=False)
+    op.create_index(
+        "uq_premium_payments_instalment",
+        "premium_payments",
+        ["policy_id", "due_date"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
+        "commissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("policy_id", sa.Uuid(), nullable=False),
+        sa.Column("premium_payment_id", sa.Uuid(), nullable=True),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("premium", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("received_date", sa.Date(), nullable=True),
+        sa.Column("received_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tds_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("is_invoiced", sa.Boolean(), nullable=False),
+        sa.Column(
+            "shortfall",
+            sa.Numeric(precision=16, scale=2),
+            sa.Computed(
+                "CASE WHEN received_date IS NULL THEN 0 ELSE greatest(amount - received_amount - tds_amount, 0) END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("least(amount, received_amount, tds_amount) >= 0", name=op.f("ck_commissions_amounts")),
+        sa.CheckConstraint(
+            "received_date IS NOT NULL OR received_amount + tds_amount = 0", name=op.f("ck_commissions_receipt")
+        ),
+        sa.ForeignKeyConstraint(
+            ["agent_id", "company_id"],
+            ["memberships.user_id", "memberships.company_id"],
+            name=op.f("fk_commissions_agent_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_commissions_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_commissions_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["policy_id", "company_id"],
+            ["policies.id", "policies.company_id"],
+            name=op.f("fk_commissions_policy_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["premium_payment_id", "company_id"],
+            ["premium_payments.id", "premium_payments.company_id"],
+            name=op.f("fk_commissions_premium_payment_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_commissions")),
+        sa.UniqueConstraint("premium_payment_id", name=op.f("uq_commissions_premium_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_commissions_company_id_agent_id_date_id"),
+        "commissions",
+        ["company_id", "agent_id", "date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_commissions_company_id_date_id"), "commissions", ["company_id", "date", "id"], unique=False
+    )
+    op.create_index(
+        "ix_commissions_outstanding",
+        "commissions",
+        ["company_id", "date", "id"],
+        unique=False,
+        postgresql_where=sa.text("received_date IS NULL"),
+    )
+    op.create_index(op.f("ix_commissions_policy_id"), "commissions", ["policy_id"], unique=False)
+    op.create_index(
+        "uq_commissions_first",
+        "commissions",
+        ["policy_id"],
+        unique=True,
+        postgresql_where=sa.text("premium_payment_id IS NULL"),
+    )
+    op.create_table(
         "credit_notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1162,6 +1538,8 @@ def create_tables() -> None:
             sa.Enum(
                 "advance",
                 "attachment",
+                "claim",
+                "commission",
                 "company",
                 "credit_note",
                 "customer",
@@ -1174,6 +1552,8 @@ def create_tables() -> None:
                 "member",
                 "payment",
                 "quote",
+                "policy",
+                "premium_payment",
                 "template",
                 name="recordtype",
                 native_enum=False,
@@ -1407,6 +1787,52 @@ def create_tables() -> None:
             name=op.f("fk_credit_note_lines_credit_note_id_company_id"),
         ),
         sa.PrimaryKeyConstraint("credit_note_id", "line_index", name=op.f("pk_credit_note_lines")),
+    )
+    op.create_table(
+        "policy_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("policy_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("expiry", "instalment", name="reminderkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("stage", sa.Integer(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum("chat", "email", "agent_alert", name="reminderchannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_automatic", sa.Boolean(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_policy_reminders_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_policy_reminders_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["message_id", "company_id"],
+            ["messages.id", "messages.company_id"],
+            name=op.f("fk_policy_reminders_message_id_company_id"),
+            ondelete="SET NULL (message_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["policy_id", "company_id"],
+            ["policies.id", "policies.company_id"],
+            name=op.f("fk_policy_reminders_policy_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_policy_reminders")),
+    )
+    op.create_index(op.f("ix_policy_reminders_message_id"), "policy_reminders", ["message_id"], unique=False)
+    op.create_index(
+        op.f("ix_policy_reminders_policy_id_due_date"), "policy_reminders", ["policy_id", "due_date"], unique=False
+    )
+    op.create_index(
+        "uq_policy_reminders_stage",
+        "policy_reminders",
+        ["policy_id", "kind", "due_date", "stage", "channel"],
+        unique=True,
+        postgresql_where=sa.text("is_automatic"),
     )
     op.create_table(
         "advance_allocations",

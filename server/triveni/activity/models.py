@@ -23,6 +23,8 @@ class Action(StrEnum):
     LINK_REVOKED = auto()
     MESSAGED = auto()
     REFUNDED = auto()
+    RECEIVED = auto()
+    RENEWED = auto()
     RESTORED = auto()
     REVERSED = auto()
     UPDATED = auto()

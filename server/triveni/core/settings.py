@@ -41,6 +41,7 @@ class Settings(BaseSettings):
     otp_limit_per_identifier: str = "5/hour"
     invitation_limit_per_user: str = "50/day"
     test_message_limit_per_user: str = "20/hour"
+    ocr_limit_per_user: str = "300/hour"
 
     def build_public_url(self, path: str) -> str:
         return self.public_url.rstrip("/") + path

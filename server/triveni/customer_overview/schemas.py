@@ -2,6 +2,7 @@ from decimal import Decimal
 
 from triveni.billing.schemas import Dues
 from triveni.core.schemas import Schema
+from triveni.insurance.schemas import CustomerPolicySummary
 
 
 class CustomerOverview(Schema):
@@ -10,3 +11,4 @@ class CustomerOverview(Schema):
     paid_amount: Decimal
     invoice_count: int
     lead_count: int
+    policies: CustomerPolicySummary

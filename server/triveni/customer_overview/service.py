@@ -9,6 +9,7 @@ from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
 from triveni.customer_overview.schemas import CustomerOverview
 from triveni.customers.service import get_customer
+from triveni.insurance.summaries import summarize_customer_policies
 from triveni.leads.models import Lead
 from triveni.leads.visibility import select_visible_leads
 
@@ -27,5 +28,6 @@ def build_overview(context: CompanyContext, customer_id: UUID) -> CustomerOvervi
         billed_amount=billed_amount or ZERO,
         paid_amount=paid_amount or ZERO,
         invoice_count=invoice_count,
+        policies=summarize_customer_policies(context, customer.id),
         lead_count=context.session.execute(leads.with_only_columns(func.count(Lead.id))).scalar_one(),
     )

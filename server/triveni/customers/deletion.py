@@ -1,4 +1,6 @@
-from sqlalchemy import select
+from typing import Any
+
+from sqlalchemy import Select, select
 
 from triveni.activity.deletion import DeletionPolicy
 from triveni.billing.models import UNPAID_STATUSES, Invoice, InvoiceKind
@@ -7,6 +9,7 @@ from triveni.core.errors import ConflictError, ErrorCode
 from triveni.customers.models import Customer
 from triveni.customers.service import describe_customer
 from triveni.customers.visibility import select_visible_customers
+from triveni.insurance.models import Policy
 
 
 def mark_updated(context: CompanyContext, customer: Customer) -> None:
@@ -15,7 +18,10 @@ def mark_updated(context: CompanyContext, customer: Customer) -> None:
 
 
 def prepare_deletion(context: CompanyContext, customer: Customer) -> None:
-    blocking_rows = {
+    blocking_rows: dict[ErrorCode, Select[Any]] = {
+        ErrorCode.CUSTOMER_HAS_POLICIES: select(Policy.id).where(
+            Policy.customer_id == customer.id, Policy.deleted_at.is_(None), Policy.end_date >= context.today
+        ),
         ErrorCode.CUSTOMER_HAS_DUES: select(Invoice).where(
             Invoice.customer_id == customer.id, Invoice.kind == InvoiceKind.INVOICE, Invoice.status.in_(UNPAID_STATUSES)
         ),

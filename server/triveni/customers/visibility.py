@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpressio
 from triveni.companies.context import CompanyContext
 from triveni.companies.models import Role
 from triveni.customers.models import Customer
+from triveni.insurance.models import Policy
 from triveni.leads.models import Lead
 
 
@@ -22,6 +23,7 @@ def match_permitted_customer(
     served_ids: CompoundSelect[UUID] = union_all(
         select(Customer.id).filter_by(company_id=company_id, created_by_id=user_id).correlate(None),
         select(Lead.customer_id).filter_by(company_id=company_id, assignee_id=user_id, deleted_at=None).correlate(None),
+        select(Policy.customer_id).filter_by(company_id=company_id, agent_id=user_id, deleted_at=None).correlate(None),
     )
     return customer_id.in_(served_ids)
 

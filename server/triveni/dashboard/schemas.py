@@ -2,6 +2,7 @@ from decimal import Decimal
 
 from triveni.billing.schemas import Dues
 from triveni.core.schemas import Schema
+from triveni.insurance.schemas import InsuranceSummary
 from triveni.leads.schemas import Pipeline
 
 
@@ -15,3 +16,4 @@ class Dashboard(Schema):
     received_this_month: Decimal
     spent_this_month: Decimal
     has_expenses: bool
+    insurance: InsuranceSummary | None

@@ -5,11 +5,13 @@ from sqlalchemy import func, select
 from triveni.billing.queries import sum_payments, summarize_dues
 from triveni.billing.visibility import select_visible_invoices
 from triveni.companies.context import CompanyContext
+from triveni.companies.models import Mode
 from triveni.customers.visibility import select_visible_customers
 from triveni.dashboard.schemas import Dashboard
 from triveni.expenses.queries import sum_expenses
 from triveni.expenses.schemas import ExpenseFilter
 from triveni.expenses.visibility import select_visible_expenses
+from triveni.insurance.summaries import summarize_insurance
 from triveni.leads.queries import summarize_pipeline
 
 
@@ -32,4 +34,5 @@ def build_dashboard(context: CompanyContext) -> Dashboard:
         received_this_month=sum_payments(context, month_start, month_end),
         spent_this_month=sum_expenses(context, ExpenseFilter(start_date=month_start, end_date=month_end)).amount,
         has_expenses=has_expenses,
+        insurance=summarize_insurance(context) if Mode.INSURANCE in context.company.modes else None,
     )

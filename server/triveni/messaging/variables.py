@@ -12,6 +12,7 @@ from triveni.messaging.invoice_values import (
     load_receipt_values,
 )
 from triveni.messaging.models import TemplatePurpose
+from triveni.messaging.policy_values import load_policy_values
 from triveni.messaging.schemas import MessageTarget, TemplateVariable
 from triveni.records.models import RecordType
 
@@ -41,6 +42,7 @@ VALUE_LOADERS: dict[RecordType, Callable[[CompanyContext, Contact, UUID, str], d
     RecordType.CREDIT_NOTE: load_credit_note_values,
     RecordType.PAYMENT: load_receipt_values,
     RecordType.QUOTE: load_quote_values,
+    RecordType.POLICY: load_policy_values,
 }
 
 

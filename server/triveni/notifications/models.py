@@ -13,6 +13,8 @@ class NotificationKind(StrEnum):
     LEAD_ASSIGNED = auto()
     MESSAGE_FAILED = auto()
     MESSAGE_RECEIVED = auto()
+    POLICY_EXPIRING = auto()
+    PREMIUM_DUE = auto()
 
 
 class Notification(CompanyRecord):

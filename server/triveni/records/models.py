@@ -6,6 +6,8 @@ class RecordType(StrEnum):
 
     ADVANCE = auto()
     ATTACHMENT = auto()
+    CLAIM = auto()
+    COMMISSION = auto()
     COMPANY = auto()
     CREDIT_NOTE = auto()
     CUSTOMER = auto()
@@ -18,4 +20,6 @@ class RecordType(StrEnum):
     MEMBER = auto()
     PAYMENT = auto()
     QUOTE = auto()
+    POLICY = auto()
+    PREMIUM_PAYMENT = auto()
     TEMPLATE = auto()

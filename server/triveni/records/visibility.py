@@ -19,6 +19,7 @@ from triveni.core.errors import NotFoundError
 from triveni.core.records import get_record, get_selected_model
 from triveni.customers.visibility import select_visible_customers
 from triveni.expenses.visibility import select_visible_expenses
+from triveni.insurance.visibility import select_visible_claims, select_visible_policies
 from triveni.leads.visibility import select_visible_leads
 from triveni.ledger.visibility import select_visible_journals
 from triveni.records.models import RecordType
@@ -33,6 +34,8 @@ VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]]
     RecordType.CREDIT_NOTE: select_visible_credit_notes,
     RecordType.JOURNAL: select_visible_journals,
     RecordType.QUOTE: select_visible_quotes,
+    RecordType.POLICY: select_visible_policies,
+    RecordType.CLAIM: select_visible_claims,
 }
 
 
@@ -42,6 +45,8 @@ WRITE_PERMISSIONS = {
     RecordType.PAYMENT: Permission.PAYMENT_CREATE,
     RecordType.ADVANCE: Permission.PAYMENT_CREATE,
     RecordType.QUOTE: Permission.INVOICE_WRITE,
+    RecordType.POLICY: Permission.POLICY_WRITE,
+    RecordType.CLAIM: Permission.POLICY_WRITE,
 }
 
 

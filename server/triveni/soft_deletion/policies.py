@@ -7,6 +7,9 @@ from triveni.billing.drafts import DRAFT_DELETION
 from triveni.custom_fields.definitions import CUSTOM_FIELD_DELETION
 from triveni.customers.deletion import CUSTOMER_DELETION
 from triveni.expenses.service import EXPENSE_DELETION
+from triveni.insurance.claims.service import CLAIM_DELETION
+from triveni.insurance.policies import POLICY_DELETION
+from triveni.insurance.premiums.service import PREMIUM_PAYMENT_DELETION
 from triveni.leads.service import LEAD_DELETION
 from triveni.messaging.templates import TEMPLATE_DELETION
 
@@ -20,6 +23,9 @@ class Collection(StrEnum):
     EXPENSES = "expenses"
     INVOICES = "invoices"
     LEADS = "leads"
+    CLAIMS = "claims"
+    POLICIES = "policies"
+    PREMIUM_PAYMENTS = "premium-payments"
     TEMPLATES = "templates"
 
 
@@ -30,6 +36,9 @@ DELETION_POLICIES: dict[Collection, DeletionPolicy[Any]] = {
     Collection.EXPENSES: EXPENSE_DELETION,
     Collection.INVOICES: DRAFT_DELETION,
     Collection.TEMPLATES: TEMPLATE_DELETION,
+    Collection.CLAIMS: CLAIM_DELETION,
+    Collection.PREMIUM_PAYMENTS: PREMIUM_PAYMENT_DELETION,
+    Collection.POLICIES: POLICY_DELETION,
     Collection.LEADS: LEAD_DELETION,
     Collection.CUSTOMERS: CUSTOMER_DELETION,
 }

@@ -9,13 +9,15 @@ from triveni.core.errors import ApiError, ErrorCode
 from triveni.core.schemas import Schema
 from triveni.customers.mutations import CustomerMutation
 from triveni.expenses.mutations import ExpenseMutation
+from triveni.insurance.mutations import InsuranceMutation
 from triveni.leads.mutations import LeadMutation
 from triveni.messaging.mutations import MessagingMutation
 
 MAX_MUTATION_COUNT = 200
 
 Mutation = Annotated[
-    BillingMutation | CustomerMutation | ExpenseMutation | LeadMutation | MessagingMutation, Field(discriminator="type")
+    BillingMutation | CustomerMutation | ExpenseMutation | InsuranceMutation | LeadMutation | MessagingMutation,
+    Field(discriminator="type"),
 ]
 
 MUTATION_ADAPTER: TypeAdapter[Mutation] = TypeAdapter(Mutation)

@@ -12,6 +12,7 @@ from triveni.companies.models import Membership, Role
 from triveni.companies.permissions import Permission
 from triveni.core.errors import ConflictError, ErrorCode, NotFoundError
 from triveni.core.live_events import publish_event
+from triveni.insurance.policies import reassign_policies
 from triveni.leads.service import reassign_open_leads
 from triveni.records.models import RecordType
 from triveni.team.invitations import revoke_known_invitations
@@ -20,6 +21,7 @@ from triveni.team.schemas import MemberUpdate
 # Each moves one kind of open work from the first user to the second.
 REASSIGN_FUNCTIONS: list[Callable[[CompanyContext, UUID, UUID], None]] = [
     reassign_open_leads,
+    reassign_policies,
 ]
 
 

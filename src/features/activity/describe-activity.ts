@@ -1,4 +1,11 @@
-import type { Action, ActivityRead, FieldChange, LeadStage, RecordType } from '@/api/generated';
+import {
+  ClaimStatus,
+  type Action,
+  type ActivityRead,
+  type FieldChange,
+  type LeadStage,
+  type RecordType,
+} from '@/api/generated';
 import { i18n } from '@/i18n';
 import { fields } from '@/i18n/en';
 import { formatMoney } from '@/lib/money';
@@ -36,6 +43,9 @@ function describeChanges(recordType: RecordType, changes: FieldChange[]): string
   const [firstChange] = changes;
   if (recordType === 'lead' && changes.length === 1 && firstChange?.field === 'stage') {
     return i18n.t('activity.movedToStage', { stage: i18n.t(`leads.stages.${firstChange.newValue as LeadStage}`) });
+  }
+  if (recordType === 'claim' && firstChange?.field === 'status') {
+    return i18n.t('claims.movedTo', { status: i18n.t(`claims.statuses.${firstChange.newValue as ClaimStatus}`) });
   }
   const labels = new Set(changes.map((change) => getFieldLabel(change.field)));
   return i18n.t('activity.changedFields', { fields: [...labels].join(', ') });

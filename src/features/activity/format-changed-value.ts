@@ -17,6 +17,9 @@ const VALUE_CATALOGS: Record<string, string[]> = {
   source: ['leads.sources'],
   stage: ['leads.stages'],
   stateCode: ['states'],
+  premiumFrequency: ['insurance.frequencies'],
+  status: ['claims.statuses'],
+  type: ['insurance.types'],
 };
 
 function formatText(member: Member, field: string, text: string): string {

@@ -9,7 +9,7 @@ import { joinDetails } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
 import { useRead } from '@/offline/read-state';
 import { useIsLocalOnly } from '@/offline/use-record';
-import { useCompanyPath, usePermission } from '@/stores/membership';
+import { useCompany, useCompanyPath, usePermission } from '@/stores/membership';
 import { SyncBadge } from '@/ui/badge';
 import { getStateName } from '@/ui/form/state-field';
 import { HeaderButton } from '@/ui/header/header';
@@ -23,6 +23,7 @@ import { ActivityTimeline } from '../activity/activity-timeline';
 import { useCustomerBillingActions } from '../billing/contact-billing';
 import { listContactActions } from '../customers/contact';
 import { useCustomer } from '../customers/queries';
+import { CustomerPolicies, usePolicyFigures } from '../insurance/customer-policies';
 import { useDeleteAction } from '../trash/deletion';
 import { CustomerFacts, CustomerInvoices, CustomerLeads } from './customer-tabs';
 
@@ -44,8 +45,10 @@ function CustomerSummary({
       <HeaderFigures
         figures={[
           { label: t('billing.toCollect'), value: overview && formatCompactMoney(overview.dues.amount) },
-          { label: t('customers.billed'), value: overview && formatCompactMoney(overview.billedAmount) },
-          { label: t('billing.received'), value: overview && formatCompactMoney(overview.paidAmount) },
+          ...(usePolicyFigures(overview?.policies) ?? [
+            { label: t('customers.billed'), value: overview && formatCompactMoney(overview.billedAmount) },
+            { label: t('billing.received'), value: overview && formatCompactMoney(overview.paidAmount) },
+          ]),
         ]}
       />
       <HeaderActions
@@ -82,6 +85,11 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
       value: 'activity',
       label: t('activity.title'),
       content: <ActivityTimeline recordType="customer" recordId={id} />,
+    },
+    useCompany().modes.includes('insurance') && {
+      value: 'policies',
+      label: appendCount(t('insurance.policies'), overview?.policies.count),
+      content: <CustomerPolicies customerId={id} />,
     },
     {
       value: 'invoices',

@@ -56,7 +56,10 @@ export function describeConsent({ consentChannels }: Contact): string {
   );
 }
 
-export function listContactActions(type: 'lead' | 'customer', { id, phone }: Contact): ActionList {
+export function listContactActions(
+  type: 'lead' | 'customer',
+  { id, phone }: Pick<Contact, 'id' | 'phone'>,
+): ActionList {
   return [
     {
       label: i18n.t('common.channels.chat'),

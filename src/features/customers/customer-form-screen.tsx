@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CustomerRead } from '@/api/generated';
 import { useSave } from '@/offline/use-save';
@@ -6,6 +7,7 @@ import { CollapsibleCard } from '@/ui/form/collapsible-card';
 import { DateField } from '@/ui/form/date-fields';
 import { TextField } from '@/ui/form/text-field';
 import { useRecordId } from '@/ui/form/use-app-form';
+import { HeaderButton } from '@/ui/header/header';
 import { Card } from '@/ui/layout';
 import { goBack, useRouteId } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
@@ -14,11 +16,18 @@ import { CustomFormFields } from '../custom-fields/custom-inputs';
 import { EssentialCustomerFields, useCustomerForm } from './customer-form';
 import { useCustomer } from './queries';
 
-export function CustomerFormScreen({ customer }: { customer?: CustomerRead }) {
+interface CustomerFormProps {
+  customer?: CustomerRead;
+  /** Prefills a new customer. */
+  initialValues?: Partial<CustomerRead>;
+  notice?: ReactNode;
+}
+
+export function CustomerFormScreen({ customer, initialValues, notice }: CustomerFormProps) {
   const { t } = useTranslation();
   const save = useSave();
   const recordId = useRecordId(customer?.id);
-  const form = useCustomerForm(customer);
+  const form = useCustomerForm(customer ?? initialValues);
   const { control } = form;
 
   const saveCustomer = form.createSubmitHandler(async (payload) => {
@@ -36,9 +45,15 @@ export function CustomerFormScreen({ customer }: { customer?: CustomerRead }) {
     <FormScreen
       control={control}
       title={t(customer ? 'customers.edit' : 'customers.new')}
+      actions={
+        !customer && (
+          <HeaderButton label={t('scan.idCard')} icon="scan" onPress={() => router.replace('/customers/scan')} />
+        )
+      }
       submitLabel={t('customers.save')}
       onSubmit={saveCustomer}
     >
+      {notice}
       <Card gap={14}>
         <EssentialCustomerFields form={form} customerId={recordId} />
       </Card>
@@ -46,7 +61,7 @@ export function CustomerFormScreen({ customer }: { customer?: CustomerRead }) {
         control={control}
         title={t('common.moreDetails')}
         fieldNames={['email', 'address', 'city', 'dob', 'tags', 'note', 'custom']}
-        isInitiallyOpen={Boolean(customer)}
+        isInitiallyOpen={Boolean(customer ?? initialValues)}
       >
         <TextField control={control} name="email" label={t('fields.email')} kind="email" />
         <TextField control={control} name="address" label={t('fields.address')} kind="multiline" />

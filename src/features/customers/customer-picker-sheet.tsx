@@ -57,7 +57,11 @@ function NewCustomerSheet({ searchText, onPick, onClose }: PickerProps & { searc
 }
 
 /** Finds a customer, online or offline, or creates the missing one in place. It closes after a pick. */
-export function CustomerPickerSheet({ onPick, onClose }: PickerProps) {
+export function CustomerPickerSheet({
+  newCustomerName = '',
+  onPick,
+  onClose,
+}: PickerProps & { newCustomerName?: string }) {
   const { t } = useTranslation();
   const search = useSearch();
   const customers = useCustomerList({ q: search.query });
@@ -68,7 +72,8 @@ export function CustomerPickerSheet({ onPick, onClose }: PickerProps) {
     onPick(customer);
   }
 
-  if (isCreating) return <NewCustomerSheet searchText={search.text} onPick={pickCustomer} onClose={onClose} />;
+  if (isCreating)
+    return <NewCustomerSheet searchText={search.text || newCustomerName} onPick={pickCustomer} onClose={onClose} />;
   return (
     <Sheet isFullHeight title={t('customers.choose')} icon="people-outline" tone="rental" onClose={onClose}>
       <Input

@@ -14,6 +14,7 @@ import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 import { CompanySwitcherSheet } from '../companies/company-switcher-sheet';
 import { listModeOptions } from '../companies/modes';
+import { useCanAddPolicies } from '../insurance/queries';
 import { NotificationsButton } from '../notifications/notifications-button';
 
 function getDayPeriod(timeZone: string): 'morning' | 'afternoon' | 'evening' {
@@ -30,6 +31,18 @@ function QuickAddSheet({ onClose }: { onClose: () => void }) {
       icon="add"
       onClose={onClose}
       actions={[
+        useCanAddPolicies() && {
+          label: t('insurance.scan'),
+          icon: 'scan',
+          tone: 'insurance',
+          onPress: () => router.push('/policies/scan'),
+        },
+        useCanAddPolicies() && {
+          label: t('records.types.policy'),
+          icon: 'shield-checkmark',
+          tone: 'insurance',
+          onPress: () => router.push('/policies/new'),
+        },
         usePermission('lead_access') && {
           label: t('records.types.lead'),
           icon: 'funnel',

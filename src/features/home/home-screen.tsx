@@ -6,6 +6,7 @@ import { ReadFallback } from '@/ui/states/read-fallback';
 import { ListSkeleton } from '@/ui/states/skeleton';
 import { FigureCardSkeleton } from '../dashboard/figure-card';
 import { useDashboard } from '../dashboard/queries';
+import { InsuranceCards } from '../insurance/home-cards';
 import { CustomersCard, DuesCard, ExpensesCard, OpenLeadsCard } from './figure-cards';
 import { HomeHeader } from './home-header';
 import { PipelineCard } from './pipeline-card';
@@ -29,6 +30,7 @@ function HomeCards({ dashboard }: { dashboard: Dashboard }) {
   return (
     <>
       <Row wrap align="stretch">
+        {mode === 'insurance' && dashboard.insurance && <InsuranceCards summary={dashboard.insurance} />}
         {canAccessLeads && <OpenLeadsCard dashboard={dashboard} />}
         <DuesCard dashboard={dashboard} />
         <CustomersCard dashboard={dashboard} />

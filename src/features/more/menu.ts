@@ -20,6 +20,20 @@ interface MenuSection {
 
 const MENU_SECTIONS: MenuSection[] = [
   {
+    titleKey: 'companies.modes.insurance',
+    tone: 'insurance',
+    mode: 'insurance',
+    entries: [
+      { labelKey: 'renewals.title', icon: 'refresh-circle', path: '/renewals' },
+      { labelKey: 'insurance.scan', icon: 'scan', path: '/policies/scan', permission: 'policy_write' },
+      { labelKey: 'claims.title', icon: 'medkit', path: '/claims' },
+      { labelKey: 'commissions.title', icon: 'ribbon', path: '/commissions', permission: 'commission_read' },
+      { labelKey: 'insurance.policies', icon: 'shield-checkmark', path: '/policies' },
+      { labelKey: 'renewals.premiumsDue', icon: 'calendar', path: '/premiums-due' },
+      { labelKey: 'scan.idCard', icon: 'id-card', path: '/customers/scan' },
+    ],
+  },
+  {
     titleKey: 'more.money',
     tone: 'success',
     entries: [

@@ -30,6 +30,10 @@ export const RECORD_TYPES: Record<RecordType, RecordTypeInfo> = {
   lead: { icon: 'funnel', tone: 'info', basePath: '/leads' },
   member: { icon: 'people', tone: 'rental' },
   payment: { icon: 'wallet', tone: 'success', basePath: '/payments' },
+  claim: { icon: 'medkit', tone: 'insurance', basePath: '/claims' },
+  commission: { icon: 'ribbon', tone: 'success' },
+  policy: { icon: 'shield-checkmark', tone: 'insurance', basePath: '/policies' },
+  premium_payment: { icon: 'wallet', tone: 'success' },
   template: { icon: 'flash', tone: 'info', basePath: '/templates' },
 };
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMode, usePermission } from '@/stores/membership';
 import type { Tab } from '@/ui/tab-bar';
 import { InvoiceListScreen } from '../billing/invoice-list-screen';
+import { PolicyListScreen } from '../insurance/policy-list-screen';
 import { LeadListScreen } from '../leads/lead-list-screen';
 
 interface MainList extends Omit<Tab, 'name'> {
@@ -14,6 +15,13 @@ export function useMainList(): MainList {
   const { t } = useTranslation();
   const mode = useMode();
   const canAccessLeads = usePermission('lead_access');
+  if (mode === 'insurance')
+    return {
+      label: t('insurance.policies'),
+      icon: 'shield-checkmark-outline',
+      activeIcon: 'shield-checkmark',
+      ListComponent: PolicyListScreen,
+    };
   if (canAccessLeads && mode !== 'rental')
     return { label: t('leads.title'), icon: 'funnel-outline', activeIcon: 'funnel', ListComponent: LeadListScreen };
   return {

@@ -7,6 +7,7 @@ import { prefetchUnpaidInvoices } from '../billing/queries';
 import { prefetchCustomFields } from '../custom-fields/queries';
 import { prefetchCustomerDirectory } from '../customers/directory';
 import { prefetchMonthExpenses } from '../expenses/queries';
+import { prefetchPolicies } from '../insurance/queries';
 import { prefetchOpenLeads } from '../leads/queries';
 import { prefetchMessaging } from '../messaging/queries';
 import { prefetchMembers } from '../team/queries';
@@ -21,6 +22,7 @@ const PREFETCH_FUNCTIONS: ((member: Member) => Promise<void>)[] = [
   prefetchMessaging,
   prefetchMonthExpenses,
   prefetchOpenLeads,
+  prefetchPolicies,
   prefetchUnpaidInvoices,
 ];
 

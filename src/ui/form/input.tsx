@@ -69,18 +69,28 @@ interface PickerBoxProps {
   text: string | undefined;
   placeholder: string;
   icon?: IconName;
+  /** Replaces the icon. */
+  trailing?: ReactNode;
   tone?: Tone;
   onPress: () => void;
 }
 
 /** Looks like an input and opens a picker. */
-export function PickerBox({ label, text, placeholder, icon = 'chevron-down', tone, onPress }: PickerBoxProps) {
+export function PickerBox({
+  label,
+  text,
+  placeholder,
+  icon = 'chevron-down',
+  trailing,
+  tone,
+  onPress,
+}: PickerBoxProps) {
   return (
     <Touchable label={joinDetails(label, text)} onPress={onPress} style={[useBoxStyle(tone, false), styles.picker]}>
       <Text grow size={16} color={text ? 'text' : 'muted'} numberOfLines={1}>
         {text || placeholder}
       </Text>
-      <Icon name={icon} size={18} />
+      {trailing ?? <Icon name={icon} size={18} />}
     </Touchable>
   );
 }
