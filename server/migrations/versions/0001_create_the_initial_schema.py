@@ -38,6 +38,7 @@ def create_tables() -> None:
         "outbox_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("queue", sa.Enum("default", "bulk", name="jobqueue", native_enum=False, length=40), nullable=False),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),

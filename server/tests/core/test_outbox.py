@@ -11,7 +11,7 @@ def enqueue_email(server):
 
 
 def count_broker_messages(settings):
-    return Redis.from_url(settings.redis_url).llen(f"{settings.redis_key_prefix}:celery:celery")
+    return Redis.from_url(settings.redis_url).llen(f"{settings.redis_key_prefix}:celery:default")
 
 
 def test_job_is_dispatched_after_commit(server, settings):

@@ -1,4 +1,5 @@
 import datetime as dt
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
@@ -40,14 +41,18 @@ class CompanyContext(Context):
         if not self.has_permission(permission):
             raise ForbiddenError(ErrorCode.PERMISSION_DENIED, f"role={self.role} lacks permission={permission}")
 
-    def insert_record(self, record: CompanyRecord) -> None:
-        """Insert `record` into this company, as created now by this member."""
-        record.id = record.id or uuid4()
-        record.company_id = self.company.id
-        record.created_by_id = self.user_id
-        record.created_at = self.now
-        self.session.add(record)
+    def insert_records(self, records: Iterable[CompanyRecord]) -> None:
+        """Insert `records` into this company, as created now by this member."""
+        for record in records:
+            record.id = record.id or uuid4()
+            record.company_id = self.company.id
+            record.created_by_id = self.user_id
+            record.created_at = self.now
+            self.session.add(record)
         self.session.flush()
+
+    def insert_record(self, record: CompanyRecord) -> None:
+        self.insert_records([record])
 
 
 def build_member_context(context: Context, membership: Membership) -> CompanyContext:

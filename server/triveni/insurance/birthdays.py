@@ -11,10 +11,10 @@ from triveni.insurance.reachability import (
     list_connected_channels,
     list_reachable_channels,
     load_consent_states,
-    match_consent,
 )
 from triveni.insurance.reminders import lock_reminders
 from triveni.insurance.rules import list_greeted_days
+from triveni.messaging.consent_sql import match_consent
 from triveni.messaging.models import TemplatePurpose
 from triveni.messaging.schemas import MessageCreate
 from triveni.messaging.sending import send_message

@@ -9,7 +9,6 @@ from triveni.core.pagination import count_rows
 from triveni.core.records import get_record
 from triveni.customers.models import Customer
 from triveni.insurance.models import Policy, ReminderChannel, ReminderKind
-from triveni.insurance.reachability import match_consent
 from triveni.insurance.reminders import (
     TEMPLATE_PURPOSES,
     build_reminder_message,
@@ -21,6 +20,7 @@ from triveni.insurance.renewals import DUE_DATE_COLUMNS, match_remindable
 from triveni.insurance.schemas import PhoneQueue, PhoneReminder, ReminderReference, ReminderRequest, ReminderResult
 from triveni.insurance.visibility import select_visible_policies
 from triveni.messaging.channels import is_channel_connected
+from triveni.messaging.consent_sql import match_consent
 from triveni.messaging.schemas import MessageTarget
 from triveni.messaging.sending import log_manual_message, preview_message
 from triveni.messaging.templates import get_built_in_template

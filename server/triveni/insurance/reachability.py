@@ -1,36 +1,19 @@
-"""Whether customers can be sent a reminder, as SQL, so that a job or a list needs no query per customer."""
+"""The channels on which customers can be sent a reminder."""
 
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, func, or_, select
+from sqlalchemy import select
 
 from triveni.companies.context import CompanyContext
 from triveni.core.channels import Channel
 from triveni.customers.consent import ConsentState
-from triveni.customers.models import Customer, OptOut
+from triveni.customers.models import Customer
 from triveni.insurance.schemas import UnreachableReason
 from triveni.messaging.channels import is_channel_connected
+from triveni.messaging.consent_sql import build_consent_state
 
 REMINDER_CHANNELS = (Channel.CHAT, Channel.EMAIL)
-
-
-def build_consent_state(channel: Channel) -> ColumnElement[str]:
-    """Return `get_consent_state` for the `Customer` of the enclosing statement."""
-    address = Customer.email if channel == Channel.EMAIL else func.coalesce(Customer.phone, Customer.chat_id)
-    opt_outs = select(OptOut.address).where(
-        OptOut.company_id == Customer.company_id, OptOut.channel == channel, OptOut.address == address
-    )
-    return case(
-        (or_(address.is_(None), Customer.deleted_at.is_not(None)), ConsentState.NO_ADDRESS.value),
-        (opt_outs.exists(), ConsentState.OPTED_OUT.value),
-        (Customer.consents.has_key(channel.value), ConsentState.GRANTED.value),
-        else_=ConsentState.NO_CONSENT.value,
-    )
-
-
-def match_consent(channel: Channel) -> ColumnElement[bool]:
-    return build_consent_state(channel) == ConsentState.GRANTED.value
 
 
 def load_consent_states(context: CompanyContext, customer_ids: Iterable[UUID]) -> dict[UUID, dict[Channel, str]]:

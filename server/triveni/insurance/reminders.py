@@ -1,7 +1,6 @@
 """Sends renewal and instalment reminders to customers, and alerts to agents."""
 
 import datetime as dt
-import logging
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -11,19 +10,23 @@ from triveni.companies.context import CompanyContext
 from triveni.companies.models import Membership
 from triveni.companies.permissions import Permission
 from triveni.core.channels import Channel
-from triveni.core.errors import ApiError, NotFoundError
+from triveni.core.errors import NotFoundError
 from triveni.core.formatting import format_date
 from triveni.core.live_events import RecordReference
 from triveni.core.pagination import count_rows
 from triveni.customers.models import Customer
 from triveni.insurance.models import Policy, PolicyReminder, ReminderChannel, ReminderKind
-from triveni.insurance.reachability import list_reachable_channels, load_consent_states, match_consent
+from triveni.insurance.reachability import (
+    list_connected_channels,
+)
 from triveni.insurance.renewals import DUE_DATE_COLUMNS, match_remindable
 from triveni.insurance.rules import REMINDER_STAGES, find_reminder_stage
 from triveni.insurance.visibility import select_visible_policies
+from triveni.messaging.bulk_sending import Recipient, send_template_messages
+from triveni.messaging.consent_sql import match_consent
 from triveni.messaging.models import MessageTemplate, TemplatePurpose
+from triveni.messaging.policy_values import build_policy_values
 from triveni.messaging.schemas import MessageCreate
-from triveni.messaging.sending import send_message
 from triveni.messaging.templates import get_built_in_template
 from triveni.notifications.models import NotificationKind
 from triveni.notifications.service import notify_user
@@ -36,8 +39,6 @@ ALERT_KINDS = {
 }
 # A member's repeated request within this time is a double tap or a retry.
 REPEAT_INTERVAL = dt.timedelta(minutes=10)
-
-logger = logging.getLogger(__name__)
 
 
 def lock_reminders(context: CompanyContext) -> None:
@@ -107,11 +108,27 @@ def build_reminder_message(policy: Policy, template: MessageTemplate, channel: C
     )
 
 
-def send_reminder(
-    context: CompanyContext, policy: Policy, kind: ReminderKind, template: MessageTemplate, channel: Channel
-) -> None:
-    message = send_message(context, build_reminder_message(policy, template, channel)).record
-    record_reminder(context, policy, kind, ReminderChannel(channel), message.id)
+def send_reminders(
+    context: CompanyContext, policies: Sequence[Policy], kind: ReminderKind, template: MessageTemplate, channel: Channel
+) -> set[UUID]:
+    """Return the ids of the policies whose customer `channel` reaches."""
+    customers = select(Customer).where(Customer.id.in_([policy.customer_id for policy in policies]))
+    customers_by_id = {customer.id: customer for customer in context.session.scalars(customers)}
+    recipients = [
+        Recipient(
+            customers_by_id[policy.customer_id],
+            build_policy_values(policy, template.language),
+            RecordType.POLICY,
+            policy.id,
+        )
+        for policy in policies
+    ]
+    reminded_ids = set()
+    for policy, message in zip(policies, send_template_messages(context, template, channel, recipients), strict=True):
+        if message:
+            record_reminder(context, policy, kind, ReminderChannel(channel), message.id)
+            reminded_ids.add(policy.id)
+    return reminded_ids
 
 
 def alert_agents(context: CompanyContext, policies: Sequence[Policy], kind: ReminderKind) -> None:
@@ -144,12 +161,7 @@ def send_stage_reminders(
         alert_agents(context, policies, kind)
         return
     template = get_built_in_template(context, TEMPLATE_PURPOSES[kind])
-    for policy in policies:
-        try:
-            send_reminder(context, policy, kind, template, Channel(channel))
-        except ApiError as error:
-            # A refusal comes before any write, so the rest of the batch can go on.
-            logger.warning("reminder for policy id=%s was refused: %s", policy.id, error)
+    send_reminders(context, policies, kind, template, Channel(channel))
 
 
 def remind_customers(context: CompanyContext, policy_ids: Sequence[UUID], kind: ReminderKind) -> int:
@@ -169,10 +181,7 @@ def remind_customers(context: CompanyContext, policy_ids: Sequence[UUID], kind: 
     policies = context.session.scalars(
         requested_policies.where(match_remindable(kind), Policy.id.not_in(reminded_ids))
     ).all()
-    consent_states = load_consent_states(context, (policy.customer_id for policy in policies))
     template = get_built_in_template(context, TEMPLATE_PURPOSES[kind])
-    for policy in policies:
-        for channel in list_reachable_channels(context, consent_states[policy.customer_id]):
-            send_reminder(context, policy, kind, template, channel)
-            reminded_ids.add(policy.id)
+    for channel in list_connected_channels(context):
+        reminded_ids |= send_reminders(context, policies, kind, template, channel)
     return len(reminded_ids)

@@ -10,6 +10,10 @@ from triveni.insurance.visibility import select_visible_policies
 
 def load_policy_values(context: CompanyContext, contact: Contact, policy_id: UUID, language: str) -> dict[str, str]:
     policy = get_record(context, select_visible_policies(context).where(Policy.customer_id == contact.id), policy_id)
+    return build_policy_values(policy, language)
+
+
+def build_policy_values(policy: Policy, language: str) -> dict[str, str]:
     return {
         "policy_number": policy.policy_no,
         "insurer": policy.insurer,

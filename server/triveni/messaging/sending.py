@@ -1,4 +1,4 @@
-"""Queues outbound messages. Every feature sends through `send_message`, so consent is checked in one place."""
+"""Queues one outbound message. `bulk_sending` queues many."""
 
 from collections.abc import Mapping
 from dataclasses import replace

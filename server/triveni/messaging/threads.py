@@ -1,6 +1,7 @@
 """Finds a message's contact and adds messages to its conversation."""
 
-from uuid import uuid4
+from collections.abc import Sequence
+from uuid import UUID, uuid4
 
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
@@ -44,31 +45,53 @@ def list_message_records(message: Message) -> list[RecordReference]:
     ]
 
 
-def append_message(context: CompanyContext, contact: Contact, message: Message) -> None:
-    contact_column = "lead_id" if isinstance(contact, Lead) else "customer_id"
-    setattr(message, contact_column, contact.id)
-    message.conversation_id = context.session.execute(
+def touch_conversations(context: CompanyContext, contact_column: str, contact_ids: set[UUID]) -> dict[UUID, UUID]:
+    """Create or move up each contact's conversation, and map the contact's id to the conversation's."""
+    fields = {
+        "company_id": context.company.id,
+        "created_by_id": context.user_id,
+        "created_at": context.now,
+        "last_message_at": context.now,
+    }
+    upsert = (
         insert(Conversation)
-        .values(
-            id=uuid4(),
-            company_id=context.company.id,
-            created_by_id=context.user_id,
-            created_at=context.now,
-            last_message_at=context.now,
-            **{contact_column: contact.id},
-        )
+        # Sorted, so that concurrent senders lock the rows in one order.
+        .values([fields | {"id": uuid4(), contact_column: contact_id} for contact_id in sorted(contact_ids)])
         .on_conflict_do_update(
             index_elements=[contact_column],
             set_={"last_message_at": func.greatest(Conversation.last_message_at, context.now)},
         )
-        .returning(Conversation.id)
-    ).scalar_one()
-    message.updated_at = context.now
-    message.is_automatic = context.is_automatic
-    context.insert_record(message)
-    publish_event(
-        context,
-        context.company.id,
-        MessageNewEvent(message=MessageRead.model_validate(message)),
-        list_message_records(message),
+        .returning(getattr(Conversation, contact_column), Conversation.id)
     )
+    return dict(context.session.execute(upsert).all())
+
+
+def append_messages(context: CompanyContext, messages: Sequence[Message]) -> None:
+    """Each message has a `lead_id` or a `customer_id`."""
+    for contact_column in ("lead_id", "customer_id"):
+        contact_ids = {
+            message: getattr(message, contact_column) for message in messages if getattr(message, contact_column)
+        }
+        if contact_ids:
+            conversation_ids = touch_conversations(context, contact_column, set(contact_ids.values()))
+            for message, contact_id in contact_ids.items():
+                message.conversation_id = conversation_ids[contact_id]
+    for message in messages:
+        message.updated_at = context.now
+        message.is_automatic = context.is_automatic
+    context.insert_records(messages)
+    for message in messages:
+        event = MessageNewEvent(message=MessageRead.model_validate(message))
+        publish_event(context, context.company.id, event, list_message_records(message))
+
+
+def address_message(message: Message, contact: Contact) -> None:
+    if isinstance(contact, Lead):
+        message.lead_id = contact.id
+    else:
+        message.customer_id = contact.id
+
+
+def append_message(context: CompanyContext, contact: Contact, message: Message) -> None:
+    address_message(message, contact)
+    append_messages(context, [message])

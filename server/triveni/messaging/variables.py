@@ -46,8 +46,12 @@ VALUE_LOADERS: dict[RecordType, Callable[[CompanyContext, Contact, UUID, str], d
 }
 
 
+def build_contact_values(context: CompanyContext, contact: Contact) -> dict[str, str]:
+    return {"name": contact.name, "company": context.company.name}
+
+
 def load_values(context: CompanyContext, contact: Contact, target: MessageTarget, language: str) -> dict[str, str]:
-    values = {"name": contact.name, "company": context.company.name}
+    values = build_contact_values(context, contact)
     if target.record_id and target.record_type in VALUE_LOADERS:
         values |= VALUE_LOADERS[target.record_type](context, contact, target.record_id, language)
     return values

@@ -17,6 +17,7 @@ from triveni.core.money import ZERO
 from triveni.core.pagination import SortOrder, fetch_page
 from triveni.customers.service import get_customer
 from triveni.expenses.models import Expense
+from triveni.insurance.models import Commission, Policy
 from triveni.ledger.chart import convert_to_balance, is_known_account
 from triveni.ledger.models import Account, Journal, LedgerEntry
 from triveni.records.models import RecordType
@@ -42,6 +43,7 @@ SOURCE_SELECTS: dict[RecordType, Select[UUID, Any, Any]] = {
     ),
     RecordType.EXPENSE: select(Expense.id, func.coalesce(Expense.bill_no, Expense.note), Expense.supplier_name),
     RecordType.INVOICE: select(Invoice.id, Invoice.number, Invoice.customer_name),
+    RecordType.COMMISSION: select(Commission.id, Policy.policy_no, Policy.insurer).join_from(Commission, Policy),
     RecordType.JOURNAL: select(Journal.id, Journal.note, null()),
     RecordType.PAYMENT: select(Payment.id, Payment.invoice_number, Payment.customer_name),
 }

@@ -1,10 +1,12 @@
 import logging
-from collections.abc import Iterable
+from collections.abc import Mapping
 from uuid import UUID
 
 from celery import Celery
+from kombu import Queue
 from kombu.exceptions import OperationalError
 
+from triveni.core.outbox import JobQueue
 from triveni.core.settings import Settings
 
 RUN_JOB_TASK = "outbox.run_job"
@@ -25,6 +27,8 @@ def create_broker_client(settings: Settings) -> Celery:
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_acks_late=True,
+        task_default_queue=JobQueue.DEFAULT.value,
+        task_queues=[Queue(queue.value, routing_key=queue.value) for queue in JobQueue],
         task_ignore_result=True,
         task_publish_retry=False,
         worker_prefetch_multiplier=1,
@@ -32,9 +36,9 @@ def create_broker_client(settings: Settings) -> Celery:
     return celery
 
 
-def dispatch_jobs(celery: Celery, job_ids: Iterable[UUID]) -> None:
+def dispatch_jobs(celery: Celery, queues_by_job_id: Mapping[UUID, JobQueue]) -> None:
     try:
-        for job_id in job_ids:
-            celery.send_task(RUN_JOB_TASK, args=(str(job_id),))
+        for job_id, queue in queues_by_job_id.items():
+            celery.send_task(RUN_JOB_TASK, args=(str(job_id),), queue=queue.value)
     except OperationalError:
         logger.warning("Redis is unreachable; the outbox sweep will dispatch the jobs")

@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from triveni.core.context import Context
 from triveni.core.live_events import get_pending_envelopes
-from triveni.core.outbox import LEASE_DURATION, OutboxJob, get_enqueued_job_ids
+from triveni.core.outbox import LEASE_DURATION, OutboxJob, get_enqueued_jobs
 from triveni.gateways.protocols import Gateways, PermanentDeliveryError
 from triveni.runtime.resources import Runtime
 
@@ -52,4 +52,4 @@ def sweep_outbox(runtime: Runtime) -> None:
         )
         for job in expired_jobs:
             job.lease_expires_at = context.now + LEASE_DURATION
-            get_enqueued_job_ids(context.session).append(job.id)
+            get_enqueued_jobs(context.session)[job.id] = job.queue

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from triveni.core.context import Context
 from triveni.core.database import create_database_engine
 from triveni.core.live_events import LiveEnvelope, get_company_channel, get_pending_envelopes
-from triveni.core.outbox import get_enqueued_job_ids
+from triveni.core.outbox import get_enqueued_jobs
 from triveni.core.rate_limiter import RateLimiter
 from triveni.core.settings import Settings
 from triveni.gateways.protocols import Gateways
@@ -45,7 +45,7 @@ class Runtime:
         with context.session as session:
             session.commit()
         self.publish_envelopes(get_pending_envelopes(session))
-        dispatch_jobs(self.celery, get_enqueued_job_ids(session))
+        dispatch_jobs(self.celery, get_enqueued_jobs(session))
 
     def publish_envelopes(self, envelopes: list[LiveEnvelope]) -> None:
         try:
