@@ -91,6 +91,13 @@ def test_search_finds_name_and_phone_as_typed(admin, search_text):
     assert admin.list_values("customers", "phone", q=search_text) == ["+919876543210"]
 
 
+def test_search_for_two_letters_matches_the_start_of_a_word(admin):
+    for name in ("Anita Rao", "K.Raman", "Ravi Jain", "Farah Khan"):
+        create_customer(admin, name=name)
+
+    assert admin.list_values("customers", "name", q="ra") == ["Anita Rao", "K.Raman", "Ravi Jain"]
+
+
 def test_search_treats_wildcards_as_text(admin):
     create_customer(admin, name="100% Cotton")
     create_customer(admin, name="Rohan Mehta")

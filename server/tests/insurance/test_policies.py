@@ -53,6 +53,14 @@ def test_search_finds_number_vehicle_and_customer(admin, search_text):
     assert admin.list_values("policies", "policyNo", q=search_text) == ["0045/88"]
 
 
+def test_search_for_a_common_term_finds_every_match(admin, monkeypatch):
+    monkeypatch.setattr("triveni.core.text_search.MAX_RARE_MATCH_COUNT", 1)
+    for policy_no, name in enumerate(["Asha Patil", "Ravi Jain", "Dev Patil", "Om Patil"]):
+        create_policy(admin, customerId=create_customer(admin, name=name)["id"], policyNo=f"P{policy_no}")
+
+    assert sorted(admin.list_values("policies", "policyNo", q="patil")) == ["P0", "P2", "P3"]
+
+
 def test_renewal_inherits_the_cover(admin):
     policy = create_policy(admin, vehicleNo="MH12AB1234")
 

@@ -28,6 +28,15 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 CONNECT_TIMEOUT_SECONDS = 5
 RESTORE_PERIOD = dt.timedelta(days=30)
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # JIT compilation takes longer than any of this server's statements.
+    "jit": "off",
+    # The default of 4 is for spinning disks, and prefers table scans to indexes.
+    "random_page_cost": "1.1",
+    # The planner underestimates a search's matches, and would compare each row with all of them.
+    "enable_material": "off",
+}
 
 
 def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -106,8 +115,8 @@ def discard_closed_connection(connection: psycopg.Connection, *_: object) -> Non
 
 def create_database_engine(database_url: str, pool_size: int = 1, statement_timeout_seconds: float = 0) -> Engine:
     """A `statement_timeout_seconds` of 0 means no limit."""
-    # JIT compilation takes longer than any of this server's statements.
-    options = f"-c timezone=UTC -c jit=off -c statement_timeout={round(statement_timeout_seconds * 1000)}"
+    settings = SESSION_SETTINGS | {"statement_timeout": str(round(statement_timeout_seconds * 1000))}
+    options = " ".join(f"-c {name}={value}" for name, value in settings.items())
     engine = create_engine(
         parse_database_url(database_url),
         pool_size=pool_size,

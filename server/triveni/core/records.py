@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select, true
 
 from triveni.core.context import Context
 from triveni.core.database import CompanyRecord
@@ -73,3 +73,8 @@ def apply_changes(record: object, values: Mapping[str, Any]) -> dict[str, Change
             setattr(record, name, new_value)
             changes[name] = Change(old_value, new_value)
     return changes
+
+
+def has_row(correlated_rows: Select[Any]) -> ColumnElement[bool]:
+    """Like EXISTS, but always one lookup per outer row. PostgreSQL may answer EXISTS by hashing the whole table."""
+    return correlated_rows.with_only_columns(true(), maintain_column_froms=True).limit(1).scalar_subquery().is_not(None)

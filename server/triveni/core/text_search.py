@@ -1,9 +1,27 @@
 import re
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, or_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    CompoundSelect,
+    Index,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    literal,
+    or_,
+    select,
+)
+from sqlalchemy.orm import Session
+
+from triveni.core.records import has_row
 
 PHONE_FRAGMENT_PATTERN = re.compile(r"[0-9+()\s-]+")
 MIN_PHONE_DIGIT_COUNT = 3
+TRIGRAM_LENGTH = 3
+MAX_RARE_MATCH_COUNT = 1000
 
 
 def build_search_index() -> Index:
@@ -22,9 +40,16 @@ def match_substring(column: SQLColumnExpression[str], text: str) -> ColumnElemen
     return column.like(f"%{escaped_text}%")
 
 
+def match_word(lowercase_column: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
+    """One or two letters match the start of a word, which the trigram index can find. Anything else is a substring."""
+    if len(word) < TRIGRAM_LENGTH and word.isalpha():
+        return lowercase_column.regexp_match(rf"(^|[ .]){word}")
+    return match_substring(lowercase_column, word)
+
+
 def match_search_text(lowercase_column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
     """Match rows that contain every word of `search_text`, or the phone number that it spells."""
-    has_every_word = and_(*(match_substring(lowercase_column, word) for word in search_text.lower().split()))
+    has_every_word = and_(*(match_word(lowercase_column, word) for word in search_text.lower().split()))
     digits = re.sub(r"[^0-9]", "", search_text).removeprefix("0")
     is_formatted_phone = PHONE_FRAGMENT_PATTERN.fullmatch(search_text) and digits != search_text
     if is_formatted_phone and len(digits) >= MIN_PHONE_DIGIT_COUNT:
@@ -32,3 +57,17 @@ def match_search_text(lowercase_column: SQLColumnExpression[str], search_text: s
         phone_fragment = f"+91{digits}" if search_text.startswith("0") else digits
         return or_(has_every_word, match_substring(lowercase_column, phone_fragment))
     return has_every_word
+
+
+def match_search_results(
+    session: Session, id_column: SQLColumnExpression[UUID], matching_ids: CompoundSelect[UUID]
+) -> ColumnElement[bool]:
+    """Return `id_column IN matching_ids`, in the form that fills a sorted page soonest.
+
+    A rare term's rows are fetched by id. A common term is tested on each row in turn, until the page is full.
+    """
+    matches = matching_ids.subquery()
+    first_ids = session.scalars(select(matches.c.id).limit(MAX_RARE_MATCH_COUNT + 1)).all()
+    if len(first_ids) <= MAX_RARE_MATCH_COUNT:
+        return id_column == any_(literal(first_ids, ARRAY(Uuid)))
+    return has_row(select(matches.c.id).where(matches.c.id == id_column))

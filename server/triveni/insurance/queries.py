@@ -1,13 +1,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, func, or_, select, union
+from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpression, func, or_, select, union, union_all
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record, lock_record
-from triveni.core.text_search import match_search_text, match_substring
+from triveni.core.text_search import match_search_results, match_search_text, match_substring
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import match_custom_filters
 from triveni.customers.models import Customer
@@ -38,10 +38,16 @@ def select_matching_policy_ids(context: CompanyContext, search_text: str) -> Com
     if search_text.isascii() and (identifier := compact_identifier(search_text)):
         is_match = or_(is_match, match_substring(Policy.search_text, identifier.lower()))
     # A union lets each table use its own trigram index.
-    return union(
+    return union_all(
         policy_ids.where(is_match),
         policy_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
     )
+
+
+def match_policy_search(
+    context: CompanyContext, policy_id: SQLColumnExpression[UUID], search_text: str
+) -> ColumnElement[bool]:
+    return match_search_results(context.session, policy_id, select_matching_policy_ids(context, search_text))
 
 
 def match_insurer(insurer: str) -> ColumnElement[bool]:
@@ -53,7 +59,7 @@ def select_filtered_policies(
 ) -> Select[Policy]:
     policies = select_visible_policies(context)
     if search_text:
-        policies = policies.where(Policy.id.in_(select_matching_policy_ids(context, search_text)))
+        policies = policies.where(match_policy_search(context, Policy.id, search_text))
     if filters.type:
         policies = policies.where(Policy.type.in_(filters.type))
     if filters.insurer:

@@ -99,10 +99,13 @@ def fetch_due_page(
 
 
 def list_renewals(context: CompanyContext, query: RenewalQuery) -> Page[PolicyRead]:
-    is_in_group = or_(*(match_group(group, context.today) for group in query.group or DEFAULT_GROUPS))
+    groups = query.group or DEFAULT_GROUPS
     policies = select_filtered_policies(context, query, query.q).where(
-        match_remindable(ReminderKind.EXPIRY), is_in_group
+        match_remindable(ReminderKind.EXPIRY), or_(*(match_group(group, context.today) for group in groups))
     )
+    if RenewalGroup.LAPSED not in groups:
+        # Gives the index scan a lower bound, which an OR of ranges does not.
+        policies = policies.where(~match_group(RenewalGroup.LAPSED, context.today))
     return fetch_due_page(context, policies, ReminderKind.EXPIRY, query)
 
 

@@ -3,12 +3,12 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, select, union
+from sqlalchemy import ScalarSelect, Select, select, union_all
 from sqlalchemy.orm import joinedload
 
 from triveni.companies.context import CompanyContext
 from triveni.core.pagination import Page, SortOrder, count_rows, fetch_page
-from triveni.core.text_search import match_search_text
+from triveni.core.text_search import match_search_results, match_search_text
 from triveni.customers.models import Customer
 from triveni.leads.models import Lead
 from triveni.messaging.models import Conversation, Direction, Message, MessageStatus
@@ -50,7 +50,7 @@ def select_conversations(context: CompanyContext, query: ConversationQuery) -> S
             conversation_ids.join(model).where(match_search_text(model.search_text, query.q))
             for model in (Customer, Lead)
         ]
-        conversations = conversations.where(Conversation.id.in_(union(*matches)))
+        conversations = conversations.where(match_search_results(context.session, Conversation.id, union_all(*matches)))
     if query.unread:
         conversations = conversations.where(
             Conversation.id.in_(select_unread_messages(context).with_only_columns(Message.conversation_id))

@@ -1,6 +1,7 @@
 from sqlalchemy import Select, or_, select
 
 from triveni.companies.context import CompanyContext
+from triveni.core.records import has_row
 from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.leads.models import Lead
@@ -11,8 +12,8 @@ from triveni.records.visibility import is_record_visible
 
 def select_visible_messages(context: CompanyContext) -> Select[Message]:
     has_visible_contact = or_(
-        select_visible_customers(context).where(Customer.id == Message.customer_id).exists(),
-        select_visible_leads(context).where(Lead.id == Message.lead_id).exists(),
+        has_row(select_visible_customers(context).where(Customer.id == Message.customer_id)),
+        has_row(select_visible_leads(context).where(Lead.id == Message.lead_id)),
     )
     has_visible_subject = or_(
         Message.record_id.is_(None), is_record_visible(context, Message.record_type, Message.record_id)

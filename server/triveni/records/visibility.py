@@ -16,7 +16,7 @@ from triveni.billing.visibility import (
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.errors import NotFoundError
-from triveni.core.records import get_record, get_selected_model
+from triveni.core.records import get_record, get_selected_model, has_row
 from triveni.customers.visibility import select_visible_customers
 from triveni.expenses.visibility import select_visible_expenses
 from triveni.insurance.visibility import select_visible_claims, select_visible_policies
@@ -72,10 +72,5 @@ def is_record_visible(
     for record_type, select_visible_rows in VISIBLE_ROW_SELECTORS.items():
         visible_rows = select_visible_rows(context)
         record_id = get_selected_model(visible_rows).id
-        conditions.append(
-            (
-                type_column == record_type,
-                visible_rows.with_only_columns(record_id).where(record_id == id_column).exists(),
-            )
-        )
+        conditions.append((type_column == record_type, has_row(visible_rows.where(record_id == id_column))))
     return case(*conditions, else_=false())

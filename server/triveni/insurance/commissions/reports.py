@@ -20,7 +20,7 @@ from triveni.insurance.commissions.schemas import (
     PerformanceReport,
 )
 from triveni.insurance.models import Commission, CommissionShare, Policy, PolicyStatus
-from triveni.insurance.queries import match_insurer, select_matching_policy_ids
+from triveni.insurance.queries import match_insurer, match_policy_search
 from triveni.insurance.rules import calculate_commission
 from triveni.insurance.visibility import select_visible_commissions, select_visible_policies
 
@@ -45,7 +45,7 @@ def list_commissions(context: CompanyContext, query: CommissionQuery) -> RowPage
     context.require_permission(Permission.COMMISSION_READ)
     commissions = select_visible_commissions(context)
     if query.q:
-        commissions = commissions.where(Commission.policy_id.in_(select_matching_policy_ids(context, query.q)))
+        commissions = commissions.where(match_policy_search(context, Commission.policy_id, query.q))
     if query.policy_id:
         commissions = commissions.where(Commission.policy_id == query.policy_id)
     if query.agent_id:
