@@ -12,6 +12,7 @@ from triveni.backups import jobs as backups_jobs
 from triveni.core.settings import Settings
 from triveni.gateways.protocols import Gateways
 from triveni.insurance import jobs as insurance_jobs
+from triveni.ledger import jobs as ledger_jobs
 from triveni.messaging import jobs as messaging_jobs
 from triveni.notifications import jobs as notifications_jobs
 from triveni.runtime.broker import RUN_JOB_TASK
@@ -40,6 +41,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
 
 SCHEDULED_JOBS = {
     "create_nightly_backup": ScheduledJob(backups_jobs.create_nightly_backup, dt.timedelta(minutes=15)),
+    "merge_daily_totals": ScheduledJob(ledger_jobs.merge_daily_totals, dt.timedelta(minutes=5)),
     "process_policies": ScheduledJob(insurance_jobs.process_policies, dt.timedelta(minutes=5)),
     "send_birthday_wishes": ScheduledJob(insurance_jobs.send_birthday_wishes, dt.timedelta(minutes=5)),
     "sweep_outbox": ScheduledJob(sweep_outbox, dt.timedelta(seconds=15)),

@@ -24,6 +24,22 @@ def create_tables() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_backups")),
     )
     op.create_table(
+        "daily_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("account", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("net_debit", sa.Numeric(), nullable=False),
+        sa.Column("is_merged", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_daily_totals")),
+    )
+    op.create_index(
+        op.f("ix_daily_totals_company_id_account_date"), "daily_totals", ["company_id", "account", "date"], unique=False
+    )
+    op.create_index(
+        "ix_daily_totals_unmerged", "daily_totals", ["id"], unique=False, postgresql_where=sa.text("NOT is_merged")
+    )
+    op.create_table(
         "otp_challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("identifier", sa.Text(), nullable=False),
@@ -931,7 +947,6 @@ def create_tables() -> None:
         "ledger_entries",
         ["company_id", "account", "date", "id"],
         unique=False,
-        postgresql_include=["debit", "credit"],
     )
     op.create_index(op.f("ix_ledger_entries_customer_id"), "ledger_entries", ["customer_id"], unique=False)
     op.create_index(op.f("ix_ledger_entries_source_id"), "ledger_entries", ["source_id"], unique=False)
@@ -1899,4 +1914,16 @@ def create_ledger_triggers() -> None:
     op.execute("""
         CREATE TRIGGER ledger_entries_append_only BEFORE UPDATE OR DELETE ON ledger_entries
         FOR EACH ROW EXECUTE FUNCTION refuse_ledger_change()
+    """)
+    op.execute("""
+        CREATE FUNCTION append_daily_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+            INSERT INTO daily_totals (company_id, account, date, net_debit)
+            SELECT company_id, account, date, sum(debit - credit) FROM inserted_entries GROUP BY 1, 2, 3;
+            RETURN NULL;
+        END $$
+    """)
+    op.execute("""
+        CREATE TRIGGER ledger_entries_totalled AFTER INSERT ON ledger_entries
+        REFERENCING NEW TABLE AS inserted_entries FOR EACH STATEMENT EXECUTE FUNCTION append_daily_totals()
     """)

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, Numeric, false, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -59,8 +59,7 @@ class LedgerEntry(Base):
     __table_args__ = (
         build_company_foreign_key("customer_id", "customers"),
         CheckConstraint("(debit > 0 AND credit = 0) OR (credit > 0 AND debit = 0)", name="one_sided"),
-        # The included columns let balances be summed from the index alone.
-        Index(None, "company_id", "account", "date", "id", postgresql_include=["debit", "credit"]),
+        Index(None, "company_id", "account", "date", "id"),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
@@ -73,6 +72,26 @@ class LedgerEntry(Base):
     credit: Mapped[Decimal]
     source_type: Mapped[RecordType]
     source_id: Mapped[UUID] = mapped_column(index=True)
+
+
+class DailyTotal(Base):
+    """The rows of an account and date sum to its entries, so that a balance reads days instead of entries.
+
+    A trigger appends rows and `merge_daily_totals` merges them, because updating one row would serialize postings.
+    """
+
+    __tablename__ = "daily_totals"
+    __table_args__ = (
+        Index(None, "company_id", "account", "date"),
+        Index("ix_daily_totals_unmerged", "id", postgresql_where=text("NOT is_merged")),
+    )
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    company_id: Mapped[UUID]
+    account: Mapped[str]
+    date: Mapped[dt.date]
+    net_debit: Mapped[Decimal] = mapped_column(Numeric())
+    is_merged: Mapped[bool] = mapped_column(server_default=false())
 
 
 class JournalKind(StrEnum):

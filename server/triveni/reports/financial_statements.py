@@ -10,7 +10,7 @@ from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.money import ZERO
 from triveni.ledger.chart import AccountType, convert_to_balance, get_account_type, is_known_account, sort_accounts
-from triveni.ledger.models import LedgerEntry
+from triveni.ledger.models import DailyTotal
 from triveni.reports.schemas import AccountBalance, BalanceSheet, ReportQuery, ReportRow, ReportTable
 from triveni.reports.tables import build_cells, build_column, build_figures, resolve_period
 
@@ -27,9 +27,9 @@ def sum_net_debits(context: CompanyContext, *conditions: ColumnElement[bool]) ->
     """Return each account's debits less its credits in the chart's order, leaving out accounts at zero."""
     context.require_permission(Permission.BOOKS_MANAGE)
     rows = context.session.execute(
-        select(LedgerEntry.account, func.sum(LedgerEntry.debit) - func.sum(LedgerEntry.credit))
-        .where(LedgerEntry.company_id == context.company.id, *conditions)
-        .group_by(LedgerEntry.account)
+        select(DailyTotal.account, func.sum(DailyTotal.net_debit))
+        .where(DailyTotal.company_id == context.company.id, *conditions)
+        .group_by(DailyTotal.account)
     )
     net_debits = {account: net_debit for account, net_debit in rows if net_debit}
     return {account: net_debits[account] for account in sort_accounts(net_debits)}
@@ -64,7 +64,7 @@ def build_balance_rows(balances: Sequence[AccountBalance], *account_types: Accou
 
 
 def calculate_balance_sheet(context: CompanyContext, as_of: dt.date) -> BalanceSheet:
-    balances = list_balances(context, LedgerEntry.date <= as_of)
+    balances = list_balances(context, DailyTotal.date <= as_of)
     accounts = [item for item in balances if item.type not in (AccountType.INCOME, AccountType.EXPENSES)]
     if profit := sum_balances(balances, AccountType.INCOME) - sum_balances(balances, AccountType.EXPENSES):
         accounts.append(AccountBalance(account=PROFIT_TO_DATE, type=AccountType.EQUITY, balance=profit))
@@ -87,7 +87,7 @@ def build_balance_sheet(context: CompanyContext, query: ReportQuery) -> ReportTa
 
 
 def build_profit_and_loss(context: CompanyContext, query: ReportQuery) -> ReportTable:
-    balances = list_balances(context, LedgerEntry.date.between(*resolve_period(context, query)))
+    balances = list_balances(context, DailyTotal.date.between(*resolve_period(context, query)))
     income, expenses = sum_balances(balances, AccountType.INCOME), sum_balances(balances, AccountType.EXPENSES)
     result_term = "net_profit" if income >= expenses else "net_loss"
     return ReportTable(
@@ -101,9 +101,9 @@ def build_profit_and_loss(context: CompanyContext, query: ReportQuery) -> Report
 def build_trial_balance(context: CompanyContext, query: ReportQuery) -> ReportTable:
     """Income and expenses cover the period, with earlier profit on one row. Other accounts are cumulative."""
     period = resolve_period(context, query)
-    net_debits = sum_net_debits(context, LedgerEntry.date <= period.end_date)
+    net_debits = sum_net_debits(context, DailyTotal.date <= period.end_date)
     earlier_loss = ZERO
-    for account, net_debit in sum_net_debits(context, LedgerEntry.date < period.start_date).items():
+    for account, net_debit in sum_net_debits(context, DailyTotal.date < period.start_date).items():
         if get_account_type(account) in (AccountType.INCOME, AccountType.EXPENSES):
             net_debits[account] = net_debits.get(account, ZERO) - net_debit
             earlier_loss += net_debit

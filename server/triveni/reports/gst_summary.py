@@ -1,8 +1,12 @@
+from decimal import Decimal
+
+from sqlalchemy import func, select
+
 from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
 from triveni.core.money import ZERO
 from triveni.ledger.models import Account, LedgerEntry
 from triveni.records.models import RecordType
-from triveni.reports.financial_statements import sum_net_debits
 from triveni.reports.schemas import ReportQuery, ReportRow, ReportTable
 from triveni.reports.tables import build_cells, build_column, build_figures, resolve_period
 
@@ -11,14 +15,23 @@ OUTPUT_TAX_ACCOUNTS = {"igst": Account.OUTPUT_IGST, "cgst": Account.OUTPUT_CGST,
 INPUT_TAX_ACCOUNTS = {"igst": Account.INPUT_IGST, "cgst": Account.INPUT_CGST, "sgst": Account.INPUT_SGST}
 
 
-def build_gst_summary(context: CompanyContext, query: ReportQuery) -> ReportTable:
-    net_debits = sum_net_debits(
-        context,
+def sum_tax_entries(context: CompanyContext, query: ReportQuery) -> dict[str, Decimal]:
+    """Return each tax account's debits less its credits."""
+    net_debits = select(LedgerEntry.account, func.sum(LedgerEntry.debit - LedgerEntry.credit)).where(
+        LedgerEntry.company_id == context.company.id,
         LedgerEntry.account.in_([*OUTPUT_TAX_ACCOUNTS.values(), *INPUT_TAX_ACCOUNTS.values()]),
         LedgerEntry.date.between(*resolve_period(context, query)),
         # A journal that pays or sets off GST is neither a sale nor a purchase of the period.
         LedgerEntry.source_type != RecordType.JOURNAL,
     )
+    return {
+        account: net_debit for account, net_debit in context.session.execute(net_debits.group_by(LedgerEntry.account))
+    }
+
+
+def build_gst_summary(context: CompanyContext, query: ReportQuery) -> ReportTable:
+    context.require_permission(Permission.BOOKS_MANAGE)
+    net_debits = sum_tax_entries(context, query)
     output_tax = {tax: ZERO - net_debits.get(account, ZERO) for tax, account in OUTPUT_TAX_ACCOUNTS.items()}
     input_credit = {tax: net_debits.get(account, ZERO) for tax, account in INPUT_TAX_ACCOUNTS.items()}
     sections = {

@@ -1,11 +1,12 @@
 """An account's ledger and a customer's statement: entries with a running balance."""
 
+import datetime as dt
 from collections.abc import Sequence
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, null, select, tuple_
+from sqlalchemy import ColumnElement, Select, func, null, select
 from sqlalchemy.orm import aliased
 
 from triveni.billing.models import Advance, CreditNote, Invoice, Payment
@@ -19,7 +20,7 @@ from triveni.customers.service import get_customer
 from triveni.expenses.models import Expense
 from triveni.insurance.models import Commission, Policy
 from triveni.ledger.chart import convert_to_balance, is_known_account
-from triveni.ledger.models import Account, Journal, LedgerEntry
+from triveni.ledger.models import Account, DailyTotal, Journal, LedgerEntry
 from triveni.records.models import RecordType
 from triveni.reports.schemas import ReportFigure, ReportQuery, ReportRow, ReportTable
 from triveni.reports.tables import build_cells, build_column, build_figures, resolve_period
@@ -65,18 +66,30 @@ def sum_entries(context: CompanyContext, entries: Select[LedgerEntry], account: 
     return convert_to_balance(account, context.session.scalar(entries.with_only_columns(net_debit)) or ZERO)
 
 
+def sum_account_before(context: CompanyContext, account: str, date: dt.date) -> Decimal:
+    totals = select(func.sum(DailyTotal.net_debit)).filter_by(company_id=context.company.id, account=account)
+    return convert_to_balance(account, context.session.scalar(totals.where(DailyTotal.date < date)) or ZERO)
+
+
 def build_entry_table(
     context: CompanyContext, query: ReportQuery, entries: Select[LedgerEntry], account: str, party: Party | None = None
 ) -> ReportTable:
-    """Balances are positive on the normal side of `account`."""
+    """Balances are positive on the normal side of `account`. With no `party`, `entries` are all of the account's."""
+
+    def sum_before(date: dt.date) -> Decimal:
+        if party is None:
+            return sum_account_before(context, account, date)
+        return sum_entries(context, entries.where(LedgerEntry.date < date), account)
+
     period = resolve_period(context, query)
     page = fetch_page(context.session, entries.where(LedgerEntry.date.between(*period)), ENTRY_SORT_ORDER, query)
-    opening_balance = sum_entries(context, entries.where(LedgerEntry.date < period.start_date), account)
-    closing_balance = opening_balance + sum_entries(context, entries.where(LedgerEntry.date.between(*period)), account)
+    opening_balance = sum_before(period.start_date)
+    closing_balance = sum_before(period.end_date + dt.timedelta(days=1))
     balance = opening_balance
     if query.cursor:
-        is_before_page = tuple_(*ENTRY_SORT_ORDER.columns) <= ENTRY_SORT_ORDER.decode_cursor(query.cursor)
-        balance = sum_entries(context, entries.where(is_before_page), account)
+        last_date, last_id = ENTRY_SORT_ORDER.decode_cursor(query.cursor)
+        same_day_entries = entries.where(LedgerEntry.date == last_date, LedgerEntry.id <= last_id)
+        balance = sum_before(last_date) + sum_entries(context, same_day_entries, account)
     particulars = load_particulars(context, page.items, includes_party=party is None)
     rows = []
     for entry in page.items:
