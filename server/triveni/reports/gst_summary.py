@@ -24,9 +24,7 @@ def sum_tax_entries(context: CompanyContext, query: ReportQuery) -> dict[str, De
         # A journal that pays or sets off GST is neither a sale nor a purchase of the period.
         LedgerEntry.source_type != RecordType.JOURNAL,
     )
-    return {
-        account: net_debit for account, net_debit in context.session.execute(net_debits.group_by(LedgerEntry.account))
-    }
+    return dict(context.session.execute(net_debits.group_by(LedgerEntry.account)).all())
 
 
 def build_gst_summary(context: CompanyContext, query: ReportQuery) -> ReportTable:
