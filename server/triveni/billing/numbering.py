@@ -28,16 +28,23 @@ def format_number(prefix: str, financial_year: int, counter: int) -> str:
     return number
 
 
-def allocate_number(context: CompanyContext, kind: str, prefix: str, date: dt.date) -> str:
+def allocate_numbers(context: CompanyContext, kind: str, prefix: str, date: dt.date, count: int) -> list[str]:
     """The counter row stays locked until the transaction ends, and a rollback returns the number."""
     financial_year = get_financial_year(date)
-    counter = context.session.execute(
+    last_counter = context.session.execute(
         insert(DocumentCounter)
-        .values(company_id=context.company.id, kind=kind, financial_year=financial_year, last_number=1)
-        .on_conflict_do_update(constraint="pk_document_counters", set_={"last_number": DocumentCounter.last_number + 1})
+        .values(company_id=context.company.id, kind=kind, financial_year=financial_year, last_number=count)
+        .on_conflict_do_update(
+            constraint="pk_document_counters", set_={"last_number": DocumentCounter.last_number + count}
+        )
         .returning(DocumentCounter.last_number)
     ).scalar_one()
-    return format_number(prefix, financial_year, counter)
+    counters = range(last_counter - count + 1, last_counter + 1)
+    return [format_number(prefix, financial_year, counter) for counter in counters]
+
+
+def allocate_number(context: CompanyContext, kind: str, prefix: str, date: dt.date) -> str:
+    return allocate_numbers(context, kind, prefix, date, count=1)[0]
 
 
 def get_next_counter(context: CompanyContext, kind: str) -> int:
