@@ -1,0 +1,13 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, any_, literal
+from sqlalchemy.dialects.postgresql import ARRAY
+
+# Without this option, a bulk insert starts a new statement whenever the set of null columns changes.
+ONE_BATCH = {"render_nulls": True}
+
+
+def match_ids(column: SQLColumnExpression[UUID | None], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `IN` with one array parameter, because a statement takes at most 65,535 parameters."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))

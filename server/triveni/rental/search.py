@@ -1,0 +1,31 @@
+"""Search conditions that ignore the case, spacing and separators of serials and numbers."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, union
+
+from triveni.companies.context import CompanyContext
+from triveni.core.text_search import match_search_text, match_substring
+from triveni.customers.models import Customer
+from triveni.rental.models import SEPARATORS, Asset, Challan, ChallanLine
+
+
+def match_identifier_search(lowercase_column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
+    is_match = match_search_text(lowercase_column, search_text)
+    compact_text = search_text.lower().translate(str.maketrans("", "", SEPARATORS))
+    return or_(is_match, match_substring(lowercase_column, compact_text)) if compact_text else is_match
+
+
+def match_asset_search(search_text: str) -> ColumnElement[bool]:
+    """Match by serial, model or category."""
+    return match_identifier_search(Asset.search_text, search_text)
+
+
+def match_challan_search(context: CompanyContext, search_text: str) -> ColumnElement[bool]:
+    """Match by number, e-way bill, customer or asset. A union, unlike OR, lets each branch use its own index."""
+    challan_ids = select(Challan.id).where(Challan.company_id == context.company.id).correlate(None)
+    return Challan.id.in_(
+        union(
+            challan_ids.where(match_identifier_search(Challan.search_text, search_text)),
+            challan_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
+            challan_ids.join(Challan.lines).join(ChallanLine.asset).where(match_asset_search(search_text)),
+        )
+    )
