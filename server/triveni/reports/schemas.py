@@ -17,10 +17,12 @@ from triveni.records.models import RecordType
 class ReportName(StrEnum):
     BALANCE_SHEET = auto()
     DUES = auto()
+    EQUIPMENT = auto()
     EXPENSES = auto()
     GST_SUMMARY = auto()
     LEDGER = auto()
     PAYMENTS = auto()
+    PENDING_BILLING = auto()
     PROFIT_AND_LOSS = auto()
     STATEMENT = auto()
     TRIAL_BALANCE = auto()

@@ -14,6 +14,7 @@ from triveni.reports.financial_statements import build_balance_sheet, build_prof
 from triveni.reports.gst_summary import build_gst_summary
 from triveni.reports.ledgers import build_ledger, build_statement
 from triveni.reports.registers import build_expense_report, build_payment_report
+from triveni.reports.rentals import build_equipment_report, build_pending_billing_report
 from triveni.reports.schemas import ReportFilter, ReportName, ReportQuery, ReportTable
 from triveni.reports.tables import format_term, render_table, resolve_period
 
@@ -23,10 +24,12 @@ MAX_PRINTED_ROW_COUNT = 3_000
 REPORT_BUILDERS: dict[ReportName, Callable[[CompanyContext, ReportQuery], ReportTable]] = {
     ReportName.BALANCE_SHEET: build_balance_sheet,
     ReportName.DUES: build_dues_report,
+    ReportName.EQUIPMENT: build_equipment_report,
     ReportName.EXPENSES: build_expense_report,
     ReportName.GST_SUMMARY: build_gst_summary,
     ReportName.LEDGER: build_ledger,
     ReportName.PAYMENTS: build_payment_report,
+    ReportName.PENDING_BILLING: build_pending_billing_report,
     ReportName.PROFIT_AND_LOSS: build_profit_and_loss,
     ReportName.STATEMENT: build_statement,
     ReportName.TRIAL_BALANCE: build_trial_balance,
@@ -36,12 +39,12 @@ REPORT_BUILDERS: dict[ReportName, Callable[[CompanyContext, ReportQuery], Report
 def build_whole_report(
     context: CompanyContext, name: ReportName, report_filter: ReportFilter, max_row_count: int
 ) -> ReportTable:
-    # One customer's statement is not a bulk export.
-    if name != ReportName.STATEMENT:
+    # One customer's statement or equipment is not a bulk export.
+    if name != ReportName.STATEMENT and not (name == ReportName.EQUIPMENT and report_filter.customer_id):
         context.require_permission(Permission.BOOKS_MANAGE)
     query = ReportQuery(**report_filter.model_dump()).model_copy(update={"limit": max_row_count})
     table = REPORT_BUILDERS[name](context, query)
-    if table.next_cursor:
+    if table.next_cursor or (name == ReportName.PENDING_BILLING and len(table.items) > max_row_count):
         raise ConflictError(ErrorCode.REPORT_TOO_LARGE, f"report name={name} exceeds max_row_count={max_row_count}")
     return table
 
@@ -50,6 +53,8 @@ def describe_period(context: CompanyContext, name: ReportName, report_filter: Re
     period = resolve_period(context, report_filter)
     if name == ReportName.DUES:
         return f"As of {format_date(context.today)}"
+    if name == ReportName.PENDING_BILLING:
+        return f"Up to {format_date(period.end_date)}"
     if name == ReportName.BALANCE_SHEET:
         return f"As of {format_date(period.end_date)}"
     return f"{format_date(period.start_date)} to {format_date(period.end_date)}"

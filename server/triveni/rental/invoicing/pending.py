@@ -1,0 +1,130 @@
+"""Finds what is unbilled. Its cost grows with the number of unsettled lines, and not with their history."""
+
+import datetime as dt
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from decimal import Decimal
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select, union_all, update
+
+from triveni.billing.models import CreditNote, Invoice, InvoiceStatus
+from triveni.companies.context import CompanyContext
+from triveni.core.money import ZERO
+from triveni.customers.models import Customer
+from triveni.rental.bulk_sql import match_ids
+from triveni.rental.invoicing.charges import load_billed_rows
+from triveni.rental.models import Asset, Challan, ChallanLine, RentalCharge
+from triveni.rental.rules.reconciliation import Reconciliation, reconcile_line
+from triveni.rental.tariffs import build_tariff, read_charge
+from triveni.rental.visibility import select_visible_lines
+
+LINE_COLUMNS: tuple[Any, ...] = (
+    ChallanLine.id,
+    ChallanLine.challan_id,
+    ChallanLine.basis,
+    ChallanLine.rate,
+    ChallanLine.contract_shares,
+    ChallanLine.start_date,
+    ChallanLine.end_date,
+    ChallanLine.end_reason,
+    ChallanLine.opening_billed_up_to,
+    ChallanLine.unsettled_from,
+    Challan.customer_id,
+    Challan.number,
+    Challan.contract_end,
+    Challan.gst_pct,
+    Asset.category,
+    Asset.model,
+    Asset.serial,
+    Asset.sac,
+)
+
+
+class PendingLine(NamedTuple):
+    # A result row with `LINE_COLUMNS`.
+    line: Any
+    # The `RentalCharge` rows that `Credit.billed_index` refers to.
+    billed_rows: Sequence[Any]
+    # The line's charges whose invoice or credit note was cancelled since it was last billed.
+    reopened_charge_ids: Sequence[UUID]
+    result: Reconciliation
+
+    @property
+    def is_pending(self) -> bool:
+        return bool(self.result.charges or self.result.credits)
+
+    @property
+    def amount(self) -> Decimal:
+        charged_amount = sum((charge.amount for charge in self.result.charges), ZERO)
+        return charged_amount - sum(credit.charge.amount for credit in self.result.credits)
+
+
+def load_reopened_rows(context: CompanyContext) -> dict[UUID, list[Any]]:
+    """Map line ids to their charges on cancelled documents. `billing` cancels without telling this package."""
+    charges = select(RentalCharge.id, RentalCharge.line_id, RentalCharge.first_day)
+    statement = union_all(
+        charges.join(Invoice).where(
+            Invoice.company_id == context.company.id, Invoice.status == InvoiceStatus.CANCELLED
+        ),
+        charges.join(CreditNote).where(
+            CreditNote.company_id == context.company.id, CreditNote.cancelled_at.is_not(None)
+        ),
+    )
+    rows_by_line = defaultdict(list)
+    for row in context.session.execute(statement):
+        rows_by_line[row.line_id].append(row)
+    return rows_by_line
+
+
+def reconcile_lines(
+    context: CompanyContext, period_end: dt.date, *conditions: ColumnElement[bool]
+) -> list[PendingLine]:
+    """Reconcile the visible unsettled lines that match `conditions` on `Challan`."""
+    reopened_rows = load_reopened_rows(context)
+    lines = context.session.execute(
+        select_visible_lines(context)
+        .join(Asset, Asset.id == ChallanLine.asset_id)
+        .join(Customer, Customer.id == Challan.customer_id)
+        .where(or_(ChallanLine.unsettled_from.is_not(None), match_ids(ChallanLine.id, reopened_rows)))
+        .where(Customer.deleted_at.is_(None), *conditions)
+        .with_only_columns(*LINE_COLUMNS)
+        .order_by(Challan.date, Challan.number, ChallanLine.line_index)
+    ).all()
+    from_dates = {line.id: line.unsettled_from or dt.date.max for line in lines}
+    for line_id in from_dates.keys() & reopened_rows.keys():
+        from_dates[line_id] = min(from_dates[line_id], *(row.first_day for row in reopened_rows[line_id]))
+    billed_rows = load_billed_rows(context, from_dates)
+    pending_lines = []
+    for line, (line_id, from_date) in zip(lines, from_dates.items(), strict=True):
+        rows = billed_rows.get(line_id, [])
+        result = reconcile_line(build_tariff(line), [read_charge(row) for row in rows], from_date, period_end)
+        pending_lines.append(PendingLine(line, rows, [row.id for row in reopened_rows.get(line_id, [])], result))
+    return pending_lines
+
+
+def group_by_customer(pending_lines: Iterable[PendingLine]) -> dict[UUID, list[PendingLine]]:
+    """Leaves out the customers with nothing to bill or credit."""
+    lines_by_customer = defaultdict(list)
+    for pending in pending_lines:
+        lines_by_customer[pending.line.customer_id].append(pending)
+    return {
+        customer_id: lines for customer_id, lines in lines_by_customer.items() if any(line.is_pending for line in lines)
+    }
+
+
+def sum_pending_lines(pending_lines: Iterable[PendingLine]) -> Decimal:
+    return sum((pending.amount for pending in pending_lines), ZERO)
+
+
+def close_settled_lines(context: CompanyContext, challan_id: UUID, date: dt.date) -> None:
+    """Stop tracking the challan's lines that ended by `date` with nothing to bill or credit."""
+    settled_ids = [
+        pending.line.id
+        for pending in reconcile_lines(context, date, Challan.id == challan_id, ChallanLine.end_date <= date)
+        if not pending.is_pending and pending.result.next_unbilled_day is None
+    ]
+    context.session.execute(
+        update(ChallanLine).where(match_ids(ChallanLine.id, settled_ids)).values(unsettled_from=None)
+    )
