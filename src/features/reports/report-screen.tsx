@@ -79,7 +79,7 @@ export function ReportScreen({ name, period, filter, actions, mainButton, ...pro
   const { t } = useTranslation();
   const request = { path: { ...useCompanyPath(), name }, query: { ...filter, ...period?.range } };
   const { table, rows } = useReportTable(name, request.query);
-  const canExport = usePermission('books_manage') || name === 'statement';
+  const canExport = usePermission('books_manage') || Boolean(filter?.customerId);
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
   const title = props.title ?? t(`reports.names.${name}`);
   const periodText = describePeriod(name, period?.range, useToday());

@@ -1,0 +1,1 @@
+export { BillingRunScreen as default } from '@/features/rental-billing/billing-run-screen';

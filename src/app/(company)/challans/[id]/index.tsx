@@ -1,0 +1,1 @@
+export { ChallanDetailScreen as default } from '@/features/challans/detail/challan-detail-screen';

@@ -1,0 +1,1 @@
+export { ChallanReturnScreen as default } from '@/features/challans/actions/return-screen';

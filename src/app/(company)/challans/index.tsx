@@ -1,0 +1,1 @@
+export { ChallanListScreen as default } from '@/features/challans/challan-list-screen';

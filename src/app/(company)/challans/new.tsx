@@ -1,0 +1,1 @@
+export { ChallanFormScreen as default } from '@/features/challans/form/challan-form-screen';

@@ -1,0 +1,1 @@
+export { EditAssetScreen as default } from '@/features/assets/asset-form-screen';

@@ -1,0 +1,1 @@
+export { EquipmentReportScreen as default } from '@/features/reports/equipment-screen';

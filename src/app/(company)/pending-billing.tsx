@@ -1,0 +1,1 @@
+export { PendingBillingScreen as default } from '@/features/rental-billing/pending-billing-screen';

@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AssetRead } from '@/api/generated';
+import { i18n } from '@/i18n';
+import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+import { useIsOnline } from '@/stores/connection';
+import { Button } from '@/ui/button';
+import { Input } from '@/ui/form/input';
+import { useSearch } from '@/ui/header/search-bar';
+import { Row } from '@/ui/layout';
+import { DividedList, ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheets/sheet';
+import { EmptyState, NoResults } from '@/ui/states/empty-state';
+import { InlineList } from '@/ui/states/inline-list';
+import { AssetStatusBadge, AssetTile } from './asset-card';
+import { CheckRow } from './check-row';
+import { useAssetList } from './queries';
+import { AssetScannerSheet, type ScanFeedback } from './scanner-sheet';
+import { formatAssetName } from './serials';
+
+interface AssetPickerProps {
+  /** Given when several assets can be picked. Without it, the sheet closes after one pick. */
+  selection?: { ids: string[]; onRemove: (assetId: string) => void };
+  onPick: (assets: AssetRead[]) => void;
+  onClose: () => void;
+}
+
+function describeRefusal({ status, serial }: AssetRead): string | undefined {
+  if (status === 'available') return undefined;
+  return i18n.t(`assets.refusals.${status === 'rented' ? 'asset_already_rented' : 'asset_unavailable'}`, {
+    serials: serial,
+  });
+}
+
+/** Picks available assets by their barcodes. */
+export function AssetPickerScanner({ selection, onPick, onClose }: AssetPickerProps) {
+  const { t } = useTranslation();
+  function pickAsset(asset: AssetRead): ScanFeedback {
+    const refusal = selection?.ids.includes(asset.id)
+      ? t('assets.alreadyAdded', { serial: asset.serial })
+      : describeRefusal(asset);
+    if (refusal) return { isAccepted: false, text: refusal };
+    onPick([asset]);
+    if (!selection) onClose();
+    return { isAccepted: true, text: t('assets.added', { name: formatAssetName(asset) }) };
+  }
+  return (
+    <AssetScannerSheet
+      subtitle={selection && t('assets.selectedCount', { total: selection.ids.length })}
+      onAsset={pickAsset}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Lists the available assets. A search also finds the others, and says why they cannot be picked. */
+export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProps) {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const [refusal, setRefusal] = useState<string>();
+  // The offline working set backs only the unfiltered list.
+  const list = useAssetList({ q: search.query, status: useIsOnline() && !search.query ? ['available'] : undefined });
+  const availableAssets = list.data?.filter((asset) => asset.status === 'available');
+
+  function pickAsset(asset: AssetRead) {
+    if (selection?.ids.includes(asset.id)) return selection.onRemove(asset.id);
+    setRefusal(describeRefusal(asset));
+    if (asset.status !== 'available') return;
+    onPick([asset]);
+    if (!selection) onClose();
+  }
+
+  function renderAsset(asset: AssetRead) {
+    const row = {
+      title: asset.model,
+      subtitle: joinDetails(asset.serial, t('assets.perMonth', { amount: formatMoney(asset.monthlyRate) })),
+      trailing: asset.status !== 'available' && <AssetStatusBadge status={asset.status} />,
+      onPress: () => pickAsset(asset),
+    };
+    return selection ? (
+      <CheckRow key={asset.id} {...row} isChecked={selection.ids.includes(asset.id)} />
+    ) : (
+      <ListRow key={asset.id} {...row} leading={<AssetTile category={asset.category} />} />
+    );
+  }
+
+  return (
+    <Sheet
+      isFullHeight
+      title={t(selection ? 'assets.chooseMany' : 'assets.choose')}
+      subtitle={selection && t('assets.selectedCount', { total: selection.ids.length })}
+      icon="laptop-outline"
+      tone="rental"
+      onClose={onClose}
+    >
+      <Input
+        label={t('assets.searchPlaceholder')}
+        placeholder={t('assets.searchPlaceholder')}
+        onChangeText={search.setText}
+        autoCorrect={false}
+        maxLength={200}
+      />
+      {selection && (
+        <Row align="stretch">
+          <Button
+            grow
+            variant="outline"
+            label={t('assets.selectAll', { total: availableAssets?.length ?? '' })}
+            isDisabled={!availableAssets?.length}
+            onPress={() => onPick(availableAssets ?? [])}
+          />
+          <Button grow label={t('common.done')} onPress={onClose} />
+        </Row>
+      )}
+      {refusal && <Notice tone="danger" text={refusal} />}
+      <InlineList
+        list={search.query ? list : { ...list, data: availableAssets }}
+        emptyState={
+          search.query ? <NoResults /> : <EmptyState icon="laptop" tone="muted" message={t('assets.noneAvailable')} />
+        }
+      >
+        {(assets) => <DividedList>{assets.map(renderAsset)}</DividedList>}
+      </InlineList>
+    </Sheet>
+  );
+}

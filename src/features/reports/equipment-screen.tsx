@@ -1,0 +1,36 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '@/lib/text';
+import { HeaderButton } from '@/ui/header/header';
+import { CustomerPickerSheet } from '../customers/customer-picker-sheet';
+import { useCustomer } from '../customers/queries';
+import { useReportPeriod } from './queries';
+import { ReportScreen } from './report-screen';
+
+/** The equipment of one customer, or of all. */
+export function EquipmentReportScreen() {
+  const { t } = useTranslation();
+  const { customerId } = useLocalSearchParams<{ customerId?: string }>();
+  const customer = useCustomer(customerId ?? '').data;
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <ReportScreen
+        name="equipment"
+        title={joinDetails(t('reports.names.equipment'), customer?.name)}
+        period={useReportPeriod()}
+        filter={{ customerId }}
+        actions={
+          <HeaderButton label={t('customers.choose')} icon="person-outline" onPress={() => setIsPicking(true)} />
+        }
+      />
+      {isPicking && (
+        <CustomerPickerSheet
+          onPick={({ id }) => router.setParams({ customerId: id })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
