@@ -1,0 +1,102 @@
+import type { ApiUser } from '../../../support/api-user';
+import { addCustomer, createRentalCompany, rentOut } from '../../../support/rentals';
+import type { AppPage } from '../../support/app-page';
+import { locateRecord, type Scene } from '../scene';
+
+const challanPath = locateRecord('challans?q=sahyadri', '/challans/:id');
+const contractPath = locateRecord('challans?isEnding=true', '/challans/:id');
+
+async function fillChallan(app: AppPage) {
+  await app.press('Choose assets');
+  await app.press(/^Select all \d+/);
+  await app.press('Done');
+}
+
+async function startBillingRun(user: ApiUser) {
+  for (const name of ['Nimbus Labs', 'Orbit Events', 'Sahyadri Tools'])
+    await rentOut(user, [name], { customerId: (await addCustomer(user, name)).id });
+  return `/billing-runs/${(await user.post('billing-runs', { periodEnd: '2026-06-30' })).id}`;
+}
+
+export const scenes: Scene[] = [
+  { name: 'rental-home', path: '/', mode: 'rental', hasDataStates: true },
+  { name: 'rental-asset-list', path: '/main', mode: 'rental', hasDataStates: true },
+  { name: 'rental-asset-filters', path: '/equipment', prepare: (app) => app.press('Filters') },
+  { name: 'rental-scanner', path: '/equipment', prepare: (app) => app.press('Scan barcode') },
+  { name: 'rental-asset-detail', path: locateRecord('assets?serial=PF3K14', '/equipment/:id') },
+  { name: 'rental-asset-in-repair', path: locateRecord('assets?status=repair', '/equipment/:id') },
+  { name: 'rental-asset-edit', path: locateRecord('assets?serial=PF3K14', '/equipment/:id/edit') },
+  { name: 'rental-asset-form', path: '/equipment/new' },
+  { name: 'rental-challan-list', path: '/challans', hasDataStates: true },
+  {
+    name: 'rental-challan-form',
+    path: locateRecord('customers?q=nimbus', '/challans/new?customerId=:id'),
+    prepare: fillChallan,
+  },
+  { name: 'rental-asset-picker', path: '/challans/new', prepare: (app) => app.press('Choose assets') },
+  {
+    name: 'rental-line-terms-sheet',
+    path: '/challans/new',
+    async prepare(app) {
+      await fillChallan(app);
+      await app.press(/^Rate and accessories/);
+    },
+  },
+  {
+    name: 'rental-asset-already-rented',
+    path: '/challans/new',
+    async prepare(app) {
+      await app.press('Choose assets');
+      await app.fillFields({ 'Search serial or model': 'thinkpad' });
+      await app.press(/PF3K14/, 'checkbox');
+    },
+  },
+  { name: 'rental-challan-detail', path: challanPath },
+  {
+    name: 'rental-challan-cancel-sheet',
+    path: challanPath,
+    async prepare(app) {
+      await app.press('More actions');
+      await app.press('Cancel challan');
+    },
+  },
+  { name: 'rental-challan-history', path: challanPath, prepare: (app) => app.press('History', 'tab') },
+  { name: 'rental-challan-facts', path: challanPath, prepare: (app) => app.press('Details', 'tab') },
+  {
+    name: 'rental-challan-edit-sheet',
+    path: challanPath,
+    async prepare(app) {
+      await app.press('More actions');
+      await app.press('Edit');
+    },
+  },
+  {
+    name: 'rental-replace-sheet',
+    path: challanPath,
+    async prepare(app) {
+      await app.press(/PF3K14/);
+      await app.press('Replace', 'radio');
+      await app.press('New asset');
+      await app.press(/PF3K23/);
+    },
+  },
+  {
+    name: 'rental-return',
+    path: locateRecord('challans?q=konkan', '/challans/:id/return'),
+    prepare: (app) => app.press(/7HXQ/, 'checkbox'),
+  },
+  { name: 'rental-contract', path: contractPath },
+  { name: 'rental-extend-sheet', path: contractPath, prepare: (app) => app.press('Extend') },
+  { name: 'rental-pending-billing', path: '/pending-billing', hasDataStates: true },
+  { name: 'rental-period-sheet', path: '/pending-billing', prepare: (app) => app.press(/^Up to/) },
+  { name: 'rental-export-sheet', path: '/pending-billing', prepare: (app) => app.press('Export') },
+  { name: 'rental-billing-selection', path: '/pending-billing', prepare: (app) => app.press('Select customers') },
+  { name: 'rental-run-sheet', path: '/pending-billing', prepare: (app) => app.press(/^Bill \d+ customers/) },
+  { name: 'rental-billing-run', path: startBillingRun, getUser: createRentalCompany },
+  { name: 'rental-equipment-report', path: '/equipment/report', hasDataStates: true },
+  {
+    name: 'rental-customer-tab',
+    path: locateRecord('customers?q=sahyadri', '/customers/:id'),
+    prepare: (app) => app.press('Rentals', 'tab'),
+  },
+];
