@@ -4,6 +4,7 @@ import datetime as dt
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from decimal import Decimal
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -96,10 +97,12 @@ def reconcile_lines(
     for line_id in from_dates.keys() & reopened_rows.keys():
         from_dates[line_id] = min(from_dates[line_id], *(row.first_day for row in reopened_rows[line_id]))
     billed_rows = load_billed_rows(context, from_dates)
+    # Assets that went out together at one rate have the same result, so they share one calculation.
+    reconcile_cached = cache(reconcile_line)
     pending_lines = []
     for line, (line_id, from_date) in zip(lines, from_dates.items(), strict=True):
         rows = billed_rows.get(line_id, [])
-        result = reconcile_line(build_tariff(line), [read_charge(row) for row in rows], from_date, period_end)
+        result = reconcile_cached(build_tariff(line), tuple(map(read_charge, rows)), from_date, period_end)
         pending_lines.append(PendingLine(line, rows, [row.id for row in reopened_rows.get(line_id, [])], result))
     return pending_lines
 
