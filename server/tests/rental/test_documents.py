@@ -46,6 +46,13 @@ def test_equipment_report_lists_one_customers_assets(admin, challan):
     assert row["cells"][:4] == ["ThinkPad E14", "PF3K92", "Sunita Deshpande", "DC/26-27/0002"]
 
 
+def test_equipment_report_keeps_the_order_of_the_challan(admin):
+    serials = [f"A{index}" for index in range(6)]
+    create_challan(admin, [create_asset(admin, serial=serial) for serial in serials])
+
+    assert [cells[1] for cells in admin.list_values("report-tables/equipment", "cells")] == serials
+
+
 def test_equipment_report_leaves_out_returns_before_its_period(admin, challan):
     apply_action(admin, challan, "return", "2026-06-05")
 

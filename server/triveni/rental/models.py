@@ -145,7 +145,7 @@ class ChallanLine(Base):
             ("asset_id", "="), (text("daterange(start_date, end_date)"), "&&"), name="ex_challan_lines_period"
         ),
         Index(None, "asset_id", "start_date"),
-        Index(None, "company_id", "start_date", "id"),
+        Index("ix_challan_lines_delivery_order", "company_id", "start_date", "challan_id", "line_index"),
         Index(None, "ended_by_id", postgresql_where=text("ended_by_id IS NOT NULL")),
         Index(None, "replaced_by_id", postgresql_where=text("replaced_by_id IS NOT NULL")),
         Index("ix_challan_lines_unsettled", "company_id", postgresql_where=text("unsettled_from IS NOT NULL")),

@@ -8,10 +8,9 @@ from sqlalchemy.orm import joinedload, selectinload
 from triveni.billing.schemas import Party
 from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
-from triveni.core.pagination import fetch_page
+from triveni.core.pagination import SortOrder, fetch_page
 from triveni.customers.service import get_customer
 from triveni.records.models import RecordType
-from triveni.rental.assets.queries import NEWEST_LINE_FIRST
 from triveni.rental.invoicing.queries import list_pending_billing
 from triveni.rental.invoicing.schemas import PendingBillingQuery, PendingCharge
 from triveni.rental.models import Asset, Basis, Challan, ChallanActionKind, ChallanLine, ChallanStatus
@@ -19,6 +18,7 @@ from triveni.rental.visibility import select_visible_lines
 from triveni.reports.schemas import ReportQuery, ReportRow, ReportTable
 from triveni.reports.tables import build_cells, build_column, build_figures, resolve_period
 
+DELIVERY_ORDER = SortOrder(ChallanLine.start_date, ChallanLine.challan_id, ChallanLine.line_index)
 END_TERMS = {
     ChallanActionKind.RETURN: "returned",
     ChallanActionKind.REPLACE: "replaced",
@@ -64,7 +64,7 @@ def build_equipment_report(context: CompanyContext, query: ReportQuery) -> Repor
     if customer:
         lines = lines.where(Challan.customer_id == customer.id)
     loaded_lines = lines.options(joinedload(ChallanLine.asset, innerjoin=True), selectinload(ChallanLine.challan))
-    page = fetch_page(context.session, loaded_lines, NEWEST_LINE_FIRST, query)
+    page = fetch_page(context.session, loaded_lines, DELIVERY_ORDER, query)
     return ReportTable(
         party=Party.model_validate(customer) if customer else None,
         figures=build_figures(sum_open_lines(context, lines)),
@@ -72,7 +72,7 @@ def build_equipment_report(context: CompanyContext, query: ReportQuery) -> Repor
             build_column("model", "text", "title"),
             build_column("serial", "text", "title"),
             build_column("customer", "text", "export_only" if customer else "detail"),
-            build_column("challan", "text"),
+            build_column("challan", "text", "detail" if customer else "export_only"),
             build_column("accessories", "text", "export_only"),
             build_column("delivered_on", "date"),
             build_column("returned_on", "date", "export_only"),

@@ -181,6 +181,11 @@ dl.aside {
   margin: 0 0 10px;
 }
 .tax-summary th,
+.dense th,
+.dense td {
+  padding: 5px 4px;
+  font-size: 10px;
+}
 .section-row td {
   background: #f1f5f9;
   color: #334155;
