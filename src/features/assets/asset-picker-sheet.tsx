@@ -8,7 +8,7 @@ import { useIsOnline } from '@/stores/connection';
 import { Button } from '@/ui/button';
 import { Input } from '@/ui/form/input';
 import { useSearch } from '@/ui/header/search-bar';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { DividedList, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheets/sheet';
@@ -59,14 +59,14 @@ export function AssetPickerScanner({ selection, onPick, onClose }: AssetPickerPr
 export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProps) {
   const { t } = useTranslation();
   const search = useSearch();
-  const [refusal, setRefusal] = useState<string>();
+  const [pressedId, setPressedId] = useState<string>();
   // The offline working set backs only the unfiltered list.
   const list = useAssetList({ q: search.query, status: useIsOnline() && !search.query ? ['available'] : undefined });
   const availableAssets = list.data?.filter((asset) => asset.status === 'available');
 
   function pickAsset(asset: AssetRead) {
     if (selection?.ids.includes(asset.id)) return selection.onRemove(asset.id);
-    setRefusal(describeRefusal(asset));
+    setPressedId(asset.id);
     if (asset.status !== 'available') return;
     onPick([asset]);
     if (!selection) onClose();
@@ -79,10 +79,16 @@ export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProp
       trailing: asset.status !== 'available' && <AssetStatusBadge status={asset.status} />,
       onPress: () => pickAsset(asset),
     };
-    return selection ? (
-      <CheckRow key={asset.id} {...row} isChecked={selection.ids.includes(asset.id)} />
-    ) : (
-      <ListRow key={asset.id} {...row} leading={<AssetTile category={asset.category} />} />
+    const refusal = asset.id === pressedId && describeRefusal(asset);
+    return (
+      <Column key={asset.id} gap={8}>
+        {selection ? (
+          <CheckRow {...row} isChecked={selection.ids.includes(asset.id)} />
+        ) : (
+          <ListRow {...row} leading={<AssetTile category={asset.category} />} />
+        )}
+        {refusal && <Notice tone="danger" text={refusal} />}
+      </Column>
     );
   }
 
@@ -114,7 +120,6 @@ export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProp
           <Button grow label={t('common.done')} onPress={onClose} />
         </Row>
       )}
-      {refusal && <Notice tone="danger" text={refusal} />}
       <InlineList
         list={search.query ? list : { ...list, data: availableAssets }}
         emptyState={

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { generateRentalInvoice, type PendingCustomer } from '@/api/generated';
 import { formatMoney } from '@/lib/money';
@@ -99,7 +99,7 @@ export function PendingCustomerCard({ customer, periodEnd, selection }: PendingC
   const { t } = useTranslation();
   const today = useToday();
   const { customerName, charges } = customer;
-  const rows = useMemo(() => listChargeRows(charges, today), [charges, today]);
+  const rows = listChargeRows(charges, today);
   const challanCount = new Set(charges.map((charge) => charge.challanId)).size;
   const onlyChallan = challanCount === 1 ? charges[0] : undefined;
   const warning = getContractWarning(customer.contractEnd, today);

@@ -59,7 +59,7 @@ function ActionCard({ challan, action }: { challan: ChallanRead; action: Challan
             needsConnection
             variant="tinted"
             icon="arrow-undo-outline"
-            label={t('trash.undo')}
+            label={t('challans.undo')}
             onPress={undoing.openSheet}
           />
         )}

@@ -47,7 +47,8 @@ export const scenes: Scene[] = [
     path: '/challans/new',
     async prepare(app) {
       await app.press('Choose assets');
-      await app.fillFields({ 'Search serial or model': 'thinkpad' });
+      await app.fillFields({ 'Search serial or model': 'PF3K1' });
+      await app.expectText('Repair');
       await app.press(/PF3K14/, 'checkbox');
     },
   },
