@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { PlatformServices } from '@/services/device-services';
 import { browserCamera } from './browser-camera';
+import { BrowserBarcodeScanner } from './browser-barcode-scanner';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFiles } from './browser-files';
 import { printInBrowser } from './browser-pdf';
@@ -19,6 +20,7 @@ export const browserServices: PlatformServices = {
   biometrics: { isAvailable: async () => true, authenticate: async (promptMessage) => confirm(promptMessage) },
   sharePdf: printInBrowser,
   shareText: async (text) => void prompt('Copy to share', text),
+  BarcodeScanner: BrowserBarcodeScanner,
   DatePicker: BrowserDatePicker,
   SheetTextInput: TextInput,
 };

@@ -29,6 +29,7 @@ from triveni.messaging.router import router as messaging_router
 from triveni.notifications.router import router as notifications_router
 from triveni.ocr.router import router as ocr_router
 from triveni.realtime.router import router as realtime_router
+from triveni.rental.router import router as rental_router
 from triveni.reports.router import router as reports_router
 from triveni.runtime.resources import Runtime
 from triveni.runtime.router import router as runtime_router
@@ -50,6 +51,7 @@ ROUTERS = [
     insurance_router,
     leads_router,
     ledger_router,
+    rental_router,
     reports_router,
     ocr_router,
     attachments_router,

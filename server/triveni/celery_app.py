@@ -15,6 +15,7 @@ from triveni.insurance import jobs as insurance_jobs
 from triveni.ledger import jobs as ledger_jobs
 from triveni.messaging import jobs as messaging_jobs
 from triveni.notifications import jobs as notifications_jobs
+from triveni.rental import jobs as rental_jobs
 from triveni.runtime.broker import RUN_JOB_TASK
 from triveni.runtime.job_runner import JobHandler, run_job, sweep_outbox
 from triveni.runtime.resources import Runtime
@@ -36,6 +37,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     **auth_jobs.JOB_HANDLERS,
     **messaging_jobs.JOB_HANDLERS,
     **notifications_jobs.JOB_HANDLERS,
+    **rental_jobs.JOB_HANDLERS,
     **team_jobs.JOB_HANDLERS,
 }
 

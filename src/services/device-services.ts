@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import type { CameraService } from './camera';
+import type { BarcodeScannerProps } from './barcode-scanner';
 import type { FileService } from './files';
 
 export interface TokenStorage {
@@ -48,6 +49,7 @@ export interface PlatformServices {
   /** Prints `html` to an A4 PDF and opens the system's share sheet. */
   sharePdf: (document: { baseName: string; html: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
   DatePicker: ComponentType<DatePickerProps>;
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }

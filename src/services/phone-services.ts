@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Share } from 'react-native';
 import type { PlatformServices } from './device-services';
+import { NativeBarcodeScanner } from './native-barcode-scanner';
 import { nativeBiometrics } from './native-biometrics';
 import { nativeCamera } from './native-camera';
 import { NativeDatePicker } from './native-date-picker';
@@ -15,6 +16,7 @@ export const phoneServices: PlatformServices = {
   biometrics: nativeBiometrics,
   sharePdf: shareNativePdf,
   shareText: async (message) => void (await Share.share({ message })),
+  BarcodeScanner: NativeBarcodeScanner,
   DatePicker: NativeDatePicker,
   // The library types its ref as gesture-handler's wrapper of the same native input.
   SheetTextInput: BottomSheetTextInput as PlatformServices['SheetTextInput'],

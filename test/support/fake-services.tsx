@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import type { DatePickerProps, DeviceServices } from '@/services/device-services';
 import { createFakeCamera } from './fake-camera';
+import { FakeBarcodeScanner } from './fake-barcode-scanner';
 import { createFakeFiles } from './fake-files';
 
 /** Confirms whatever is typed into it: `yyyy-MM-dd` or `HH:mm`. */
@@ -35,6 +36,7 @@ export function createFakeServices() {
     biometrics: { isAvailable: async () => true, authenticate: jest.fn(async () => true) },
     sharePdf: jest.fn(),
     shareText: jest.fn(),
+    BarcodeScanner: FakeBarcodeScanner,
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,
   } satisfies DeviceServices;

@@ -8,6 +8,7 @@ from dev.demo.expenses import load_expenses
 from dev.demo.insurance import load_insurance
 from dev.demo.leads import load_leads
 from dev.demo.messages import load_messages
+from dev.demo.rental import load_rental
 from dev.demo.settings import load_settings
 from dev.demo.team import create_demo_team, get_demo_email
 from dev.demo.trash import load_trash
@@ -25,6 +26,7 @@ LOADERS = [
     load_expenses,
     load_messages,
     load_insurance,
+    load_rental,
     load_trash,
 ]
 

@@ -148,15 +148,20 @@ def create_tables() -> None:
                 "converted",
                 "created",
                 "deleted",
+                "extended",
                 "issued",
                 "link_revoked",
                 "messaged",
                 "refunded",
                 "received",
                 "renewed",
+                "replaced",
                 "restored",
+                "returned",
                 "reversed",
+                "undone",
                 "updated",
+                "upgraded",
                 name="action",
                 native_enum=False,
                 length=40,
@@ -167,9 +172,11 @@ def create_tables() -> None:
             "record_type",
             sa.Enum(
                 "advance",
+                "asset",
                 "attachment",
                 "claim",
                 "commission",
+                "challan",
                 "company",
                 "credit_note",
                 "customer",
@@ -199,9 +206,11 @@ def create_tables() -> None:
             "parent_type",
             sa.Enum(
                 "advance",
+                "asset",
                 "attachment",
                 "claim",
                 "commission",
+                "challan",
                 "company",
                 "credit_note",
                 "customer",
@@ -248,6 +257,79 @@ def create_tables() -> None:
     )
     op.create_index(op.f("ix_activities_record_id"), "activities", ["record_id"], unique=False)
     op.create_table(
+        "assets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("serial", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("available", "rented", "repair", "retired", name="assetstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("monthly_rate", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("daily_rate", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("declared_value", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("hsn", sa.Text(), nullable=True),
+        sa.Column("sac", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("sort_model", sa.Text(), sa.Computed("lower(model)", persisted=True), nullable=False),
+        sa.Column("sort_serial", sa.Text(), sa.Computed("lower(serial)", persisted=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(serial || ' ' || translate(serial, ' -/._', '') || ' ' || model || ' ' || category)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("custom", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_assets_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_assets_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_assets_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_assets_company_id_deleted_at"),
+        "assets",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_assets_company_id_sort_model_sort_serial"),
+        "assets",
+        ["company_id", "sort_model", "sort_serial"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assets_company_id_status_sort_model_sort_serial"),
+        "assets",
+        ["company_id", "status", "sort_model", "sort_serial"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assets_search_text"),
+        "assets",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "uq_assets_serial",
+        "assets",
+        ["company_id", "sort_serial"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -255,9 +337,11 @@ def create_tables() -> None:
             "record_type",
             sa.Enum(
                 "advance",
+                "asset",
                 "attachment",
                 "claim",
                 "commission",
+                "challan",
                 "company",
                 "credit_note",
                 "customer",
@@ -300,6 +384,18 @@ def create_tables() -> None:
     )
     op.create_index(
         op.f("ix_attachments_record_id_created_at_id"), "attachments", ["record_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "billing_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("period_end", sa.Date(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_billing_runs_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_billing_runs_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billing_runs")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_billing_runs_id_company_id")),
     )
     op.create_table(
         "custom_fields",
@@ -646,9 +742,11 @@ def create_tables() -> None:
             "record_type",
             sa.Enum(
                 "advance",
+                "asset",
                 "attachment",
                 "claim",
                 "commission",
+                "challan",
                 "company",
                 "credit_note",
                 "customer",
@@ -906,9 +1004,11 @@ def create_tables() -> None:
             "source_type",
             sa.Enum(
                 "advance",
+                "asset",
                 "attachment",
                 "claim",
                 "commission",
+                "challan",
                 "company",
                 "credit_note",
                 "customer",
@@ -1382,6 +1482,34 @@ def create_tables() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
+        "billing_run_items",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("item_index", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_name", sa.Text(), nullable=False),
+        sa.Column("is_done", sa.Boolean(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_billing_run_items_customer_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_billing_run_items_invoice_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id", "company_id"],
+            ["billing_runs.id", "billing_runs.company_id"],
+            name=op.f("fk_billing_run_items_run_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("run_id", "item_index", name=op.f("pk_billing_run_items")),
+    )
+    op.create_table(
         "commissions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1553,9 +1681,11 @@ def create_tables() -> None:
             "record_type",
             sa.Enum(
                 "advance",
+                "asset",
                 "attachment",
                 "claim",
                 "commission",
+                "challan",
                 "company",
                 "credit_note",
                 "customer",
@@ -1886,6 +2016,249 @@ def create_tables() -> None:
     )
     op.create_index(op.f("ix_advance_allocations_advance_id"), "advance_allocations", ["advance_id"], unique=False)
     op.create_index(op.f("ix_advance_allocations_invoice_id"), "advance_allocations", ["invoice_id"], unique=False)
+    op.create_table(
+        "challans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "closed", "cancelled", name="challanstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "basis", sa.Enum("daily", "monthly", "contract", name="basis", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("contract_end", sa.Date(), nullable=True),
+        sa.Column("contract_amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("gst_pct", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("delivery_address", sa.Text(), nullable=True),
+        sa.Column("eway_bill_no", sa.Text(), nullable=True),
+        sa.Column("terms", sa.Text(), nullable=True),
+        sa.Column("deposit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(number || ' ' || translate(number, ' -/._', '') || ' ' || translate(coalesce(eway_bill_no, ''), ' -/._', ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(contract_end, contract_amount) = CASE basis WHEN 'contract' THEN 2 ELSE 0 END",
+            name=op.f("ck_challans_contract_has_terms"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_challans_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_challans_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_challans_customer_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["deposit_id", "company_id"],
+            ["advances.id", "advances.company_id"],
+            name=op.f("fk_challans_deposit_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challans")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_challans_company_id_number")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_challans_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_challans_company_id_date_number"), "challans", ["company_id", "date", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_challans_company_id_status_date_number"),
+        "challans",
+        ["company_id", "status", "date", "number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_challans_customer_id"), "challans", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_challans_search_text"),
+        "challans",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "challan_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("challan_id", sa.Uuid(), nullable=False),
+        sa.Column("action_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("return", "replace", "upgrade", "extend", name="challanactionkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("contract_end", sa.Date(), nullable=True),
+        sa.Column("contract_amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challan_id", "company_id"],
+            ["challans.id", "challans.company_id"],
+            name=op.f("fk_challan_actions_challan_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_challan_actions_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_challan_actions_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challan_actions")),
+        sa.UniqueConstraint("challan_id", "action_index", name=op.f("uq_challan_actions_challan_id_action_index")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_challan_actions_id_company_id")),
+    )
+    op.create_table(
+        "challan_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("challan_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("accessories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("missing_accessories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "basis", sa.Enum("daily", "monthly", "contract", name="basis", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("rate", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("contract_shares", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum("return", "replace", "upgrade", "extend", name="challanactionkind", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("ended_by_id", sa.Uuid(), nullable=True),
+        sa.Column("replaced_by_id", sa.Uuid(), nullable=True),
+        sa.Column("opening_billed_up_to", sa.Date(), nullable=True),
+        sa.Column("unsettled_from", sa.Date(), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("asset_id"), "="),
+            (sa.text("daterange(start_date, end_date)"), "&&"),
+            using="gist",
+            name="ex_challan_lines_period",
+        ),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_challan_lines_ends_after_start")),
+        sa.ForeignKeyConstraint(
+            ["asset_id", "company_id"],
+            ["assets.id", "assets.company_id"],
+            name=op.f("fk_challan_lines_asset_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["challan_id", "company_id"],
+            ["challans.id", "challans.company_id"],
+            name=op.f("fk_challan_lines_challan_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["ended_by_id", "company_id"],
+            ["challan_actions.id", "challan_actions.company_id"],
+            name=op.f("fk_challan_lines_ended_by_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["replaced_by_id", "company_id"],
+            ["challan_lines.id", "challan_lines.company_id"],
+            name=op.f("fk_challan_lines_replaced_by_id_company_id"),
+            ondelete="SET NULL (replaced_by_id)",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challan_lines")),
+        sa.UniqueConstraint("challan_id", "line_index", name=op.f("uq_challan_lines_challan_id_line_index")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_challan_lines_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_challan_lines_asset_id_start_date"), "challan_lines", ["asset_id", "start_date"], unique=False
+    )
+    op.create_index(
+        "ix_challan_lines_delivery_order",
+        "challan_lines",
+        ["company_id", "start_date", "challan_id", "line_index"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_challan_lines_ended_by_id"),
+        "challan_lines",
+        ["ended_by_id"],
+        unique=False,
+        postgresql_where=sa.text("ended_by_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_challan_lines_replaced_by_id"),
+        "challan_lines",
+        ["replaced_by_id"],
+        unique=False,
+        postgresql_where=sa.text("replaced_by_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_challan_lines_unsettled",
+        "challan_lines",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("unsettled_from IS NOT NULL"),
+    )
+    op.create_table(
+        "rental_charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("line_id", sa.Uuid(), nullable=False),
+        sa.Column("invoiced_line_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_line_index", sa.Integer(), nullable=False),
+        sa.Column("credit_note_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "basis", sa.Enum("daily", "monthly", "contract", name="basis", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("rate", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("rate_day_count", sa.Integer(), nullable=False),
+        sa.Column("cycle_first_day", sa.Date(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("rounding", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["credit_note_id", "company_id"],
+            ["credit_notes.id", "credit_notes.company_id"],
+            name=op.f("fk_rental_charges_credit_note_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "company_id"],
+            ["invoices.id", "invoices.company_id"],
+            name=op.f("fk_rental_charges_invoice_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["line_id", "company_id"],
+            ["challan_lines.id", "challan_lines.company_id"],
+            name=op.f("fk_rental_charges_line_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rental_charges")),
+    )
+    op.create_index(
+        op.f("ix_rental_charges_company_id_last_day"), "rental_charges", ["company_id", "last_day"], unique=False
+    )
+    op.create_index(
+        op.f("ix_rental_charges_credit_note_id"),
+        "rental_charges",
+        ["credit_note_id"],
+        unique=False,
+        postgresql_where=sa.text("credit_note_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_rental_charges_invoice_id"), "rental_charges", ["invoice_id"], unique=False)
+    op.create_index(op.f("ix_rental_charges_line_id_last_day"), "rental_charges", ["line_id", "last_day"], unique=False)
+    op.create_index(
+        "ix_rental_charges_rounding",
+        "rental_charges",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("rounding <> 0"),
+    )
 
 
 def create_ledger_triggers() -> None:

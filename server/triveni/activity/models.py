@@ -19,15 +19,20 @@ class Action(StrEnum):
     CONVERTED = auto()
     CREATED = auto()
     DELETED = auto()
+    EXTENDED = auto()
     ISSUED = auto()
     LINK_REVOKED = auto()
     MESSAGED = auto()
     REFUNDED = auto()
     RECEIVED = auto()
     RENEWED = auto()
+    REPLACED = auto()
     RESTORED = auto()
+    RETURNED = auto()
     REVERSED = auto()
+    UNDONE = auto()
     UPDATED = auto()
+    UPGRADED = auto()
 
 
 class Activity(Base):

@@ -20,6 +20,7 @@ class Permission(StrEnum):
     POLICY_WRITE = auto()
     RECORD_DELETE = auto()
     RECORD_DELETE_OWN = auto()
+    RENTAL_WRITE = auto()
     TEMPLATE_MANAGE = auto()
 
 
@@ -34,6 +35,7 @@ PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
         Permission.INVOICE_WRITE,
         Permission.PAYMENT_CREATE,
         Permission.RECORD_DELETE_OWN,
+        Permission.RENTAL_WRITE,
     },
     Role.ACCOUNTANT: {
         Permission.COMMISSION_MANAGE,

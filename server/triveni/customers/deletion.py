@@ -10,6 +10,7 @@ from triveni.customers.models import Customer
 from triveni.customers.service import describe_customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.insurance.models import Policy
+from triveni.rental.models import Challan, ChallanLine
 
 
 def mark_updated(context: CompanyContext, customer: Customer) -> None:
@@ -22,6 +23,9 @@ def prepare_deletion(context: CompanyContext, customer: Customer) -> None:
         ErrorCode.CUSTOMER_HAS_POLICIES: select(Policy.id).where(
             Policy.customer_id == customer.id, Policy.deleted_at.is_(None), Policy.end_date >= context.today
         ),
+        ErrorCode.CUSTOMER_HAS_RENTALS: select(ChallanLine.id)
+        .join(Challan)
+        .where(Challan.customer_id == customer.id, ChallanLine.unsettled_from.is_not(None)),
         ErrorCode.CUSTOMER_HAS_DUES: select(Invoice).where(
             Invoice.customer_id == customer.id, Invoice.kind == InvoiceKind.INVOICE, Invoice.status.in_(UNPAID_STATUSES)
         ),

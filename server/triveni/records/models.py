@@ -5,9 +5,11 @@ class RecordType(StrEnum):
     """The kinds of record that activity entries, files, notifications and ledger entries can refer to."""
 
     ADVANCE = auto()
+    ASSET = auto()
     ATTACHMENT = auto()
     CLAIM = auto()
     COMMISSION = auto()
+    CHALLAN = auto()
     COMPANY = auto()
     CREDIT_NOTE = auto()
     CUSTOMER = auto()

@@ -23,6 +23,7 @@ from triveni.insurance.visibility import select_visible_claims, select_visible_p
 from triveni.leads.visibility import select_visible_leads
 from triveni.ledger.visibility import select_visible_journals
 from triveni.records.models import RecordType
+from triveni.rental.visibility import select_visible_assets, select_visible_challans
 
 VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]] = {
     RecordType.CUSTOMER: select_visible_customers,
@@ -36,6 +37,8 @@ VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]]
     RecordType.QUOTE: select_visible_quotes,
     RecordType.POLICY: select_visible_policies,
     RecordType.CLAIM: select_visible_claims,
+    RecordType.ASSET: select_visible_assets,
+    RecordType.CHALLAN: select_visible_challans,
 }
 
 
@@ -47,6 +50,8 @@ WRITE_PERMISSIONS = {
     RecordType.QUOTE: Permission.INVOICE_WRITE,
     RecordType.POLICY: Permission.POLICY_WRITE,
     RecordType.CLAIM: Permission.POLICY_WRITE,
+    RecordType.ASSET: Permission.RENTAL_WRITE,
+    RecordType.CHALLAN: Permission.RENTAL_WRITE,
 }
 
 

@@ -12,11 +12,13 @@ from triveni.insurance.policies import POLICY_DELETION
 from triveni.insurance.premiums.service import PREMIUM_PAYMENT_DELETION
 from triveni.leads.service import LEAD_DELETION
 from triveni.messaging.templates import TEMPLATE_DELETION
+from triveni.rental.assets.service import ASSET_DELETION
 
 
 class Collection(StrEnum):
     """The URL segments of the records that can be deleted."""
 
+    ASSETS = "assets"
     ATTACHMENTS = "attachments"
     CUSTOM_FIELDS = "custom-fields"
     CUSTOMERS = "customers"
@@ -33,6 +35,7 @@ class Collection(StrEnum):
 DELETION_POLICIES: dict[Collection, DeletionPolicy[Any]] = {
     Collection.ATTACHMENTS: ATTACHMENT_DELETION,
     Collection.CUSTOM_FIELDS: CUSTOM_FIELD_DELETION,
+    Collection.ASSETS: ASSET_DELETION,
     Collection.EXPENSES: EXPENSE_DELETION,
     Collection.INVOICES: DRAFT_DELETION,
     Collection.TEMPLATES: TEMPLATE_DELETION,

@@ -12,11 +12,18 @@ from triveni.expenses.mutations import ExpenseMutation
 from triveni.insurance.mutations import InsuranceMutation
 from triveni.leads.mutations import LeadMutation
 from triveni.messaging.mutations import MessagingMutation
+from triveni.rental.mutations import RentalMutation
 
 MAX_MUTATION_COUNT = 200
 
 Mutation = Annotated[
-    BillingMutation | CustomerMutation | ExpenseMutation | InsuranceMutation | LeadMutation | MessagingMutation,
+    BillingMutation
+    | CustomerMutation
+    | ExpenseMutation
+    | InsuranceMutation
+    | LeadMutation
+    | MessagingMutation
+    | RentalMutation,
     Field(discriminator="type"),
 ]
 

@@ -7,7 +7,7 @@ import { findCachedMemberName } from '../team/queries';
 
 /** The catalog sections that name the values of enum fields. The first that has a value is used. */
 const VALUE_CATALOGS: Record<string, string[]> = {
-  category: ['expenses.categories'],
+  category: ['expenses.categories', 'assets.categories'],
   channel: ['common.channels'],
   consentChannels: ['common.channels'],
   mode: ['billing.modes'],
@@ -18,7 +18,7 @@ const VALUE_CATALOGS: Record<string, string[]> = {
   stage: ['leads.stages'],
   stateCode: ['states'],
   premiumFrequency: ['insurance.frequencies'],
-  status: ['claims.statuses'],
+  status: ['claims.statuses', 'assets.statuses'],
   type: ['insurance.types'],
 };
 

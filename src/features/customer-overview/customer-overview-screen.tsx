@@ -21,6 +21,7 @@ import { FallbackScreen } from '@/ui/screens/screen';
 import { UnderlineTabs } from '@/ui/underline-tabs';
 import { ActivityTimeline } from '../activity/activity-timeline';
 import { useCustomerBillingActions } from '../billing/contact-billing';
+import { CustomerRentalsTab } from '../challans/customer-rentals-tab';
 import { listContactActions } from '../customers/contact';
 import { useCustomer } from '../customers/queries';
 import { CustomerPolicies, usePolicyFigures } from '../insurance/customer-policies';
@@ -90,6 +91,11 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
       value: 'policies',
       label: appendCount(t('insurance.policies'), overview?.policies.count),
       content: <CustomerPolicies customerId={id} />,
+    },
+    useCompany().modes.includes('rental') && {
+      value: 'rentals',
+      label: t('challans.rentals'),
+      content: <CustomerRentalsTab customerId={id} />,
     },
     {
       value: 'invoices',

@@ -16,6 +16,7 @@ import { CompanySwitcherSheet } from '../companies/company-switcher-sheet';
 import { listModeOptions } from '../companies/modes';
 import { useCanAddPolicies } from '../insurance/queries';
 import { NotificationsButton } from '../notifications/notifications-button';
+import { useRentalAddActions } from '../rental-billing/use-rental-add-actions';
 
 function getDayPeriod(timeZone: string): 'morning' | 'afternoon' | 'evening' {
   const hour = toZonedTime(new Date(), timeZone).getHours();
@@ -25,6 +26,7 @@ function getDayPeriod(timeZone: string): 'morning' | 'afternoon' | 'evening' {
 
 function QuickAddSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
+  const rentalActions = useRentalAddActions();
   return (
     <ActionSheet
       title={t('home.addNew')}
@@ -54,6 +56,7 @@ function QuickAddSheet({ onClose }: { onClose: () => void }) {
           tone: 'rental',
           onPress: () => router.push('/customers/new'),
         },
+        ...rentalActions,
         usePermission('invoice_write') && {
           label: t('records.types.invoice'),
           icon: 'receipt',

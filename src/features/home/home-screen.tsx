@@ -7,6 +7,7 @@ import { ListSkeleton } from '@/ui/states/skeleton';
 import { FigureCardSkeleton } from '../dashboard/figure-card';
 import { useDashboard } from '../dashboard/queries';
 import { InsuranceCards } from '../insurance/home-cards';
+import { RentalHomeCards } from '../rental-billing/rental-home-cards';
 import { CustomersCard, DuesCard, ExpensesCard, OpenLeadsCard } from './figure-cards';
 import { HomeHeader } from './home-header';
 import { PipelineCard } from './pipeline-card';
@@ -31,6 +32,7 @@ function HomeCards({ dashboard }: { dashboard: Dashboard }) {
     <>
       <Row wrap align="stretch">
         {mode === 'insurance' && dashboard.insurance && <InsuranceCards summary={dashboard.insurance} />}
+        {mode === 'rental' && <RentalHomeCards />}
         {canAccessLeads && <OpenLeadsCard dashboard={dashboard} />}
         <DuesCard dashboard={dashboard} />
         <CustomersCard dashboard={dashboard} />

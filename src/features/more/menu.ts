@@ -34,6 +34,17 @@ const MENU_SECTIONS: MenuSection[] = [
     ],
   },
   {
+    titleKey: 'companies.modes.rental',
+    tone: 'rental',
+    mode: 'rental',
+    entries: [
+      { labelKey: 'assets.title', icon: 'laptop', path: '/equipment' },
+      { labelKey: 'challans.title', icon: 'document-text', path: '/challans' },
+      { labelKey: 'rentalBilling.title', icon: 'receipt', path: '/pending-billing' },
+      { labelKey: 'reports.names.equipment', icon: 'list', path: '/equipment/report' },
+    ],
+  },
+  {
     titleKey: 'more.money',
     tone: 'success',
     entries: [

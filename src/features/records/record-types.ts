@@ -20,6 +20,9 @@ export const RECORD_TYPES: Record<RecordType, RecordTypeInfo> = {
   credit_note: { icon: 'return-down-back', tone: 'warning', basePath: '/credit-notes' },
   journal: { icon: 'create', tone: 'info', basePath: '/journals' },
   quote: { icon: 'document-text', tone: 'info', basePath: '/invoices' },
+  // Metro serves its own files under /assets.
+  asset: { icon: 'laptop', tone: 'rental', basePath: '/equipment' },
+  challan: { icon: 'document-text', tone: 'rental', basePath: '/challans' },
   attachment: { icon: 'attach', tone: 'info' },
   company: { icon: 'business', tone: 'info' },
   custom_field: { icon: 'options', tone: 'insurance' },

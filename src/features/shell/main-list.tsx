@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMode, usePermission } from '@/stores/membership';
 import type { Tab } from '@/ui/tab-bar';
+import { AssetListScreen } from '../assets/asset-list-screen';
 import { InvoiceListScreen } from '../billing/invoice-list-screen';
 import { PolicyListScreen } from '../insurance/policy-list-screen';
 import { LeadListScreen } from '../leads/lead-list-screen';
@@ -22,7 +23,9 @@ export function useMainList(): MainList {
       activeIcon: 'shield-checkmark',
       ListComponent: PolicyListScreen,
     };
-  if (canAccessLeads && mode !== 'rental')
+  if (mode === 'rental')
+    return { label: t('assets.title'), icon: 'laptop-outline', activeIcon: 'laptop', ListComponent: AssetListScreen };
+  if (canAccessLeads)
     return { label: t('leads.title'), icon: 'funnel-outline', activeIcon: 'funnel', ListComponent: LeadListScreen };
   return {
     label: t('billing.invoices'),

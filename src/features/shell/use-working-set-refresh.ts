@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 import { reloadAccount } from '@/api/session';
 import { useIsOnline } from '@/stores/connection';
 import { useMember, type Member } from '@/stores/membership';
+import { prefetchAssets } from '../assets/queries';
 import { prefetchUnpaidInvoices } from '../billing/queries';
+import { prefetchOpenChallans } from '../challans/queries';
 import { prefetchCustomFields } from '../custom-fields/queries';
 import { prefetchCustomerDirectory } from '../customers/directory';
 import { prefetchMonthExpenses } from '../expenses/queries';
@@ -21,6 +23,8 @@ const PREFETCH_FUNCTIONS: ((member: Member) => Promise<void>)[] = [
   prefetchMembers,
   prefetchMessaging,
   prefetchMonthExpenses,
+  prefetchAssets,
+  prefetchOpenChallans,
   prefetchOpenLeads,
   prefetchPolicies,
   prefetchUnpaidInvoices,

@@ -1,8 +1,10 @@
 export { default as activity } from './activity.json';
+export { default as assets } from './assets.json';
 export { default as attachments } from './attachments.json';
 export { default as auth } from './auth.json';
 export { default as billing } from './billing.json';
 export { default as books } from './books.json';
+export { default as challans } from './challans.json';
 export { default as claims } from './claims.json';
 export { default as commissions } from './commissions.json';
 export { default as common } from './common.json';
@@ -21,6 +23,7 @@ export { default as more } from './more.json';
 export { default as notifications } from './notifications.json';
 export { default as records } from './records.json';
 export { default as renewals } from './renewals.json';
+export { default as rentalBilling } from './rental-billing.json';
 export { default as reports } from './reports.json';
 export { default as scan } from './scan.json';
 export { default as settings } from './settings.json';
