@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { client } from '@/api/generated/client.gen';
 import { AppProviders } from '@/features/shell/app-providers';
 import { usePreferences } from '@/stores/preferences';
 import type { ApiUser } from './api-user';
@@ -12,6 +13,12 @@ import { createFakeServices } from './fake-services';
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
+
+const postSpy = jest.spyOn(client, 'post');
+const patchSpy = jest.spyOn(client, 'patch');
+
+// A save that is answered after its test has ended would navigate in the next test's app.
+afterEach(() => Promise.allSettled([...postSpy.mock.results, ...patchSpy.mock.results].map(({ value }) => value)));
 
 interface LaunchOptions {
   /** Starts with this user's session stored on the phone. */

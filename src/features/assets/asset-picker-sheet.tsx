@@ -16,9 +16,12 @@ import { EmptyState, NoResults } from '@/ui/states/empty-state';
 import { InlineList } from '@/ui/states/inline-list';
 import { AssetStatusBadge, AssetTile } from './asset-card';
 import { CheckRow } from './check-row';
-import { useAssetList } from './queries';
+import { useAssetList, type AssetQuery } from './queries';
 import { AssetScannerSheet, type ScanFeedback } from './scanner-sheet';
 import { formatAssetName } from './serials';
+
+// "Select all" takes the loaded assets, so one page holds a large challan.
+const PAGE_SIZE = 100;
 
 interface AssetPickerProps {
   /** Given when several assets can be picked. Without it, the sheet closes after one pick. */
@@ -61,7 +64,8 @@ export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProp
   const search = useSearch();
   const [pressedId, setPressedId] = useState<string>();
   // The offline working set backs only the unfiltered list.
-  const list = useAssetList({ q: search.query, status: useIsOnline() && !search.query ? ['available'] : undefined });
+  const onlineFilters: AssetQuery = { status: search.query ? undefined : ['available'], limit: PAGE_SIZE };
+  const list = useAssetList({ q: search.query, ...(useIsOnline() && onlineFilters) });
   const availableAssets = list.data?.filter((asset) => asset.status === 'available');
 
   function pickAsset(asset: AssetRead) {
@@ -113,7 +117,7 @@ export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProp
           <Button
             grow
             variant="outline"
-            label={t('assets.selectAll', { total: availableAssets?.length ?? '' })}
+            label={t('assets.selectAll', { total: availableAssets?.length || '' })}
             isDisabled={!availableAssets?.length}
             onPress={() => onPick(availableAssets ?? [])}
           />

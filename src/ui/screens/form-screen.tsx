@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscardGuard } from '../form/discard-guard';
 import { ScrollToViewContext } from '../form/field';
 import { FocusOrderProvider } from '../form/focus-order';
+import { SubmissionGuard } from '../form/submission-guard';
 import { FormError, SubmitButton, type SubmitProps } from '../form/submit-button';
 import { Header, type HeaderProps } from '../header/header';
 import { Column, Row } from '../layout';
@@ -73,6 +74,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         </Footer>
       </KeyboardStickyView>
       <DiscardGuard control={control} />
+      <SubmissionGuard control={control} />
     </Screen>
   );
 }
