@@ -6,7 +6,9 @@ import {
   expectText,
   fillFields,
   launchApp,
+  openPath,
   pressControl,
+  pressHardwareBack,
   restartApp,
   setSwitch,
   waitUntilStored,
@@ -41,6 +43,18 @@ test('lowering the next invoice number is refused beside the field', async () =>
 
   await fillFields({ 'Next number': '1' });
   await pressControl('Save');
+
+  await expectText('The next number can only go up.');
+});
+
+test('the back button does not leave a form that is being saved', async () => {
+  await user.issueInvoice();
+  await launchApp({ user });
+  openPath('/settings/invoicing');
+  await fillFields({ 'Next number': '1' });
+
+  await pressControl('Save');
+  pressHardwareBack();
 
   await expectText('The next number can only go up.');
 });

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 import { client } from '@/api/generated/client.gen';
 import { AppProviders } from '@/features/shell/app-providers';
 import { usePreferences } from '@/stores/preferences';
@@ -55,6 +56,10 @@ export async function restartApp(services: ReturnType<typeof createFakeServices>
 
 export function openPath(path: string) {
   act(() => router.push(path));
+}
+
+export function pressHardwareBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export function setAirplaneMode(isOn: boolean) {

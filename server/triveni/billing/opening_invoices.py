@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, Uuid, any_, literal, or_, select
+from sqlalchemy import Text, any_, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from triveni.activity.models import Action
@@ -18,6 +18,7 @@ from triveni.billing.queries import select_invoices_with_lines
 from triveni.billing.schemas import InvoiceLineWrite, OpeningInvoiceCreate, Party
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.bulk_sql import match_ids
 from triveni.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
 from triveni.core.money import ZERO
 from triveni.core.records import CreateResult, find_replay
@@ -48,7 +49,7 @@ def check_unused_numbers(context: CompanyContext, numbers: Sequence[str]) -> Non
 
 
 def retain_customers(context: CompanyContext, customer_ids: set[UUID]) -> dict[UUID, Customer]:
-    statement = select_visible_customers(context).where(Customer.id == any_(literal(list(customer_ids), ARRAY(Uuid))))
+    statement = select_visible_customers(context).where(match_ids(Customer.id, customer_ids))
     customers = {
         customer.id: customer for customer in context.session.scalars(statement.with_for_update(of=Customer, read=True))
     }

@@ -2,20 +2,17 @@ import re
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     CompoundSelect,
     Index,
     SQLColumnExpression,
-    Uuid,
     and_,
-    any_,
-    literal,
     or_,
     select,
 )
 from sqlalchemy.orm import Session
 
+from triveni.core.bulk_sql import match_ids
 from triveni.core.records import has_row
 
 PHONE_FRAGMENT_PATTERN = re.compile(r"[0-9+()\s-]+")
@@ -69,5 +66,5 @@ def match_search_results(
     matches = matching_ids.subquery()
     first_ids = session.scalars(select(matches.c.id).limit(MAX_RARE_MATCH_COUNT + 1)).all()
     if len(first_ids) <= MAX_RARE_MATCH_COUNT:
-        return id_column == any_(literal(first_ids, ARRAY(Uuid)))
+        return match_ids(id_column, first_ids)
     return has_row(select(matches.c.id).where(matches.c.id == id_column))

@@ -1,9 +1,9 @@
 """Search conditions that ignore the case, spacing and separators of serials and numbers."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, union
+from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, union_all
 
 from triveni.companies.context import CompanyContext
-from triveni.core.text_search import match_search_text, match_substring
+from triveni.core.text_search import match_search_results, match_search_text, match_substring
 from triveni.customers.models import Customer
 from triveni.rental.models import SEPARATORS, Asset, Challan, ChallanLine
 
@@ -22,10 +22,12 @@ def match_asset_search(search_text: str) -> ColumnElement[bool]:
 def match_challan_search(context: CompanyContext, search_text: str) -> ColumnElement[bool]:
     """Match by number, e-way bill, customer or asset. A union, unlike OR, lets each branch use its own index."""
     challan_ids = select(Challan.id).where(Challan.company_id == context.company.id).correlate(None)
-    return Challan.id.in_(
-        union(
+    return match_search_results(
+        context.session,
+        Challan.id,
+        union_all(
             challan_ids.where(match_identifier_search(Challan.search_text, search_text)),
             challan_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
             challan_ids.join(Challan.lines).join(ChallanLine.asset).where(match_asset_search(search_text)),
-        )
+        ),
     )

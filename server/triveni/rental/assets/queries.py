@@ -8,13 +8,13 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Bundle
 
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_sql import match_ids
 from triveni.core.money import ZERO
 from triveni.core.pagination import Page, PageQuery, RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import match_custom_filters
 from triveni.rental.assets.schemas import AssetCounts, AssetQuery, AssetRead, CurrentRental
-from triveni.rental.bulk_sql import match_ids
 from triveni.rental.models import IS_BILLED, Asset, AssetStatus, Challan, ChallanLine, ChallanStatus, RentalCharge
 from triveni.rental.search import match_asset_search
 from triveni.rental.visibility import select_visible_assets, select_visible_lines

@@ -10,13 +10,13 @@ from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.bulk_sql import ONE_BATCH
 from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode
 from triveni.core.records import CreateResult, apply_changes, find_replay, get_record, lock_record
 from triveni.custom_fields.models import CustomEntity, CustomField
 from triveni.custom_fields.values import check_optional, load_fields_by_id, merge_values, update_custom_values
 from triveni.records.models import RecordType
 from triveni.rental.assets.schemas import AssetBatchCreate, AssetCreate, AssetUpdate
-from triveni.rental.bulk_sql import ONE_BATCH
 from triveni.rental.models import Asset, AssetStatus
 from triveni.rental.visibility import select_visible_assets
 

@@ -8,9 +8,9 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_sql import match_ids
 from triveni.core.errors import ErrorCode, FieldErrorCode, NotFoundError
 from triveni.rental.assets.service import build_serial_conflict
-from triveni.rental.bulk_sql import match_ids
 from triveni.rental.models import Asset, AssetStatus, ChallanLine
 from triveni.rental.visibility import select_visible_assets
 

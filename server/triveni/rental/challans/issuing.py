@@ -17,12 +17,12 @@ from triveni.billing.models import AdvanceKind
 from triveni.billing.numbering import allocate_numbers, get_financial_year
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.bulk_sql import ONE_BATCH, match_ids
 from triveni.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
 from triveni.core.records import CreateResult, apply_changes, find_replay
 from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.records.models import RecordType
-from triveni.rental.bulk_sql import ONE_BATCH, match_ids
 from triveni.rental.challans.availability import AssetClaim, claim_assets
 from triveni.rental.challans.queries import load_challan, lock_challan, select_challans_with_lines
 from triveni.rental.challans.schemas import ChallanCreate, ChallanLineCreate, ChallanUpdate, RentalCreate

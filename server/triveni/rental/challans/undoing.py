@@ -8,11 +8,11 @@ from sqlalchemy import ColumnElement, and_, or_, select
 from triveni.activity.models import Action
 from triveni.activity.service import log_activity
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_sql import match_ids
 from triveni.core.errors import ConflictError, ErrorCode
 from triveni.core.money import ZERO
 from triveni.core.records import get_record
 from triveni.customers.service import retain_customer
-from triveni.rental.bulk_sql import match_ids
 from triveni.rental.challans.availability import AssetClaim, claim_assets, set_asset_status
 from triveni.rental.challans.issuing import describe_challan
 from triveni.rental.challans.queries import load_challan, lock_challan

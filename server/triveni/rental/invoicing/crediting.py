@@ -14,9 +14,9 @@ from triveni.billing.credit_notes.schemas import CreditNoteCreate, CreditNoteLin
 from triveni.billing.credit_notes.service import issue_credit_note
 from triveni.billing.queries import lock_invoice
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_sql import match_ids
 from triveni.core.formatting import format_date
 from triveni.core.money import ZERO
-from triveni.rental.bulk_sql import match_ids
 from triveni.rental.invoicing.charges import split_stored_charge
 from triveni.rental.invoicing.pending import PendingLine
 from triveni.rental.models import RentalCharge

@@ -15,12 +15,12 @@ from triveni.billing.queries import get_invoice, select_invoices_with_lines
 from triveni.billing.schemas import MAX_LINE_COUNT, InvoiceCreate
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.bulk_sql import match_ids
 from triveni.core.errors import ConflictError, ErrorCode
 from triveni.core.money import ZERO
 from triveni.core.records import find_replay
 from triveni.customers.service import get_customer
 from triveni.ledger.models import Account
-from triveni.rental.bulk_sql import match_ids
 from triveni.rental.challans.queries import lock_customer_rentals
 from triveni.rental.invoicing.crediting import issue_credits
 from triveni.rental.invoicing.invoice_lines import ChargeGroup, describe_challans, group_charges

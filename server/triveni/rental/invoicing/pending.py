@@ -12,9 +12,9 @@ from sqlalchemy import ColumnElement, or_, select, union_all, update
 
 from triveni.billing.models import CreditNote, Invoice, InvoiceStatus
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_sql import match_ids
 from triveni.core.money import ZERO
 from triveni.customers.models import Customer
-from triveni.rental.bulk_sql import match_ids
 from triveni.rental.invoicing.charges import load_billed_rows
 from triveni.rental.models import Asset, Challan, ChallanLine, RentalCharge
 from triveni.rental.rules.reconciliation import Reconciliation, reconcile_line

@@ -7,12 +7,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_sql import match_ids
 from triveni.core.money import ZERO
 from triveni.core.pagination import SortOrder, count_rows, fetch_page
 from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.rental.assets.queries import count_assets
-from triveni.rental.bulk_sql import match_ids
 from triveni.rental.challans.queries import match_ending_contract
 from triveni.rental.invoicing.pending import PendingLine, group_by_customer, reconcile_lines, sum_pending_lines
 from triveni.rental.invoicing.schemas import (

@@ -8,13 +8,13 @@ from sqlalchemy.orm import selectinload
 from triveni.companies.context import CompanyContext, build_member_context
 from triveni.companies.memberships import find_membership
 from triveni.companies.permissions import Permission
+from triveni.core.bulk_sql import match_ids
 from triveni.core.context import Context
 from triveni.core.errors import ApiError, ConflictError, ErrorCode, ForbiddenError
 from triveni.core.outbox import enqueue_job
 from triveni.core.records import CreateResult, find_replay, get_record
 from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
-from triveni.rental.bulk_sql import match_ids
 from triveni.rental.invoicing.generation import BillingResult, bill_customer
 from triveni.rental.invoicing.pending import group_by_customer, reconcile_lines
 from triveni.rental.invoicing.schemas import BillingRunCreate, RentalInvoiceCreate
