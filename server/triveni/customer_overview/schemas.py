@@ -11,4 +11,6 @@ class CustomerOverview(Schema):
     paid_amount: Decimal
     invoice_count: int
     lead_count: int
+    open_ticket_count: int
+    open_task_count: int
     policies: CustomerPolicySummary

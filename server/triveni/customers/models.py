@@ -11,7 +11,8 @@ from triveni.core.database import Base, build_trash_index
 from triveni.core.text_search import build_search_index
 from triveni.custom_fields.models import CustomizableRecord
 
-CONTACT_SEARCH_SQL = "name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')"
+# The name is repeated without spaces, so that `rohanmehta` finds Rohan Mehta.
+CONTACT_SEARCH_SQL = "name || ' ' || replace(name, ' ', '') || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')"
 
 
 class Contact(CustomizableRecord):
@@ -69,6 +70,8 @@ class Customer(Contact):
         *build_contact_constraints(),
         Index(None, "company_id", "updated_at", "id"),
         Index(None, "company_id", "created_by_id"),
+        Index(None, "company_id", "birthday_key", postgresql_where=text("birthday_key IS NOT NULL")),
+        Index(None, "tags", postgresql_using="gin"),
     )
 
     gstin: Mapped[str | None]
@@ -76,6 +79,10 @@ class Customer(Contact):
     address: Mapped[str | None]
     city: Mapped[str | None]
     dob: Mapped[dt.date | None]
+    # 321 for 21 March.
+    birthday_key: Mapped[int | None] = mapped_column(
+        Computed("(date_part('month', dob) * 100 + date_part('day', dob))::integer", persisted=True), deferred=True
+    )
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text))
     search_text: Mapped[str] = mapped_column(
         Computed(f"lower({CONTACT_SEARCH_SQL} || ' ' || coalesce(gstin, ''))", persisted=True), deferred=True

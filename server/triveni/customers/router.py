@@ -9,6 +9,7 @@ from triveni.customers.schemas import (
     CustomerCreate,
     CustomerQuery,
     CustomerRead,
+    CustomerTags,
     CustomerUpdate,
     DirectoryPage,
     DirectoryQuery,
@@ -33,6 +34,11 @@ def create_customer(context: CompanyContextDep, payload: CustomerCreate, respons
 def read_customer_directory(context: CompanyContextDep, query: Annotated[DirectoryQuery, Query()]) -> DirectoryPage:
     """Customers changed at or after `since`, without null fields. Pass the first page's `nextSince` next time."""
     return directory.read_directory(context, query)
+
+
+@router.get("/tags")
+def list_customer_tags(context: CompanyContextDep) -> CustomerTags:
+    return CustomerTags(items=service.list_tags(context))
 
 
 @router.get("/{id}")

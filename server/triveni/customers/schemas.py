@@ -77,8 +77,13 @@ class CustomerSort(StrEnum):
 class CustomerQuery(SearchQuery):
     phone: OptionalPhone = None
     has_gstin: bool | None = None
+    tag: Label | None = None
     custom: CustomFilters = Field(default_factory=list)
     sort: CustomerSort = CustomerSort.NAME
+
+
+class CustomerTags(Schema):
+    items: list[str]
 
 
 class DirectoryQuery(PageQuery):

@@ -1,4 +1,7 @@
+from collections.abc import Sequence
 from uuid import UUID
+
+from sqlalchemy import func, select
 
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
@@ -15,6 +18,7 @@ from triveni.customers.schemas import CustomerCreate, CustomerFields, CustomerQu
 from triveni.customers.visibility import select_visible_customers
 from triveni.records.models import RecordType
 
+MAX_LISTED_TAG_COUNT = 50
 SORT_ORDERS = {
     CustomerSort.NAME: SortOrder(Customer.sort_name, Customer.id),
     CustomerSort.NEWEST: SortOrder(Customer.created_at, Customer.id, descending=True),
@@ -37,9 +41,19 @@ def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[Cus
         customers = customers.where(match_search_text(Customer.search_text, query.q))
     if query.phone:
         customers = customers.where(Customer.phone == query.phone)
+    if query.tag:
+        customers = customers.where(Customer.tags.contains([query.tag]))
     if query.has_gstin is not None:
         customers = customers.where(Customer.gstin.is_not(None) if query.has_gstin else Customer.gstin.is_(None))
     return fetch_page(context.session, customers, SORT_ORDERS[query.sort], query)
+
+
+def list_tags(context: CompanyContext) -> Sequence[str]:
+    """Return the tags of the visible customers, most used first."""
+    tag = select_visible_customers(context).with_only_columns(func.unnest(Customer.tags).label("tag")).subquery().c.tag
+    return context.session.scalars(
+        select(tag).group_by(tag).order_by(func.count().desc(), tag).limit(MAX_LISTED_TAG_COUNT)
+    ).all()
 
 
 def get_customer(context: CompanyContext, customer_id: UUID) -> Customer:

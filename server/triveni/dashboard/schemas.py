@@ -4,6 +4,7 @@ from triveni.billing.schemas import Dues
 from triveni.core.schemas import Schema
 from triveni.insurance.schemas import InsuranceSummary
 from triveni.leads.schemas import Pipeline
+from triveni.tickets.schemas import TicketSummary
 
 
 class Dashboard(Schema):
@@ -16,4 +17,5 @@ class Dashboard(Schema):
     received_this_month: Decimal
     spent_this_month: Decimal
     has_expenses: bool
+    tickets: TicketSummary
     insurance: InsuranceSummary | None

@@ -13,6 +13,7 @@ from triveni.expenses.schemas import ExpenseFilter
 from triveni.expenses.visibility import select_visible_expenses
 from triveni.insurance.summaries import summarize_insurance
 from triveni.leads.queries import summarize_pipeline
+from triveni.tickets.queries import summarize_tickets
 
 
 def build_dashboard(context: CompanyContext) -> Dashboard:
@@ -34,5 +35,6 @@ def build_dashboard(context: CompanyContext) -> Dashboard:
         received_this_month=sum_payments(context, month_start, month_end),
         spent_this_month=sum_expenses(context, ExpenseFilter(start_date=month_start, end_date=month_end)).amount,
         has_expenses=has_expenses,
+        tickets=summarize_tickets(context),
         insurance=summarize_insurance(context) if Mode.INSURANCE in context.company.modes else None,
     )

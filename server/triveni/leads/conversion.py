@@ -24,6 +24,7 @@ def convert_lead(context: CompanyContext, lead_id: UUID, payload: LeadConversion
         customer = find_oldest_customer(context, lead.phone) or create_customer_from_contact(context, lead)
     lead.customer_id = customer.id
     lead.stage = LeadStage.WON
+    lead.lost_reason = None
     log_activity(context, Action.CONVERTED, describe_lead(lead))
     return lead
 

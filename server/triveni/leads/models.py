@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKeyConstraint, Index, select
+from sqlalchemy import Computed, ForeignKeyConstraint, Index, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from triveni.auth.models import User
@@ -43,13 +43,19 @@ class Lead(Contact):
         Index(None, "company_id", "sort_value", "id"),
         Index(None, "company_id", "sort_follow_up", "id"),
         Index(None, "customer_id"),
+        Index(None, "pending_reminder_at", postgresql_where=text("pending_reminder_at IS NOT NULL")),
     )
 
     source: Mapped[LeadSource]
+    # The name of the integration that the lead arrived through, such as IndiaMART.
+    source_name: Mapped[str | None]
     stage: Mapped[LeadStage]
+    lost_reason: Mapped[str | None]
     assignee_id: Mapped[UUID | None] = mapped_column()
     value: Mapped[Decimal | None]
     next_follow_up: Mapped[dt.datetime | None]
+    # Equals `next_follow_up` until the reminder has been sent.
+    pending_reminder_at: Mapped[dt.datetime | None]
     customer_id: Mapped[UUID | None]
 
     # Keyset pagination needs non-null sort columns. A missing value sorts last.

@@ -1,7 +1,8 @@
 import datetime as dt
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import Select, func
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
@@ -28,6 +29,16 @@ def get_lead(context: CompanyContext, lead_id: UUID) -> Lead:
     return get_record(context, select_visible_leads(context), lead_id)
 
 
+def select_followed_leads(context: CompanyContext) -> Select[Lead]:
+    """The leads whose follow-up counts. One that was promised before a conversion is still owed after it."""
+    return select_visible_leads(context).where(Lead.stage != LeadStage.LOST)
+
+
+def list_customer_lead_ids(context: CompanyContext, customer_id: UUID) -> Sequence[UUID]:
+    leads = select_visible_leads(context).where(Lead.customer_id == customer_id)
+    return context.session.scalars(leads.with_only_columns(Lead.id)).all()
+
+
 def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[Lead]:
     context.require_permission(Permission.LEAD_ACCESS)
     leads = select_visible_leads(context).where(*match_custom_filters(context, CustomEntity.LEAD, Lead, query.custom))
@@ -39,6 +50,8 @@ def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[Lead]:
         leads = leads.where(Lead.source.in_(query.source))
     if query.assignee_id:
         leads = leads.where(Lead.assignee_id == query.assignee_id)
+    if query.unassigned:
+        leads = leads.where(Lead.assignee_id.is_(None))
     if query.customer_id:
         leads = leads.where(Lead.customer_id == query.customer_id)
     if query.follow_up_due:

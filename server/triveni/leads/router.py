@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep, RecordId
 from triveni.core.pagination import Page
 from triveni.leads import conversion, queries, service
-from triveni.leads.schemas import LeadConversion, LeadCreate, LeadQuery, LeadRead, LeadUpdate
+from triveni.leads.schemas import LeadAssignment, LeadConversion, LeadCreate, LeadQuery, LeadRead, LeadUpdate
 
 router = APIRouter(prefix=f"{COMPANY_PATH}/leads", tags=["leads"])
 
@@ -20,6 +20,11 @@ def create_lead(context: CompanyContextDep, payload: LeadCreate, response: Respo
     result = service.create_lead(context, payload)
     response.status_code = result.status
     return LeadRead.model_validate(result.record)
+
+
+@router.post("/assign", status_code=204)
+def assign_leads(context: CompanyContextDep, payload: LeadAssignment) -> None:
+    service.assign_leads(context, payload)
 
 
 @router.get("/{id}")

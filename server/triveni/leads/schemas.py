@@ -1,14 +1,14 @@
 import datetime as dt
 from decimal import Decimal
 from enum import StrEnum, auto
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from triveni.core.money import Money
 from triveni.core.pagination import SearchQuery
-from triveni.core.schemas import OMITTED, CreateSchema, EventSchema, Instant, Name, Schema
+from triveni.core.schemas import OMITTED, CreateSchema, EventSchema, Instant, Name, OptionalShortText, Schema
 from triveni.custom_fields.schemas import CustomFilters
 from triveni.customers.schemas import ContactFields, ContactRead
 from triveni.leads.models import LeadSource, LeadStage
@@ -17,6 +17,7 @@ from triveni.leads.models import LeadSource, LeadStage
 class LeadFields(ContactFields):
     source: LeadSource = LeadSource.MANUAL
     stage: LeadStage = LeadStage.NEW
+    lost_reason: OptionalShortText = Field(default=None, description="Kept only while the stage is `lost`.")
     assignee_id: UUID | None = None
     value: Money | None = None
     next_follow_up: Instant | None = None
@@ -38,9 +39,18 @@ class LeadConversion(Schema):
     customer_id: UUID | None = None
 
 
+class LeadAssignment(Schema):
+    """A null `assigneeId` leaves the leads unassigned."""
+
+    ids: Annotated[list[UUID], Field(min_length=1, max_length=200)]
+    assignee_id: UUID | None
+
+
 class LeadRead(ContactRead):
     source: LeadSource
+    source_name: str | None = None
     stage: LeadStage
+    lost_reason: str | None = None
     assignee_id: UUID | None = None
     assignee_name: str | None = None
     value: Decimal | None = None
@@ -60,6 +70,7 @@ class LeadQuery(SearchQuery):
     source: list[LeadSource] = Field(default_factory=list)
     assignee_id: UUID | None = None
     customer_id: UUID | None = None
+    unassigned: bool = False
     follow_up_due: bool = Field(default=False, description="Only open leads to follow up today or earlier.")
     custom: CustomFilters = Field(default_factory=list)
     sort: LeadSort = LeadSort.NEWEST

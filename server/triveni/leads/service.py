@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from triveni.activity.deletion import DeletionPolicy, OwnerRule
@@ -6,15 +7,16 @@ from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
 from triveni.companies.memberships import require_permitted_member
 from triveni.companies.permissions import Permission
-from triveni.core.errors import ConflictError, ErrorCode
+from triveni.core.errors import ConflictError, ErrorCode, NotFoundError
 from triveni.core.records import CreateResult, apply_changes, find_replay, lock_record
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import build_custom_values, update_custom_values
 from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact, update_contact
 from triveni.leads.assignment import announce_assignment
 from triveni.leads.models import OPEN_STAGES, Lead, LeadStage
-from triveni.leads.schemas import LeadCreate, LeadUpdate
+from triveni.leads.schemas import LeadAssignment, LeadCreate, LeadUpdate
 from triveni.leads.visibility import select_visible_leads
+from triveni.notifications.reminder_times import get_pending_reminder_time
 from triveni.records.models import RecordType
 
 
@@ -36,6 +38,9 @@ def check_assignee(context: CompanyContext, assignee_id: UUID | None) -> None:
 
 
 def insert_lead(context: CompanyContext, lead: Lead) -> None:
+    lead.pending_reminder_at = get_pending_reminder_time(lead.next_follow_up, context.now)
+    if lead.stage != LeadStage.LOST:
+        lead.lost_reason = None
     context.insert_record(lead)
     log_activity(context, Action.CREATED, describe_lead(lead))
     announce_assignment(context, lead)
@@ -73,14 +78,40 @@ def update_lead(context: CompanyContext, lead_id: UUID, payload: LeadUpdate) -> 
         raise ConflictError(
             ErrorCode.LEAD_CONVERTED, f"converted lead id={lead.id} cannot move to stage={payload.stage}"
         )
+    if values.get("stage", lead.stage) != LeadStage.LOST:
+        values["lost_reason"] = None
     changes = apply_changes(lead, values) | update_contact(context, lead, payload)
     changes |= update_custom_values(context, CustomEntity.LEAD, lead, payload.custom)
     log_update(context, describe_lead(lead), changes)
+    if "next_follow_up" in changes:
+        lead.pending_reminder_at = get_pending_reminder_time(lead.next_follow_up, context.now)
+    if "source" in changes:
+        lead.source_name = None
     if "assignee_id" in changes:
         announce_assignment(context, lead)
     # The flush expires `assignee_name`, so that the response has the new assignee's.
     context.session.flush()
     return lead
+
+
+def move_leads(context: CompanyContext, leads: Sequence[Lead], assignee_id: UUID | None) -> None:
+    moved_leads = [lead for lead in leads if lead.assignee_id != assignee_id]
+    for lead in moved_leads:
+        log_update(context, describe_lead(lead), apply_changes(lead, {"assignee_id": assignee_id}))
+    if moved_leads:
+        # One announcement refreshes the new assignee's list without a push for every lead.
+        announce_assignment(context, moved_leads[0], other_lead_count=len(moved_leads) - 1)
+
+
+def assign_leads(context: CompanyContext, payload: LeadAssignment) -> None:
+    """One lead that is missing refuses the whole request."""
+    context.require_permission(Permission.LEAD_ACCESS_ALL)
+    check_assignee(context, payload.assignee_id)
+    chosen_leads = select_visible_leads(context).where(Lead.id.in_(payload.ids)).order_by(Lead.sort_name, Lead.id)
+    leads = context.session.scalars(chosen_leads.with_for_update(of=Lead, key_share=True)).all()
+    if missing_ids := set(payload.ids) - {lead.id for lead in leads}:
+        raise NotFoundError(f"Lead id={min(missing_ids)} does not exist or is not visible")
+    move_leads(context, leads, payload.assignee_id)
 
 
 def reassign_open_leads(context: CompanyContext, old_assignee_id: UUID, new_assignee_id: UUID) -> None:
@@ -89,11 +120,7 @@ def reassign_open_leads(context: CompanyContext, old_assignee_id: UUID, new_assi
     leads = context.session.scalars(open_leads.with_for_update(of=Lead, key_share=True)).all()
     if leads:
         require_permitted_member(context, "reassignToId", new_assignee_id, Permission.LEAD_ACCESS)
-    for lead in leads:
-        log_update(context, describe_lead(lead), apply_changes(lead, {"assignee_id": new_assignee_id}))
-    if leads:
-        # One announcement refreshes the new assignee's list without a push for every lead.
-        announce_assignment(context, leads[0])
+    move_leads(context, leads, new_assignee_id)
 
 
 LEAD_DELETION = DeletionPolicy(
