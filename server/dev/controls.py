@@ -2,6 +2,7 @@
 
 import datetime as dt
 from pathlib import Path
+from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Depends, Request
 from fastapi.responses import HTMLResponse
@@ -13,8 +14,15 @@ from dev.gateways import AdjustableClock
 from dev.inbox import Inbox, InboxMessage
 from triveni.celery_app import SCHEDULED_JOBS
 from triveni.companies.models import Company
+from triveni.companies.system_context import find_system_context
+from triveni.core.context import Context
 from triveni.core.errors import NotFoundError
 from triveni.core.schemas import Instant, Schema
+from triveni.lead_capture.deliveries import store_delivery
+from triveni.lead_capture.models import CaptureKind, CaptureSource
+from triveni.lead_capture.schemas import LeadSourceCreate
+from triveni.lead_capture.sources import create_source
+from triveni.lead_capture.visibility import select_visible_sources
 from triveni.messaging.callbacks import apply_event
 from triveni.messaging.schemas import InboundCallback
 from triveni.runtime.dependencies import ContextDep, RuntimeDep
@@ -28,6 +36,26 @@ class ClockSetting(Schema):
     """A null `now` returns to the system time."""
 
     now: Instant | None
+
+
+class SimulatedLead(Schema):
+    company_id: UUID
+    name: str = ""
+    phone: str = ""
+    note: str = ""
+
+
+def deliver_simulated_lead(context: Context, lead: SimulatedLead) -> None:
+    """Deliver through the company's first generic webhook, which is created if there is none."""
+    company_context = find_system_context(context, lead.company_id)
+    if company_context is None:
+        raise NotFoundError(f"companyId={lead.company_id} does not exist")
+    webhooks = select_visible_sources(company_context).filter_by(kind=CaptureKind.WEBHOOK, enabled=True)
+    source = (
+        context.session.scalar(webhooks.order_by(CaptureSource.created_at).limit(1))
+        or create_source(company_context, LeadSourceCreate(kind=CaptureKind.WEBHOOK)).record
+    )
+    store_delivery(company_context, source, lead.model_dump_json(exclude={"company_id"}), str(uuid4()))
 
 
 def require_loopback(request: Request) -> None:
@@ -48,6 +76,10 @@ def create_controls_router(environment: DevEnvironment) -> APIRouter:
     @router.post("/inbound", status_code=204)
     def simulate_inbound_message(context: ContextDep, event: InboundCallback) -> None:
         apply_event(context, event)
+
+    @router.post("/leads", status_code=204)
+    def simulate_incoming_lead(context: ContextDep, lead: SimulatedLead) -> None:
+        deliver_simulated_lead(context, lead)
 
     @router.get("/messages")
     def list_messages(to: str | None = None) -> list[InboxMessage]:

@@ -30,14 +30,30 @@
         <small>An unknown sender becomes a lead. To simulate a failure, send a message from the app that contains #fail.</small>
       </form>
     </article>
+    <article>
+      <form id="leads">
+        <strong>Simulate an incoming lead</strong>
+        <select name="companyId" aria-label="Company">
+          {% for company in companies %}<option value="{{ company.id }}">{{ company.name }}</option>{% endfor %}
+        </select>
+        <input name="name" placeholder="Name" aria-label="Name" />
+        <input name="phone" required placeholder="Phone" aria-label="Phone" />
+        <input name="note" placeholder="Enquiry (optional)" aria-label="Enquiry" />
+        <button>Receive</button>
+        <output></output>
+        <small>It arrives through the company's webhook source. An invalid phone makes a failed delivery.</small>
+      </form>
+    </article>
     <script>
-      const form = document.getElementById('inbound');
-      form.onsubmit = async (event) => {
-        event.preventDefault();
-        const body = JSON.stringify({ type: 'inbound', providerId: crypto.randomUUID(), ...Object.fromEntries(new FormData(form)) });
-        const response = await fetch('inbound', { method: 'POST', headers: { 'Content-Type': 'application/json' }, body });
-        form.querySelector('output').textContent = response.ok ? 'Received.' : (await response.json()).message;
-      };
+      for (const form of document.forms) {
+        form.onsubmit = async (event) => {
+          event.preventDefault();
+          const callbackFields = form.id === 'inbound' ? { type: 'inbound', providerId: crypto.randomUUID() } : {};
+          const body = JSON.stringify({ ...callbackFields, ...Object.fromEntries(new FormData(form)) });
+          const response = await fetch(form.id, { method: 'POST', headers: { 'Content-Type': 'application/json' }, body });
+          form.querySelector('output').textContent = response.ok ? 'Received.' : (await response.json()).message;
+        };
+      }
     </script>
     {% for message in messages %}
     <article>

@@ -2,8 +2,8 @@ from dev.demo.team import DemoTeam
 from triveni.companies.models import Role
 from triveni.core.channels import Channel
 from triveni.customers.models import Customer
-from triveni.customers.schemas import CustomerCreate, CustomerQuery
-from triveni.customers.service import create_customer, list_customers
+from triveni.customers.schemas import CustomerCreate, CustomerQuery, CustomerUpdate
+from triveni.customers.service import create_customer, list_customers, update_customer
 
 # name, address, city, state code, GSTIN, date of birth, tags
 CUSTOMERS = [
@@ -37,6 +37,11 @@ def load_customers(team: DemoTeam) -> None:
             consent_channels=[] if name == "Anand Gokhale" else list(Channel),
         )
         create_customer(team.build_context(Role.ADMIN, days_ago=140 - index * 3), customer)
+
+    context = team.build_context(Role.ADMIN)
+    # 1988 is a leap year, so it has every day of the year.
+    birthday = CustomerUpdate(dob=context.today.replace(year=1988))
+    update_customer(team.build_context(Role.ADMIN, days_ago=90), get_demo_customer(team, "Meera Iyer").id, birthday)
 
 
 def get_demo_customer(team: DemoTeam, name: str) -> Customer:

@@ -27,7 +27,7 @@ LEADS = [
     ("Prakash Hegde", "directory", "won", 64000, Role.AGENT, None, None),
     ("Neha Chopra", "instagram", "won", 21000, Role.ADMIN, None, None),
     ("Sunrise Bakers", "manual", "won", 38000, Role.MANAGER, None, None),
-    ("Uday Trivedi", "facebook", "lost", 30000, Role.AGENT, None, "Chose a cheaper offer."),
+    ("Uday Trivedi", "facebook", "lost", 30000, Role.AGENT, None, None),
 ]
 
 
@@ -49,4 +49,6 @@ def load_leads(team: DemoTeam) -> None:
         if stage == "won":
             convert_lead(next_day, lead.id, LeadConversion())
         else:
-            update_lead(next_day, lead.id, LeadUpdate(stage=stage))
+            update_lead(
+                next_day, lead.id, LeadUpdate(stage=stage, lost_reason="Price too high" if stage == "lost" else None)
+            )

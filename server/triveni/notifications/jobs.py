@@ -13,6 +13,7 @@ from triveni.notifications.models import Notification, PushDevice
 from triveni.notifications.schemas import NotificationRead
 from triveni.notifications.service import PUSH_NOTIFICATION_JOB
 from triveni.notifications.visibility import select_visible_notifications
+from triveni.reminders.models import select_reminded_session_ids
 
 LINK_FIELD_NAMES = {"id", "company_id", "kind", "record_type", "record_id"}
 
@@ -35,7 +36,10 @@ def push_notification(context: Context, gateways: Gateways, payload: dict[str, A
     notification = context.session.get(Notification, UUID(payload["id"]))
     if notification is None or gateways.push is None:
         return
-    devices = context.session.scalars(select(PushDevice).filter_by(user_id=notification.user_id)).all()
+    needs_push = PushDevice.device_session_id.not_in(select_reminded_session_ids(notification.deduplication_key))
+    devices = context.session.scalars(
+        select(PushDevice).filter_by(user_id=notification.user_id).where(needs_push)
+    ).all()
     if not devices or not is_visible_to_recipient(context, notification):
         return
     push_payload = PushPayload(

@@ -10,11 +10,15 @@ from triveni.records.models import RecordType
 
 
 class NotificationKind(StrEnum):
+    FOLLOW_UP_DUE = auto()
     LEAD_ASSIGNED = auto()
     MESSAGE_FAILED = auto()
     MESSAGE_RECEIVED = auto()
     POLICY_EXPIRING = auto()
     PREMIUM_DUE = auto()
+    TASK_ASSIGNED = auto()
+    TASK_DUE = auto()
+    TICKET_ASSIGNED = auto()
 
 
 class Notification(CompanyRecord):

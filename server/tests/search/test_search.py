@@ -1,0 +1,57 @@
+import pytest
+
+from tests.support.insurance import create_policy
+from tests.support.records import create_customer, create_lead, issue_invoice, pick_fields
+from tests.support.work import create_task, create_ticket
+
+
+@pytest.mark.parametrize(
+    ("search_text", "expected"),
+    [
+        ("ROHAN  mehta", ("lead", "Rohan Mehta")),
+        ("rohanmehta", ("lead", "Rohan Mehta")),
+        ("765 432", ("lead", "Rohan Mehta")),
+        ("098765-43210", ("lead", "Rohan Mehta")),
+        ("सुनीता", ("customer", "सुनीता देशपांडे")),
+        ("og 24-1901", ("policy", "OG/24/1901")),
+        ("og241901", ("policy", "OG/24/1901")),
+        ("mh-12-ab 1234", ("policy", "OG/24/1901")),
+        ("inv26270001", ("invoice", "INV/26-27/0001")),
+        ("inv / 26-27 / 0001", ("invoice", "INV/26-27/0001")),
+        ("tkt 0001", ("ticket", "Printer jams")),
+        ("contract", ("task", "Send the contract")),
+    ],
+)
+def test_search_ignores_case_and_spacing(admin, search_text, expected):
+    customer_id = create_customer(admin, name="सुनीता देशपांडे")["id"]
+    create_lead(admin, phone="9876543210")
+    create_policy(admin, customerId=customer_id, policyNo="OG/24/1901", vehicleNo="MH12AB1234")
+    issue_invoice(admin, customerId=customer_id)
+    create_ticket(admin, customerId=customer_id)
+    create_task(admin)
+
+    items = admin.get_json("search", q=search_text)["items"]
+
+    assert [pick_fields(item, "type", "title") for item in items] == [expected]
+
+
+@pytest.mark.parametrize("search_text", ["%", "_", "\\", " "])
+def test_wildcards_and_blank_text_match_nothing(admin, search_text):
+    create_lead(admin)
+
+    assert admin.list_values("search", "id", q=search_text) == []
+
+
+def test_closest_match_is_kept_when_a_type_is_truncated(admin):
+    for name in ("Ramesh Kumar", "Ram", "Sitaram Rao"):
+        create_customer(admin, name=name)
+
+    results = admin.get_json("search", q="ram", limit=1)
+
+    assert (results["items"][0]["title"], results["truncatedTypes"]) == ("Ram", ["customer"])
+
+
+def test_deleted_record_is_not_found(admin):
+    admin.delete(f"leads/{create_lead(admin)['id']}")
+
+    assert admin.list_values("search", "id", q="rohan") == []

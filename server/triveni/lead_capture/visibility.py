@@ -1,0 +1,18 @@
+from sqlalchemy import Select, false, select
+
+from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.lead_capture.models import CaptureSource, LeadDelivery
+
+
+def select_visible_sources(context: CompanyContext, *, deleted: bool = False) -> Select[CaptureSource]:
+    """A source's URL is a secret, so only admins see sources."""
+    sources = select(CaptureSource).where(
+        CaptureSource.company_id == context.company.id, CaptureSource.match_deleted(deleted)
+    )
+    return sources if context.has_permission(Permission.COMPANY_MANAGE) else sources.where(false())
+
+
+def select_visible_deliveries(context: CompanyContext) -> Select[LeadDelivery]:
+    source_ids = select_visible_sources(context).with_only_columns(CaptureSource.id)
+    return select(LeadDelivery).where(LeadDelivery.source_id.in_(source_ids))

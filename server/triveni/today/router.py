@@ -1,0 +1,20 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep
+from triveni.core.pagination import Page
+from triveni.today import service
+from triveni.today.schemas import AgendaCounts, AgendaFilter, AgendaItem, AgendaQuery
+
+router = APIRouter(prefix=f"{COMPANY_PATH}/today", tags=["today"])
+
+
+@router.get("")
+def list_agenda(context: CompanyContextDep, query: Annotated[AgendaQuery, Query()]) -> Page[AgendaItem]:
+    return service.list_agenda(context, query)
+
+
+@router.get("/counts")
+def count_agenda(context: CompanyContextDep, filters: Annotated[AgendaFilter, Query()]) -> AgendaCounts:
+    return service.count_agenda(context, filters)
