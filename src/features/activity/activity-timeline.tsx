@@ -21,13 +21,15 @@ function ActivityRow({ activity, isOwnRecord }: { activity: ActivityRead; isOwnR
   const { t } = useTranslation();
   const { timeZone } = useCompany();
   const today = useToday();
-  const { title, icon, tone } = describeActivity(activity);
+  const { title, body, icon, tone } = describeActivity(activity);
   const recordPath = isOwnRecord ? undefined : getRecordPath(activity);
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} size={36} />}
       title={title}
-      subtitle={joinDetails(!isOwnRecord && formatRecordTitle(activity), activity.actorName ?? t('activity.automatic'))}
+      subtitle={
+        body ?? joinDetails(!isOwnRecord && formatRecordTitle(activity), activity.actorName ?? t('activity.automatic'))
+      }
       trailing={
         <Text size={13} color="muted">
           {formatTimeOrDate(activity.createdAt, timeZone, today)}

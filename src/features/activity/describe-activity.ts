@@ -2,9 +2,12 @@ import {
   ClaimStatus,
   type Action,
   type ActivityRead,
+  type CallOutcome,
   type FieldChange,
   type LeadStage,
   type RecordType,
+  type TaskStatus,
+  type TicketStatus,
 } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { fields } from '@/i18n/en';
@@ -15,6 +18,8 @@ import { RECORD_TYPES } from '../records/record-types';
 
 interface ActivityDescription {
   title: string;
+  /** The text of a note or a logged call. */
+  body?: string;
   icon: IconName;
   tone: Tone;
 }
@@ -28,6 +33,11 @@ const ACTION_STYLES: Partial<Record<Action, { icon: IconName; tone: Tone }>> = {
   messaged: { icon: 'chatbubble', tone: 'success' },
   deleted: { icon: 'trash', tone: 'danger' },
   reversed: { icon: 'arrow-undo', tone: 'danger' },
+  called: { icon: 'call', tone: 'info' },
+  noted: { icon: 'document-text', tone: 'warning' },
+  completed: { icon: 'checkmark-circle', tone: 'success' },
+  resolved: { icon: 'checkmark-circle', tone: 'success' },
+  reopened: { icon: 'refresh', tone: 'warning' },
 };
 
 function isKnownField(name: string): name is keyof typeof fields {
@@ -41,17 +51,32 @@ export function getFieldLabel(name: string): string {
 
 function describeChanges(recordType: RecordType, changes: FieldChange[]): string {
   const [firstChange] = changes;
-  if (recordType === 'lead' && changes.length === 1 && firstChange?.field === 'stage') {
+  if (recordType === 'lead' && firstChange?.field === 'stage') {
     return i18n.t('activity.movedToStage', { stage: i18n.t(`leads.stages.${firstChange.newValue as LeadStage}`) });
   }
   if (recordType === 'claim' && firstChange?.field === 'status') {
     return i18n.t('claims.movedTo', { status: i18n.t(`claims.statuses.${firstChange.newValue as ClaimStatus}`) });
   }
+  if (recordType === 'task' && firstChange?.field === 'status') {
+    return i18n.t('activity.movedToStage', { stage: i18n.t(`tasks.statuses.${firstChange.newValue as TaskStatus}`) });
+  }
+  if (recordType === 'ticket' && firstChange?.field === 'status') {
+    return i18n.t('activity.movedToStage', {
+      stage: i18n.t(`tickets.statuses.${firstChange.newValue as TicketStatus}`),
+    });
+  }
   const labels = new Set(changes.map((change) => getFieldLabel(change.field)));
   return i18n.t('activity.changedFields', { fields: [...labels].join(', ') });
 }
 
+function findNewText(changes: FieldChange[], field: string): string | undefined {
+  const value = changes.find((change) => change.field === field)?.newValue;
+  return typeof value === 'string' ? value : undefined;
+}
+
 function getActivityTitle({ recordType, action, amount, changes }: ActivityRead): string {
+  const callOutcome = findNewText(changes, 'callOutcome') as CallOutcome | undefined;
+  if (callOutcome) return i18n.t('calls.logged', { outcome: i18n.t(`calls.outcomes.${callOutcome}`) });
   if (action === 'updated' && changes.length > 0) return describeChanges(recordType, changes);
   const values = { record: i18n.t(`records.types.${recordType}`), amount: formatMoney(amount ?? 0) };
   if (recordType === 'payment' && action === 'created') return i18n.t('activity.paymentReceived', values);
@@ -61,5 +86,11 @@ function getActivityTitle({ recordType, action, amount, changes }: ActivityRead)
 
 export function describeActivity(activity: ActivityRead): ActivityDescription {
   const { icon, tone } = ACTION_STYLES[activity.action] ?? RECORD_TYPES[activity.recordType];
-  return { title: getActivityTitle(activity), icon, tone };
+  const isNote = activity.action === 'noted' || activity.action === 'called';
+  return {
+    title: getActivityTitle(activity),
+    body: isNote ? findNewText(activity.changes, 'body') : undefined,
+    icon,
+    tone,
+  };
 }

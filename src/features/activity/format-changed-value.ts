@@ -7,6 +7,7 @@ import { findCachedMemberName } from '../team/queries';
 
 /** The catalog sections that name the values of enum fields. The first that has a value is used. */
 const VALUE_CATALOGS: Record<string, string[]> = {
+  callOutcome: ['calls.outcomes'],
   category: ['expenses.categories'],
   channel: ['common.channels'],
   consentChannels: ['common.channels'],
@@ -18,7 +19,8 @@ const VALUE_CATALOGS: Record<string, string[]> = {
   stage: ['leads.stages'],
   stateCode: ['states'],
   premiumFrequency: ['insurance.frequencies'],
-  status: ['claims.statuses'],
+  priority: ['tasks.priorities'],
+  status: ['claims.statuses', 'tasks.statuses', 'tickets.statuses'],
   type: ['insurance.types'],
 };
 

@@ -10,11 +10,12 @@ import type { Synced } from '@/offline/entity';
 import { useRead } from '@/offline/read-state';
 import { useIsLocalOnly } from '@/offline/use-record';
 import { useCompany, useCompanyPath, usePermission } from '@/stores/membership';
-import { SyncBadge } from '@/ui/badge';
+import { Badge, SyncBadge } from '@/ui/badge';
 import { getStateName } from '@/ui/form/state-field';
 import { HeaderButton } from '@/ui/header/header';
 import { HeaderMenu } from '@/ui/header/header-menu';
 import { HeaderActions, HeaderFigures, HeaderIdentity } from '@/ui/header/header-parts';
+import { Row } from '@/ui/layout';
 import { useRouteId } from '@/ui/navigation';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
@@ -24,15 +25,31 @@ import { useCustomerBillingActions } from '../billing/contact-billing';
 import { listContactActions } from '../customers/contact';
 import { useCustomer } from '../customers/queries';
 import { CustomerPolicies, usePolicyFigures } from '../insurance/customer-policies';
+import { RecentMessages } from '../messaging/recent-messages';
+import { NoteSheet } from '../notes/note-sheet';
+import { NotesCard } from '../notes/notes-card';
 import { useDeleteAction } from '../trash/deletion';
-import { CustomerFacts, CustomerInvoices, CustomerLeads } from './customer-tabs';
+import { AddSheet } from './add-sheet';
+import {
+  CustomerFacts,
+  CustomerInvoices,
+  CustomerLeads,
+  CustomerPayments,
+  CustomerTasks,
+  CustomerTickets,
+} from './customer-tabs';
+
+// The Details tab lists them all.
+const MAX_HEADER_TAG_COUNT = 3;
 
 function CustomerSummary({
   customer,
   overview,
+  onAdd,
 }: {
   customer: Synced<CustomerRead>;
   overview: CustomerOverview | undefined;
+  onAdd: () => void;
 }) {
   const { t } = useTranslation();
   const canInvoice = usePermission('invoice_write');
@@ -40,7 +57,12 @@ function CustomerSummary({
   return (
     <>
       <HeaderIdentity name={customer.name} subtitle={joinDetails(formatContactAddress(customer), location)}>
-        <SyncBadge status={customer.syncStatus} />
+        <Row wrap gap={6}>
+          <SyncBadge status={customer.syncStatus} />
+          {customer.tags.slice(0, MAX_HEADER_TAG_COUNT).map((tag) => (
+            <Badge key={tag} label={tag} tone="info" />
+          ))}
+        </Row>
       </HeaderIdentity>
       <HeaderFigures
         figures={[
@@ -60,6 +82,7 @@ function CustomerSummary({
             tone: 'warning',
             onPress: () => router.push(`/invoices/new?customerId=${customer.id}`),
           },
+          { label: t('customers.addRecord'), icon: 'add-circle-outline', tone: 'insurance', onPress: onAdd },
         ]}
       />
     </>
@@ -78,6 +101,9 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
     enabled: !useIsLocalOnly(id),
   }).data;
   const [selectedTab, setSelectedTab] = useState('activity');
+  const [openSheet, setOpenSheet] = useState<'add' | 'note' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const noteTarget = { recordType: 'customer', recordId: id, recordTitle: customer.name } as const;
   const deleteAction = useDeleteAction('customers', customer, { title: customer.name });
   const billingActions = useCustomerBillingActions(id);
   const tabs = removeFalsy([
@@ -96,11 +122,28 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
       label: appendCount(t('billing.invoices'), overview?.invoiceCount),
       content: <CustomerInvoices customerId={id} />,
     },
+    { value: 'payments', label: t('billing.payments'), content: <CustomerPayments customerId={id} /> },
     usePermission('lead_access') && {
       value: 'leads',
       label: appendCount(t('leads.title'), overview?.leadCount),
       content: <CustomerLeads customerId={id} />,
     },
+    {
+      value: 'tickets',
+      label: appendCount(t('tickets.title'), overview?.openTicketCount),
+      content: <CustomerTickets customerId={id} />,
+    },
+    {
+      value: 'chats',
+      label: t('messaging.title'),
+      content: <RecentMessages recipient={{ ...customer, type: 'customer' }} />,
+    },
+    {
+      value: 'tasks',
+      label: appendCount(t('tasks.title'), overview?.openTaskCount),
+      content: <CustomerTasks customerId={id} />,
+    },
+    { value: 'notes', label: t('notes.note.title'), content: <NotesCard {...noteTarget} /> },
     { value: 'details', label: t('common.details'), content: <CustomerFacts customer={customer} /> },
   ]);
   return (
@@ -117,10 +160,14 @@ function CustomerDetail({ customer }: { customer: Synced<CustomerRead> }) {
           <HeaderMenu title={customer.name} icon="person-outline" actions={[...billingActions, deleteAction]} />
         </>
       }
-      summary={<CustomerSummary customer={customer} overview={overview} />}
+      summary={<CustomerSummary customer={customer} overview={overview} onAdd={() => setOpenSheet('add')} />}
       tabs={<UnderlineTabs options={tabs} value={selectedTab} onChange={setSelectedTab} />}
     >
       {tabs.find((tab) => tab.value === selectedTab)?.content}
+      {openSheet === 'add' && (
+        <AddSheet customer={customer} onAddNote={() => setOpenSheet('note')} onClose={closeSheet} />
+      )}
+      {openSheet === 'note' && <NoteSheet {...noteTarget} onClose={closeSheet} />}
     </DetailScreen>
   );
 }

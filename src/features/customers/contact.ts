@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { Channel, type CustomerRead } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { formatPhone } from '@/lib/phone';
-import { openDialer } from '@/services/external-apps';
 import type { ActionList } from '@/ui/action-grid';
 import type { Option } from '@/ui/chips';
 import { optionalEmail, optionalLongText, optionalPhone, optionalText, requiredText } from '@/ui/form/schemas';
+import { startCall } from '../calls/start-call';
+import type { RecordReference } from '../records/record-types';
 
 export type Contact = Pick<
   CustomerRead,
@@ -56,9 +57,11 @@ export function describeConsent({ consentChannels }: Contact): string {
   );
 }
 
+/** A call is logged on `callSubject`. */
 export function listContactActions(
   type: 'lead' | 'customer',
-  { id, phone }: Pick<Contact, 'id' | 'phone'>,
+  { id, name, phone }: Pick<Contact, 'id' | 'name' | 'phone'>,
+  callSubject: RecordReference = { recordType: type, recordId: id },
 ): ActionList {
   return [
     {
@@ -67,6 +70,10 @@ export function listContactActions(
       tone: 'success',
       onPress: () => router.push(`/chats/${type}/${id}`),
     },
-    phone && { label: i18n.t('common.call'), icon: 'call-outline', onPress: () => openDialer(phone) },
+    phone && {
+      label: i18n.t('common.call'),
+      icon: 'call-outline',
+      onPress: () => startCall({ ...callSubject, name, phone }),
+    },
   ];
 }

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { ListCustomersData } from '@/api/generated';
+import { listCustomerTagsOptions, type ListCustomersData } from '@/api/generated';
+import { useRead } from '@/offline/read-state';
+import { useCompanyPath } from '@/stores/membership';
 import { ChipGroup } from '@/ui/chips';
 import { Field } from '@/ui/form/field';
 import { FilterSheet, type FilterProps } from '@/ui/sheets/filter-sheet';
@@ -10,13 +12,16 @@ const REGISTRATIONS = ['any', 'registered', 'unregistered'] as const;
 
 interface CustomerFilters {
   registration: (typeof REGISTRATIONS)[number];
+  /** Empty for any tag. */
+  tag: string;
   custom: CustomValues;
 }
 
-export const NO_CUSTOMER_FILTERS: CustomerFilters = { registration: 'any', custom: {} };
+export const NO_CUSTOMER_FILTERS: CustomerFilters = { registration: 'any', tag: '', custom: {} };
 
-export function useCustomerQuery({ registration, custom }: CustomerFilters): ListCustomersData['query'] {
+export function useCustomerQuery({ registration, tag, custom }: CustomerFilters): ListCustomersData['query'] {
   return {
+    tag: tag || undefined,
     custom: useCustomFilterQuery('customer', custom),
     hasGstin: registration === 'any' ? undefined : registration === 'registered',
   };
@@ -24,6 +29,7 @@ export function useCustomerQuery({ registration, custom }: CustomerFilters): Lis
 
 export function CustomerFilterSheet(props: FilterProps<CustomerFilters>) {
   const { t } = useTranslation();
+  const tags = useRead(listCustomerTagsOptions({ path: useCompanyPath() })).data?.items ?? [];
   const registrationOptions = REGISTRATIONS.map((value) => ({ value, label: t(`customers.registrations.${value}`) }));
   return (
     <FilterSheet {...props} defaultFilters={NO_CUSTOMER_FILTERS}>
@@ -36,6 +42,15 @@ export function CustomerFilterSheet(props: FilterProps<CustomerFilters>) {
               onChange={(registration) => updateDraft({ registration })}
             />
           </Field>
+          {tags.length > 0 && (
+            <Field label={t('fields.tags')}>
+              <ChipGroup
+                options={[{ value: '', label: t('common.any') }, ...tags.map((tag) => ({ value: tag, label: tag }))]}
+                value={draft.tag}
+                onChange={(tag) => updateDraft({ tag })}
+              />
+            </Field>
+          )}
           <CustomInputs entity="customer" values={draft.custom} onChange={(custom) => updateDraft({ custom })} />
         </>
       )}

@@ -13,6 +13,7 @@ import { goBack, useRouteId } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { CustomFormFields } from '../custom-fields/custom-inputs';
+import { ContactPickerButton } from './contact-picker-button';
 import { EssentialCustomerFields, useCustomerForm } from './customer-form';
 import { useCustomer } from './queries';
 
@@ -55,6 +56,9 @@ export function CustomerFormScreen({ customer, initialValues, notice }: Customer
     >
       {notice}
       <Card gap={14}>
+        {!customer && !initialValues && (
+          <ContactPickerButton onFill={(name, value) => form.setValue(name, value, { shouldDirty: true })} />
+        )}
         <EssentialCustomerFields form={form} customerId={recordId} />
       </Card>
       <CollapsibleCard

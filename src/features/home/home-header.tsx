@@ -66,6 +66,13 @@ function QuickAddSheet({ onClose }: { onClose: () => void }) {
           tone: 'insurance',
           onPress: () => router.push('/expenses/new'),
         },
+        { label: t('records.types.task'), icon: 'checkbox', onPress: () => router.push('/tasks/new') },
+        {
+          label: t('records.types.ticket'),
+          icon: 'help-buoy',
+          tone: 'rental',
+          onPress: () => router.push('/tickets/new'),
+        },
       ]}
     />
   );
@@ -95,6 +102,7 @@ export function HomeHeader() {
             <Icon name="chevron-down" color="onHeader" size={16} />
           </Row>
         </Touchable>
+        <HeaderButton label={t('common.search')} icon="search" onPress={() => router.push('/search')} />
         <NotificationsButton />
         <HeaderButton isPrimary label={t('home.addNew')} icon="add" onPress={() => setIsAdding(true)} />
       </Row>

@@ -10,6 +10,7 @@ import { InsuranceCards } from '../insurance/home-cards';
 import { CustomersCard, DuesCard, ExpensesCard, OpenLeadsCard } from './figure-cards';
 import { HomeHeader } from './home-header';
 import { PipelineCard } from './pipeline-card';
+import { OpenTicketsCard, TicketFigureCard } from './ticket-cards';
 import { TodayCard } from './today-card';
 
 function HomeSkeleton() {
@@ -31,13 +32,16 @@ function HomeCards({ dashboard }: { dashboard: Dashboard }) {
     <>
       <Row wrap align="stretch">
         {mode === 'insurance' && dashboard.insurance && <InsuranceCards summary={dashboard.insurance} />}
-        {canAccessLeads && <OpenLeadsCard dashboard={dashboard} />}
+        {canAccessLeads ? <OpenLeadsCard dashboard={dashboard} /> : <TicketFigureCard summary={dashboard.tickets} />}
         <DuesCard dashboard={dashboard} />
-        <CustomersCard dashboard={dashboard} />
-        <ExpensesCard dashboard={dashboard} />
       </Row>
       <TodayCard />
       {mode !== 'rental' && <PipelineCard pipeline={dashboard.pipeline} />}
+      {canAccessLeads && <OpenTicketsCard summary={dashboard.tickets} />}
+      <Row wrap align="stretch">
+        <CustomersCard dashboard={dashboard} />
+        <ExpensesCard dashboard={dashboard} />
+      </Row>
     </>
   );
 }

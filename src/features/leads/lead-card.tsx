@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { LeadRead } from '@/api/generated';
 import { formatMoney } from '@/lib/money';
-import { formatContactAddress } from '@/lib/phone';
-import { getFirstName, joinDetails } from '@/lib/text';
+import { getFirstName } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
 import { Badge, SyncBadge } from '@/ui/badge';
 import { Avatar, Icon } from '@/ui/icon';
@@ -13,6 +12,7 @@ import { SwipeActions } from '@/ui/swipe-actions';
 import { Text } from '@/ui/text';
 import { listContactActions } from '../customers/contact';
 import { useFollowUpStatus } from './follow-up';
+import { describeLead } from './options';
 import { OPEN_STAGES, STAGE_TONES } from './stages';
 
 export function LeadCard({ lead }: { lead: Synced<LeadRead> }) {
@@ -24,7 +24,7 @@ export function LeadCard({ lead }: { lead: Synced<LeadRead> }) {
       <ListCard
         leading={<Avatar name={lead.name} />}
         title={lead.name}
-        subtitle={joinDetails(t(`leads.sources.${lead.source}`), formatContactAddress(lead))}
+        subtitle={describeLead(lead)}
         amount={lead.value ? formatMoney(lead.value) : undefined}
         trailing={lead.syncStatus ? <SyncBadge status={lead.syncStatus} /> : stageBadge}
         onPress={() => router.push(`/leads/${lead.id}`)}

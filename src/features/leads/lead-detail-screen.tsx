@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LeadStage, type LeadRead, type LeadUpdate } from '@/api/generated';
 import { formatMoney } from '@/lib/money';
-import { formatContactAddress } from '@/lib/phone';
-import { joinDetails } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
 import { useSave } from '@/offline/use-save';
 import { useMember, usePermission } from '@/stores/membership';
@@ -13,25 +11,29 @@ import { HeaderButton } from '@/ui/header/header';
 import { HeaderMenu } from '@/ui/header/header-menu';
 import { HeaderActions, HeaderIdentity } from '@/ui/header/header-parts';
 import { StageArrows } from '@/ui/header/stage-arrows';
-import { IconTile } from '@/ui/icon';
-import { Card } from '@/ui/layout';
-import { ListCard } from '@/ui/list-row';
+import { Card, Divider } from '@/ui/layout';
 import { useRouteId } from '@/ui/navigation';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { ValueRow } from '@/ui/sections';
 import { OptionSheet } from '@/ui/sheets/option-sheet';
+import { Text } from '@/ui/text';
+import { UnderlineTabs } from '@/ui/underline-tabs';
 import { useCommand } from '@/ui/use-command';
 import { ActivityTimeline } from '../activity/activity-timeline';
 import { AttachmentsCard } from '../attachments/attachments-card';
 import { LeadQuotesCard } from '../billing/contact-billing';
 import { CustomValueRows } from '../custom-fields/custom-inputs';
 import { describeConsent, listContactActions } from '../customers/contact';
+import { RecentMessages } from '../messaging/recent-messages';
+import { NotesCard } from '../notes/notes-card';
+import { RelatedTasks } from '../tasks/related-tasks';
 import { useDeleteAction } from '../trash/deletion';
 import { ConvertButton } from './convert-button';
-import { useFollowUpStatus } from './follow-up';
+import { FollowUpCard } from './follow-up-card';
 import { FollowUpSheet } from './follow-up-sheet';
-import { useAssigneeOptions } from './options';
+import { LostSheet } from './lost-sheet';
+import { describeLead, useAssigneeOptions } from './options';
 import { useLead } from './queries';
 import { OPEN_STAGES } from './stages';
 
@@ -39,14 +41,35 @@ function LeadFacts({ lead }: { lead: LeadRead }) {
   const { t } = useTranslation();
   return (
     <Card gap={10}>
+      {lead.note ? (
+        <>
+          <Text selectable size={14}>
+            {lead.note}
+          </Text>
+          <Divider />
+        </>
+      ) : null}
       <ValueRow label={t('fields.stage')} value={t(`leads.stages.${lead.stage}`)} />
+      <ValueRow label={t('fields.lostReason')} value={lead.stage === 'lost' && lead.lostReason} />
       <ValueRow label={t('fields.value')} value={lead.value && formatMoney(lead.value)} />
       <ValueRow label={t('fields.assigneeId')} value={lead.assigneeName ?? t('leads.unassigned')} />
       <ValueRow label={t('fields.email')} value={lead.email} />
       <ValueRow label={t('fields.consentChannels')} value={describeConsent(lead)} />
-      <ValueRow label={t('fields.note')} value={lead.note} />
       <CustomValueRows entity="lead" values={lead.custom} />
     </Card>
+  );
+}
+
+function LeadOverview({ lead }: { lead: LeadRead }) {
+  const takesFollowUp = OPEN_STAGES.includes(lead.stage) || (lead.stage === 'won' && Boolean(lead.nextFollowUp));
+  return (
+    <>
+      {takesFollowUp && <FollowUpCard lead={lead} />}
+      <LeadFacts lead={lead} />
+      <NotesCard recordType="lead" recordId={lead.id} recordTitle={lead.name} />
+      <LeadQuotesCard leadId={lead.id} />
+      <AttachmentsCard recordType="lead" recordId={lead.id} />
+    </>
   );
 }
 
@@ -55,8 +78,8 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
   const save = useSave();
   const canAssign = usePermission('lead_access_all');
   const assigneeOptions = useAssigneeOptions(t('leads.unassigned'));
-  const followUp = useFollowUpStatus(lead.nextFollowUp);
-  const [openSheet, setOpenSheet] = useState<'followUp' | 'assign' | null>(null);
+  const [selectedTab, setSelectedTab] = useState('overview');
+  const [openSheet, setOpenSheet] = useState<'followUp' | 'assign' | 'lost' | null>(null);
   const update = useCommand((payload: LeadUpdate) =>
     save({ type: 'lead.update', recordId: lead.id, payload }, { title: lead.name }),
   );
@@ -67,19 +90,28 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
   const isOpen = OPEN_STAGES.includes(lead.stage);
   const closeSheet = () => setOpenSheet(null);
 
+  const record = { recordType: 'lead', recordId: lead.id } as const;
+  const tabs = [
+    { value: 'overview', label: t('leads.overview'), content: <LeadOverview lead={lead} /> },
+    { value: 'activity', label: t('activity.title'), content: <ActivityTimeline {...record} /> },
+    { value: 'chats', label: t('messaging.title'), content: <RecentMessages recipient={{ ...lead, type: 'lead' }} /> },
+    {
+      value: 'tasks',
+      label: t('tasks.title'),
+      content: <RelatedTasks query={{ recordId: lead.id }} parent={record} />,
+    },
+  ];
+
   const summary = (
     <>
-      <HeaderIdentity
-        name={lead.name}
-        subtitle={joinDetails(t(`leads.sources.${lead.source}`), formatContactAddress(lead))}
-      >
+      <HeaderIdentity name={lead.name} subtitle={describeLead(lead)}>
         <SyncBadge status={lead.syncStatus} />
       </HeaderIdentity>
       <StageArrows
         stages={Object.values(LeadStage).map((stage) => ({ value: stage, label: t(`leads.stages.${stage}`) }))}
         value={lead.stage}
         isDisabled={Boolean(lead.customerId)}
-        onSelect={(stage) => update.run({ stage })}
+        onSelect={(stage) => (stage === 'lost' ? setOpenSheet('lost') : update.run({ stage }))}
       />
       <HeaderActions
         actions={[
@@ -116,22 +148,11 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
         </>
       }
       summary={summary}
+      tabs={<UnderlineTabs options={tabs} value={selectedTab} onChange={setSelectedTab} />}
       footer={<ConvertButton lead={lead} />}
     >
-      {isOpen && (
-        <ListCard
-          hasChevron
-          leading={<IconTile icon="alarm" tone={followUp.tone} />}
-          title={t('fields.nextFollowUp')}
-          subtitle={followUp.text}
-          subtitleColor={followUp.tone}
-          onPress={() => setOpenSheet('followUp')}
-        />
-      )}
-      <LeadFacts lead={lead} />
-      <LeadQuotesCard leadId={lead.id} />
-      <AttachmentsCard recordType="lead" recordId={lead.id} />
-      <ActivityTimeline recordType="lead" recordId={lead.id} />
+      {tabs.find((tab) => tab.value === selectedTab)?.content}
+      {openSheet === 'lost' && <LostSheet lead={lead} onClose={closeSheet} />}
       {openSheet === 'followUp' && <FollowUpSheet lead={lead} onClose={closeSheet} />}
       {openSheet === 'assign' && (
         <OptionSheet

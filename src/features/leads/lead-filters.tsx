@@ -10,10 +10,12 @@ import { listSourceOptions, useAssigneeOptions } from './options';
 import type { LeadQuery } from './queries';
 import { OPEN_STAGES } from './stages';
 
+const UNASSIGNED = 'unassigned';
+
 export interface LeadFilters {
   stage: LeadStage | undefined;
   sources: LeadSource[];
-  /** Empty for any assignee. */
+  /** A user id, `UNASSIGNED`, or empty for any assignee. */
   assigneeId: string;
   custom: CustomValues;
 }
@@ -31,14 +33,17 @@ export function useLeadQuery(
     custom: useCustomFilterQuery('lead', custom),
     stage: stage ? [stage] : defaultStages,
     source: sources.length > 0 ? sources : undefined,
-    assigneeId: assigneeId || undefined,
+    ...(assigneeId === UNASSIGNED ? { unassigned: true } : { assigneeId: assigneeId || undefined }),
   };
 }
 
 export function LeadFilterSheet(props: FilterProps<LeadFilters>) {
   const { t } = useTranslation();
   const canSeeAllLeads = usePermission('lead_access_all');
-  const assigneeOptions = useAssigneeOptions(t('common.anyone'));
+  const assigneeOptions = [
+    ...useAssigneeOptions(t('common.anyone')),
+    { value: UNASSIGNED, label: t('leads.unassigned') },
+  ];
   return (
     <FilterSheet {...props} defaultFilters={NO_LEAD_FILTERS}>
       {(draft, updateDraft) => (

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { LeadSource, type LeadRead } from '@/api/generated';
@@ -18,6 +19,8 @@ import { FallbackScreen } from '@/ui/screens/screen';
 import { CustomFormFields } from '../custom-fields/custom-inputs';
 import { useCustomSchema, type CustomValues } from '../custom-fields/values';
 import { contactShape, getContactFormValues, listChannelOptions, reachableCheck } from '../customers/contact';
+import { ContactPickerButton } from '../customers/contact-picker-button';
+import { DuplicateNotice } from './duplicate-notice';
 import { listSourceOptions, useAssigneeOptions } from './options';
 import { useLead } from './queries';
 
@@ -41,13 +44,14 @@ export function LeadFormScreen({ lead }: { lead?: LeadRead }) {
   const assigneeOptions = useAssigneeOptions(t('leads.unassigned'));
   const save = useSave();
   const recordId = useRecordId(lead?.id);
-  const { control, createSubmitHandler, pickChangedFields } = useAppForm(useLeadSchema(lead?.custom), {
+  const { control, setValue, createSubmitHandler, pickChangedFields } = useAppForm(useLeadSchema(lead?.custom), {
     ...getContactFormValues(lead),
     source: lead?.source ?? 'manual',
     value: lead?.value ? formatDecimal(lead.value) : '',
     assigneeId: lead ? (lead.assigneeId ?? '') : userId,
     nextFollowUp: lead?.nextFollowUp ?? '',
   });
+  const phoneText = useWatch({ control, name: 'phone' });
 
   const saveLead = createSubmitHandler(async (payload) => {
     const options = { title: payload.name, isFullEdit: true };
@@ -68,8 +72,10 @@ export function LeadFormScreen({ lead }: { lead?: LeadRead }) {
       onSubmit={saveLead}
     >
       <Card gap={14}>
+        {!lead && <ContactPickerButton onFill={(name, value) => setValue(name, value, { shouldDirty: true })} />}
         <TextField control={control} name="name" label={t('fields.name')} kind="name" />
         <TextField control={control} name="phone" label={t('fields.phone')} kind="phone" />
+        <DuplicateNotice phoneText={phoneText} lead={lead ?? { id: recordId }} />
         <TextField control={control} name="value" label={t('fields.value')} kind="money" />
         <ChipField control={control} name="source" label={t('fields.source')} options={listSourceOptions()} />
         <MultiChipField

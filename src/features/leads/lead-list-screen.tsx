@@ -1,9 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LeadSort, LeadStage } from '@/api/generated';
+import { LeadSort, LeadStage, type LeadRead } from '@/api/generated';
 import { isSameJson } from '@/lib/collections';
 import { formatCompactMoney } from '@/lib/money';
+import { getFirstName } from '@/lib/text';
+import { usePermission } from '@/stores/membership';
+import { Badge } from '@/ui/badge';
 import { HeaderButton } from '@/ui/header/header';
 import { SearchBar, useSearch } from '@/ui/header/search-bar';
 import { StageArrows } from '@/ui/header/stage-arrows';
@@ -11,8 +14,11 @@ import { ListScreen } from '@/ui/screens/list-screen';
 import { SortSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { useDashboard } from '../dashboard/queries';
+import { SelectableCard, SelectionButton, useRowSelection } from '../insurance/selection';
+import { AssignBar } from './assign-bar';
 import { LeadCard } from './lead-card';
 import { LeadFilterSheet, NO_LEAD_FILTERS, useLeadQuery, type LeadFilters } from './lead-filters';
+import { describeLead } from './options';
 import { useLeadList } from './queries';
 
 export function LeadListScreen() {
@@ -23,6 +29,8 @@ export function LeadListScreen() {
   const [filters, setFilters] = useState<LeadFilters>({ ...NO_LEAD_FILTERS, stage: params.stage });
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
   const leads = useLeadList({ ...useLeadQuery(filters, search.query), sort });
+  const selection = useRowSelection(leads.data ?? []);
+  const canAssign = usePermission('lead_access_all');
   const pipeline = useDashboard().data?.pipeline;
   const isFiltered = !isSameJson(filters, NO_LEAD_FILTERS);
   const addAction = { label: t('leads.add'), onPress: () => router.push('/leads/new') };
@@ -38,6 +46,22 @@ export function LeadListScreen() {
     setFilters({ ...filters, stage: stage === filters.stage ? undefined : stage });
   }
 
+  function renderLead(lead: LeadRead) {
+    if (!selection.isActive) return <LeadCard lead={lead} />;
+    const assigneeBadge = (
+      <Badge tone="muted" label={lead.assigneeName ? getFirstName(lead.assigneeName) : t('leads.unassigned')} />
+    );
+    return (
+      <SelectableCard
+        selection={selection}
+        item={lead}
+        title={lead.name}
+        subtitle={describeLead(lead)}
+        trailing={assigneeBadge}
+      />
+    );
+  }
+
   function clearFilters() {
     search.setText('');
     setFilters(NO_LEAD_FILTERS);
@@ -49,7 +73,12 @@ export function LeadListScreen() {
       subtitle={
         pipeline && t('leads.summary', { openCount: pipeline.openCount, value: formatCompactMoney(pipeline.openValue) })
       }
-      actions={<HeaderButton isPrimary icon="add" {...addAction} />}
+      actions={
+        <>
+          {canAssign && <SelectionButton selection={selection} />}
+          <HeaderButton isPrimary icon="add" {...addAction} />
+        </>
+      }
       headerContent={
         <>
           <SearchBar
@@ -63,7 +92,8 @@ export function LeadListScreen() {
         </>
       }
       list={leads}
-      renderItem={(lead) => <LeadCard lead={lead} />}
+      renderItem={renderLead}
+      footer={selection.isActive && <AssignBar selection={selection} />}
       emptyState={
         <EmptyState icon="funnel" message={t('leads.empty')} action={{ ...addAction, label: t('leads.new') }} />
       }

@@ -1,7 +1,14 @@
-import { LeadSource } from '@/api/generated';
+import { LeadSource, type LeadRead } from '@/api/generated';
 import { i18n } from '@/i18n';
+import { formatContactAddress } from '@/lib/phone';
+import { joinDetails } from '@/lib/text';
 import type { Option } from '@/ui/chips';
 import { useMemberOptions } from '../team/queries';
+
+/** IndiaMART · 90000 00002 */
+export function describeLead(lead: LeadRead): string {
+  return joinDetails(lead.sourceName ?? i18n.t(`leads.sources.${lead.source}`), formatContactAddress(lead));
+}
 
 export function listSourceOptions(): Option<LeadSource>[] {
   return Object.values(LeadSource).map((source) => ({ value: source, label: i18n.t(`leads.sources.${source}`) }));

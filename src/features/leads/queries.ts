@@ -62,8 +62,15 @@ export function useLeadList(query: LeadQuery): ListState<Synced<LeadRead>> {
   return useRecordList(leadEntity, options, {
     matchesWorkingSet: hasSameFilters(query, WORKING_SET_QUERY),
     isUnfiltered: hasSameFilters(query, { sort: query.sort }),
-    includesCreated: () => !query.customerId && !query.followUpDue,
+    includesCreated: () => !query.customerId,
   });
+}
+
+/** The visible leads with exactly this E.164 phone. */
+export function useLeadsWithPhone(phone: string | null): LeadRead[] {
+  const options = listLeadsInfiniteOptions({ path: useCompanyPath(), query: { q: phone } });
+  const { data = [] } = useRecordList(leadEntity, { ...options, enabled: Boolean(phone) }, { isUnfiltered: true });
+  return phone ? data.filter((lead) => lead.phone === phone) : [];
 }
 
 export async function prefetchOpenLeads({ companyId, permissions }: Member): Promise<void> {

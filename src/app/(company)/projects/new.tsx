@@ -1,0 +1,1 @@
+export { ProjectFormScreen as default } from '@/features/tasks/projects/project-form-screen';

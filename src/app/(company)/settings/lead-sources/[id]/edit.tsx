@@ -1,0 +1,1 @@
+export { EditLeadSourceScreen as default } from '@/features/lead-sources/lead-source-form-screen';

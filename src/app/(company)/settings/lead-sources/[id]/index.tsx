@@ -1,0 +1,1 @@
+export { LeadSourceScreen as default } from '@/features/lead-sources/lead-source-screen';

@@ -1,0 +1,1 @@
+export { TaskListScreen as default } from '@/features/tasks/task-list-screen';

@@ -1,0 +1,1 @@
+export { EditTicketScreen as default } from '@/features/tickets/ticket-form-screen';

@@ -1,0 +1,1 @@
+export { TicketFormScreen as default } from '@/features/tickets/ticket-form-screen';

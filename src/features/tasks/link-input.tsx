@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RecordType, SearchResult } from '@/api/generated';
+import { IconButton } from '@/ui/button';
+import { Field } from '@/ui/form/field';
+import { Input, PickerBox } from '@/ui/form/input';
+import { useSearch } from '@/ui/header/search-bar';
+import { Column, Row } from '@/ui/layout';
+import { DividedList } from '@/ui/list-row';
+import { SectionLabel } from '@/ui/sections';
+import { groupItems } from '@/lib/collections';
+import { Sheet } from '@/ui/sheets/sheet';
+import { EmptyState, NoResults } from '@/ui/states/empty-state';
+import { ReadFallback } from '@/ui/states/read-fallback';
+import { useLinkTitle, type RecordLink } from '../records/linked-record-card';
+import { useSearchResults } from '../search/queries';
+import { ResultRow } from '../search/result-row';
+
+const LINKABLE_TYPES: RecordType[] = ['customer', 'lead', 'policy', 'invoice', 'ticket'];
+
+function RecordPickerSheet({ onPick, onClose }: { onPick: (result: SearchResult) => void; onClose: () => void }) {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const results = useSearchResults(search.query);
+  const items = results.data?.items.filter((result) => LINKABLE_TYPES.includes(result.type));
+
+  return (
+    <Sheet isFullHeight title={t('fields.recordId')} icon="link-outline" onClose={onClose}>
+      <Input
+        label={t('search.placeholder')}
+        placeholder={t('search.placeholder')}
+        onChangeText={search.setText}
+        autoCorrect={false}
+        maxLength={200}
+      />
+      {!items && <ReadFallback state={results} />}
+      {items?.length === 0 && (search.query ? <NoResults /> : <EmptyState icon="link" message={t('tasks.linkHint')} />)}
+      {[...groupItems(items ?? [], (result) => t(`records.types.${result.type}`))].map(([title, typeResults]) => (
+        <Column key={title} gap={8}>
+          <SectionLabel title={title} />
+          <DividedList>
+            {typeResults.map((result) => (
+              <ResultRow key={result.id} result={result} onPress={() => onPick(result)} />
+            ))}
+          </DividedList>
+        </Column>
+      ))}
+    </Sheet>
+  );
+}
+
+export function LinkInput({ link, onChange }: { link: RecordLink; onChange: (link: RecordLink) => void }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('fields.recordId');
+  const title = useLinkTitle(link);
+
+  function pickRecord(result: SearchResult) {
+    setIsOpen(false);
+    onChange({ recordType: result.type, recordId: result.id, recordTitle: result.title });
+  }
+
+  return (
+    <Field label={label}>
+      <Row gap={0}>
+        <Column grow>
+          <PickerBox
+            label={label}
+            text={title}
+            placeholder={t('common.choose')}
+            icon="search"
+            onPress={() => setIsOpen(true)}
+          />
+        </Column>
+        {title ? (
+          <IconButton
+            label={t('common.clearField', { label })}
+            icon="close-circle-outline"
+            onPress={() => onChange({ recordType: null, recordId: null })}
+          />
+        ) : null}
+      </Row>
+      {isOpen && <RecordPickerSheet onPick={pickRecord} onClose={() => setIsOpen(false)} />}
+    </Field>
+  );
+}
