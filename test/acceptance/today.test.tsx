@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { client } from '@/api/generated/client.gen';
 import { createCompany, type ApiUser } from '../support/api-user';
 import {
   expectNoText,
@@ -7,6 +8,7 @@ import {
   fillFields,
   launchApp,
   pressControl,
+  runBesideApp,
   setAirplaneMode,
   waitUntilStored,
 } from '../support/app-driver';
@@ -85,6 +87,19 @@ test('a follow-up set offline is scheduled on the phone', async () => {
       { title: 'Time to follow up', body: 'Rohan Mehta', data: { recordId: lead.id } },
     ]),
   );
+});
+
+test('the phone reports its schedule, so that the server sends it no push', async () => {
+  const lead = await createLead(FUTURE_TIME);
+  const sendPut = jest.spyOn(client, 'put');
+
+  await launchApp({ user });
+
+  const body = { reminders: [{ recordId: lead.id, remindAt: FUTURE_TIME }] };
+  await waitFor(() =>
+    expect(sendPut).toHaveBeenCalledWith(expect.objectContaining({ url: '/me/device-reminders', body })),
+  );
+  expect(await runBesideApp(sendPut.mock.results.at(-1)!.value)).toMatchObject({ status: 204 });
 });
 
 test('completing a task offline cancels its reminder', async () => {

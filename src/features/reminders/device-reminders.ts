@@ -44,8 +44,8 @@ async function scheduleReminders(
   if (isOnline) await Promise.allSettled([storeDeviceSchedule({ body: { reminders: times } })]);
 }
 
-/** The user's reminders in all of their companies. */
-function useUpcomingReminders(): CompanyReminder[] {
+/** The user's reminders in all of their companies. Undefined while the phone knows nothing of them. */
+function useUpcomingReminders(): CompanyReminder[] | undefined {
   const { account } = useMember();
   const queueItems = useQueueStore((state) => state.items);
   const results = useQueries({
@@ -55,12 +55,13 @@ function useUpcomingReminders(): CompanyReminder[] {
     })),
   });
 
-  return account.memberships.flatMap((membership, index) => {
+  const allReminders = account.memberships.flatMap((membership, index) => {
     const { companyId } = membership;
     const mutations = listNewerMutations(queueItems, companyId, results[index]?.dataUpdatedAt ?? 0);
     const reminders = listCompanyReminders({ ...membership, account }, mutations, results[index]?.data);
     return reminders.map((reminder) => ({ ...reminder, companyId }));
   });
+  return allReminders.length > 0 || results.some((result) => result.data) ? allReminders : undefined;
 }
 
 /**
@@ -73,8 +74,8 @@ export function DeviceReminders() {
   const language = usePreferences((preferences) => preferences.language);
   const reminders = useUpcomingReminders();
   const scheduleKey = JSON.stringify(reminders);
-  const updateSchedule = useEffectEvent(() =>
-    scheduleReminders(service, reminders, isOnline).catch(crashReporter.recordError),
+  const updateSchedule = useEffectEvent(
+    () => reminders && scheduleReminders(service, reminders, isOnline).catch(crashReporter.recordError),
   );
 
   useEffect(() => void updateSchedule(), [scheduleKey, isOnline, language]);

@@ -5,7 +5,7 @@ import {
   type AgendaCounts,
   type AgendaItem,
   type AgendaKind,
-  type AgendaPeriod,
+  AgendaPeriod,
 } from '@/api/generated';
 import { useQueueStore } from '@/offline/queue-store';
 import { listNewerMutations } from '@/offline/queued-records';
@@ -22,8 +22,8 @@ export function useAgenda({ kind, period }: { kind?: AgendaKind; period?: Agenda
   const member = useMember();
   const today = useToday();
   const queueItems = useQueueStore((state) => state.items);
-  // Only the unfiltered list is downloaded ahead of time, so offline that one is filtered on the phone.
-  const query = useIsOnline() ? { kind: kind && [kind], period } : {};
+  // Lists by kind are not downloaded ahead of time, so offline the kind is filtered on the phone.
+  const query = useIsOnline() ? { kind: kind && [kind], period } : { period };
   const list = usePagedList(listAgendaInfiniteOptions({ path: useCompanyPath(), query }));
   const { data, fetchedAt } = list;
   const items = useMemo(
@@ -44,6 +44,9 @@ export function formatAgendaCount(count: number): string {
   return count >= MAX_COUNT ? `${MAX_COUNT - 1}+` : String(count);
 }
 
-export function prefetchAgenda({ companyId }: Member): Promise<void> {
-  return prefetchFirstPage(listAgendaInfiniteOptions({ path: { companyId }, query: {} }));
+export async function prefetchAgenda({ companyId }: Member): Promise<void> {
+  const periods = [undefined, ...Object.values(AgendaPeriod)];
+  await Promise.all(
+    periods.map((period) => prefetchFirstPage(listAgendaInfiniteOptions({ path: { companyId }, query: { period } }))),
+  );
 }
