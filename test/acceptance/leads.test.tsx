@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addMember, createCompany, type ApiUser } from '../support/api-user';
 import {
+  expectNoText,
   expectOnServer,
   expectText,
   fillFields,
@@ -63,6 +64,7 @@ test('an admin adds a source and chooses who takes its leads', async () => {
   await pressControl('Vikram Joshi', 'checkbox');
   await pressControl('Save');
 
+  await expectNoText('Edit lead source');
   await expectOnServer(
     () => admin.listItems('lead-sources'),
     [{ kind: 'indiamart', assigneeIds: [agent.tokens.userId] }],
@@ -79,6 +81,7 @@ test("the enquiry form's questions are chosen and ordered", async () => {
   await pressControl('Move Budget up');
   await pressControl('Save');
 
+  await expectNoText('Edit lead source');
   await expectOnServer(() => admin.get(`lead-sources/${source.id}`), { formFields: [field.id, 'note'] });
 });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addMember, createCompany, type ApiUser } from '../support/api-user';
 import {
+  expectNoText,
   expectOnServer,
   expectText,
   fillFields,
@@ -19,6 +20,12 @@ beforeEach(async () => {
   customerId = (await user.post('customers', { name: 'Sahyadri Tools', phone: '9000000005' })).id;
 });
 
+/** Waits for the form to close, so that its navigation cannot reach the next test. */
+async function submitForm(label: string) {
+  await pressControl(label);
+  await expectNoText(label);
+}
+
 test('a task is saved with its reminder and linked record', async () => {
   await launchApp({ user, path: '/tasks/new' });
 
@@ -28,7 +35,7 @@ test('a task is saved with its reminder and linked record', async () => {
   await pressControl('Linked to');
   await fillFields({ 'Name, phone or any number': 'sahyadri' });
   await pressControl(/^Sahyadri Tools/);
-  await pressControl('Save task');
+  await submitForm('Save task');
 
   await expectOnServer(
     () => user.listItems('tasks'),
@@ -45,7 +52,7 @@ test("moving a task's due date moves its reminder", async () => {
   await launchApp({ user, path: `/tasks/${task.id}/edit` });
 
   await pickDate(/^Due/, '2099-03-10');
-  await pressControl('Save task');
+  await submitForm('Save task');
 
   await expectOnServer(() => user.get(`tasks/${task.id}`), { remindAt: '2099-03-09T05:30:00Z' });
 });
@@ -67,7 +74,7 @@ test('a ticket and its comment written offline sync later', async () => {
   setAirplaneMode(true);
 
   await fillFields({ Subject: 'Printer jams' });
-  await pressControl('Save ticket');
+  await submitForm('Save ticket');
   await pressControl('Add comment');
   await fillFields({ Comment: 'Engineer visits at 4' });
   await pressControl('Save');
@@ -89,7 +96,7 @@ test("a ticket from a chat starts with the customer's last message", async () =>
 
   await pressControl('More actions');
   await pressControl('New ticket');
-  await pressControl('Save ticket');
+  await submitForm('Save ticket');
 
   await expectOnServer(() => user.listItems('tickets'), [{ customerId, subject: body }]);
 });
@@ -110,7 +117,7 @@ test("a ticket is linked to one of the customer's policies", async () => {
 
   await pressControl('Linked to');
   await pressControl(/^P-77/, 'radio');
-  await pressControl('Save ticket');
+  await submitForm('Save ticket');
 
   await expectOnServer(() => user.get(`tickets/${ticket.id}`), { recordType: 'policy', recordId: policy.id });
 });

@@ -104,6 +104,31 @@ def test_task_that_the_successor_cannot_see_goes_to_the_admin(server, admin):
     assert admin.list_values("tasks", "assigneeName") == ["Asha Kulkarni"]
 
 
+@pytest.mark.parametrize(
+    ("record_type", "create_record", "collection", "owner_field"),
+    [("lead", create_lead, "leads", "assigneeId"), ("policy", create_policy, "policies", "agentId")],
+)
+def test_open_task_moves_with_its_record(server, admin, record_type, create_record, collection, owner_field):
+    agent, successor = server.add_member(admin, "agent"), server.add_member(admin, "agent")
+    record = create_record(agent)
+    create_task(agent, **link_to(record_type, record))
+
+    read_json(admin.patch(f"{collection}/{record['id']}", **{owner_field: successor.user_id}))
+
+    assert admin.list_values("tasks", "assigneeId") == [successor.user_id]
+
+
+def test_bulk_assignment_moves_only_the_old_assignees_tasks(server, admin):
+    agent, successor = server.add_member(admin, "agent"), server.add_member(admin, "agent")
+    lead = create_lead(agent)
+    for member in (agent, admin):
+        create_task(member, **link_to("lead", lead))
+
+    admin.post("leads/assign", ids=[lead["id"]], assigneeId=successor.user_id)
+
+    assert set(admin.list_values("tasks", "assigneeId")) == {successor.user_id, admin.user_id}
+
+
 def test_project_progress_counts_its_tasks_that_are_not_deleted(admin):
     project = read_json(admin.post("projects", name="Office"))
     tasks = [create_task(admin, projectId=project["id"], status=status) for status in ("todo", "doing", "done")]

@@ -18,6 +18,8 @@ from triveni.leads.schemas import LeadAssignment, LeadCreate, LeadUpdate
 from triveni.leads.visibility import select_visible_leads
 from triveni.notifications.reminder_times import get_pending_reminder_time
 from triveni.records.models import RecordType
+from triveni.records.task_transfer import transfer_open_tasks
+from triveni.tasks.models import Task
 
 
 def describe_lead(lead: Lead) -> Subject:
@@ -74,6 +76,7 @@ def update_lead(context: CompanyContext, lead_id: UUID, payload: LeadUpdate) -> 
     values = payload.model_dump(exclude=CONTACT_FIELD_NAMES, exclude_unset=True)
     if "assignee_id" in values and payload.assignee_id != lead.assignee_id:
         check_assignee(context, payload.assignee_id)
+        transfer_open_tasks(context, Task.lead_id == lead.id, lead.assignee_id, payload.assignee_id)
     if "stage" in values and lead.customer_id and payload.stage != LeadStage.WON:
         raise ConflictError(
             ErrorCode.LEAD_CONVERTED, f"converted lead id={lead.id} cannot move to stage={payload.stage}"
@@ -111,6 +114,9 @@ def assign_leads(context: CompanyContext, payload: LeadAssignment) -> None:
     leads = context.session.scalars(chosen_leads.with_for_update(of=Lead, key_share=True)).all()
     if missing_ids := set(payload.ids) - {lead.id for lead in leads}:
         raise NotFoundError(f"Lead id={min(missing_ids)} does not exist or is not visible")
+    for old_assignee_id in {lead.assignee_id for lead in leads} - {payload.assignee_id}:
+        lead_ids = [lead.id for lead in leads if lead.assignee_id == old_assignee_id]
+        transfer_open_tasks(context, Task.lead_id.in_(lead_ids), old_assignee_id, payload.assignee_id)
     move_leads(context, leads, payload.assignee_id)
 
 
