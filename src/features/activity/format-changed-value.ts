@@ -8,6 +8,7 @@ import { findCachedMemberName } from '../team/queries';
 /** The catalog sections that name the values of enum fields. The first that has a value is used. */
 const VALUE_CATALOGS: Record<string, string[]> = {
   category: ['expenses.categories', 'assets.categories'],
+  callOutcome: ['calls.outcomes'],
   channel: ['common.channels'],
   consentChannels: ['common.channels'],
   mode: ['billing.modes'],
@@ -18,7 +19,8 @@ const VALUE_CATALOGS: Record<string, string[]> = {
   stage: ['leads.stages'],
   stateCode: ['states'],
   premiumFrequency: ['insurance.frequencies'],
-  status: ['claims.statuses', 'assets.statuses'],
+  priority: ['tasks.priorities'],
+  status: ['assets.statuses', 'claims.statuses', 'tasks.statuses', 'tickets.statuses'],
   type: ['insurance.types'],
 };
 
