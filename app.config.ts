@@ -21,6 +21,7 @@ const config: ExpoConfig = {
     googleServicesFile: androidFirebaseFile,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFFFFF' },
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_CONTACTS'],
   },
   ios: { bundleIdentifier: 'app.triveni.crm', googleServicesFile: iosFirebaseFile },
@@ -30,6 +31,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-sharing',
     ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-contacts', { contactsPermission: 'Triveni fills a form from the contact that you choose.' }],
     ['expo-notifications', { icon: './assets/adaptive-icon.png', color: NAVY, defaultChannel: 'default' }],
     ['expo-local-authentication', { faceIDPermission: 'Triveni uses Face ID to unlock the app.' }],
     [

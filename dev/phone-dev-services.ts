@@ -4,11 +4,16 @@ import { enableNotifications, nativePush } from '@/services/native-push';
 import { phoneServices } from '@/services/phone-services';
 import { fakeDeviceToken } from './fake-device-token';
 
+// The phone schedules these itself, so a real gateway would get no push for them.
+const REMINDER_KINDS: unknown[] = ['follow_up_due', 'task_due'];
+
 /** No push provider is configured in development, so what arrives on the socket is scheduled as a local notification. */
 const fakePush: PushService = {
   ...nativePush,
   getDeviceToken: async () => ((await enableNotifications()) ? fakeDeviceToken : null),
-  presentLiveNotification: async (content) => void (await scheduleNotificationAsync({ content, trigger: null })),
+  async presentLiveNotification(content) {
+    if (!REMINDER_KINDS.includes(content.data.kind)) await scheduleNotificationAsync({ content, trigger: null });
+  },
 };
 
 export const phoneDevServices = { ...phoneServices, push: fakePush };

@@ -23,19 +23,26 @@ from triveni.dashboard.router import router as dashboard_router
 from triveni.expenses.router import router as expenses_router
 from triveni.gateways.protocols import Gateways
 from triveni.insurance.router import router as insurance_router
+from triveni.lead_capture.router import router as lead_capture_router
 from triveni.leads.router import router as leads_router
 from triveni.ledger.router import router as ledger_router
 from triveni.messaging.router import router as messaging_router
+from triveni.notes.router import router as notes_router
 from triveni.notifications.router import router as notifications_router
 from triveni.ocr.router import router as ocr_router
 from triveni.realtime.router import router as realtime_router
+from triveni.reminders.router import router as reminders_router
 from triveni.rental.router import router as rental_router
 from triveni.reports.router import router as reports_router
 from triveni.runtime.resources import Runtime
 from triveni.runtime.router import router as runtime_router
+from triveni.search.router import router as search_router
 from triveni.soft_deletion.router import router as soft_deletion_router
 from triveni.sync.router import router as sync_router
+from triveni.tasks.router import router as tasks_router
 from triveni.team.router import router as team_router
+from triveni.tickets.router import router as tickets_router
+from triveni.today.router import router as today_router
 
 ROUTERS = [
     runtime_router,
@@ -49,7 +56,14 @@ ROUTERS = [
     dashboard_router,
     expenses_router,
     insurance_router,
+    lead_capture_router,
     leads_router,
+    notes_router,
+    reminders_router,
+    search_router,
+    tasks_router,
+    tickets_router,
+    today_router,
     ledger_router,
     rental_router,
     reports_router,

@@ -12,9 +12,11 @@ from triveni.backups import jobs as backups_jobs
 from triveni.core.settings import Settings
 from triveni.gateways.protocols import Gateways
 from triveni.insurance import jobs as insurance_jobs
+from triveni.lead_capture import jobs as lead_capture_jobs
 from triveni.ledger import jobs as ledger_jobs
 from triveni.messaging import jobs as messaging_jobs
 from triveni.notifications import jobs as notifications_jobs
+from triveni.reminders import jobs as reminders_jobs
 from triveni.rental import jobs as rental_jobs
 from triveni.runtime.broker import RUN_JOB_TASK
 from triveni.runtime.job_runner import JobHandler, run_job, sweep_outbox
@@ -35,6 +37,7 @@ class ScheduledJob(NamedTuple):
 JOB_HANDLERS: dict[str, JobHandler] = {
     **attachments_jobs.JOB_HANDLERS,
     **auth_jobs.JOB_HANDLERS,
+    **lead_capture_jobs.JOB_HANDLERS,
     **messaging_jobs.JOB_HANDLERS,
     **notifications_jobs.JOB_HANDLERS,
     **rental_jobs.JOB_HANDLERS,
@@ -46,6 +49,7 @@ SCHEDULED_JOBS = {
     "merge_daily_totals": ScheduledJob(ledger_jobs.merge_daily_totals, dt.timedelta(minutes=5)),
     "process_policies": ScheduledJob(insurance_jobs.process_policies, dt.timedelta(minutes=5)),
     "send_birthday_wishes": ScheduledJob(insurance_jobs.send_birthday_wishes, dt.timedelta(minutes=5)),
+    "send_due_reminders": ScheduledJob(reminders_jobs.send_due_reminders, dt.timedelta(seconds=30)),
     "sweep_outbox": ScheduledJob(sweep_outbox, dt.timedelta(seconds=15)),
     "purge_expired_credentials": ScheduledJob(auth_jobs.purge_expired_credentials, dt.timedelta(hours=1)),
     "purge_deleted_records": ScheduledJob(soft_deletion_jobs.purge_deleted_records, dt.timedelta(hours=6)),

@@ -15,13 +15,18 @@ export function getFirstName(name: string): string {
   return name.trim().split(/\s+/)[0] ?? '';
 }
 
-/** Returns a predicate for lower-case text that has every word of `searchText`, or the phone number that it spells. */
+/** Returns a predicate for lower-case text that has every word of `searchText`, or the number that it spells. */
 export function createTextMatcher(searchText: string): (lowerCaseText: string) => boolean {
   const query = searchText.trim().toLowerCase();
   const words = query.split(/\s+/);
   const isPhoneFragment = /^[\d+()\s-]+$/.test(query) && /\d{3}/.test(query);
   const phoneFragment = query.replace(/\D/g, '').replace(/^0/, '+91');
-  return (text) => words.every((word) => text.includes(word)) || (isPhoneFragment && text.includes(phoneFragment));
+  const isIdentifier = !isPhoneFragment && /^[\w ./-]+$/.test(query) && /\d/.test(query);
+  const identifierPattern = new RegExp([...query.replace(/[^a-z0-9]/g, '')].join('[ ./_-]*'));
+  return (text) =>
+    words.every((word) => text.includes(word)) ||
+    (isPhoneFragment && text.includes(phoneFragment)) ||
+    (isIdentifier && identifierPattern.test(text));
 }
 
 export function formatByteCount(byteCount: number): string {

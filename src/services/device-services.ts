@@ -2,7 +2,9 @@ import { createContext, use, type ComponentType, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import type { CameraService } from './camera';
 import type { BarcodeScannerProps } from './barcode-scanner';
+import type { PickContact } from './contacts';
 import type { FileService } from './files';
+import type { ReminderService } from './reminders';
 
 export interface TokenStorage {
   readTokens(): Promise<string | null>;
@@ -46,6 +48,8 @@ export interface PlatformServices {
   files: FileService;
   camera: CameraService;
   biometrics: Biometrics;
+  reminders: ReminderService;
+  pickContact: PickContact;
   /** Prints `html` to an A4 PDF and opens the system's share sheet. */
   sharePdf: (document: { baseName: string; html: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { i18n } from '@/i18n';
 import type { PushService } from './device-services';
 
-const ANDROID_CHANNEL_ID = 'default';
+export const ANDROID_CHANNEL_ID = 'default';
 
 /** Asks for permission the first time, and resolves to whether notifications can be shown. */
 export async function enableNotifications(): Promise<boolean> {

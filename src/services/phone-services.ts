@@ -4,9 +4,11 @@ import type { PlatformServices } from './device-services';
 import { NativeBarcodeScanner } from './native-barcode-scanner';
 import { nativeBiometrics } from './native-biometrics';
 import { nativeCamera } from './native-camera';
+import { pickNativeContact } from './native-contacts';
 import { NativeDatePicker } from './native-date-picker';
 import { nativeFiles } from './native-files';
 import { shareNativePdf } from './native-pdf';
+import { nativeReminders } from './native-reminders';
 import { secureTokenStorage } from './secure-token-storage';
 
 export const phoneServices: PlatformServices = {
@@ -14,6 +16,8 @@ export const phoneServices: PlatformServices = {
   files: nativeFiles,
   camera: nativeCamera,
   biometrics: nativeBiometrics,
+  reminders: nativeReminders,
+  pickContact: pickNativeContact,
   sharePdf: shareNativePdf,
   shareText: async (message) => void (await Share.share({ message })),
   BarcodeScanner: NativeBarcodeScanner,

@@ -14,10 +14,10 @@ const TAB_BAR_MARGIN = 12;
 /** True inside a screen that is a tab: it has the tab bar under it and no back button. */
 export const IsTabScreenContext = createContext(false);
 
-/** The space that scrolling content leaves at its end to clear the tab bar or the system's navigation bar. */
-export function useBottomPadding(): number {
+/** The space that content leaves at its end to clear the tab bar or the system's navigation bar by `gap`. */
+export function useBottomPadding(gap = PAGE_GUTTER): number {
   const tabBarSpace = use(IsTabScreenContext) ? TAB_BAR_HEIGHT + TAB_BAR_MARGIN : 0;
-  return useSafeAreaInsets().bottom + tabBarSpace + PAGE_GUTTER;
+  return useSafeAreaInsets().bottom + tabBarSpace + gap;
 }
 
 export interface Tab {

@@ -1,17 +1,22 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { SingleChoiceProps } from './chips';
 import { Text } from './text';
 import { PAGE_GUTTER, useTheme } from './theme';
 import { Touchable } from './touchable';
 
+const TAB_GAP = 22;
 const SLIDE_TIMING = { duration: 180 };
 
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: SingleChoiceProps<Value>) {
   const { colors } = useTheme();
-  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
-  const { x, width } = layouts[value ?? ''] ?? { x: PAGE_GUTTER, width: 0 };
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const width = widths[value ?? ''] ?? 0;
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const x = options
+    .slice(0, selectedIndex)
+    .reduce((sum, option) => sum + (widths[option.value] ?? 0) + TAB_GAP, PAGE_GUTTER);
   const underlineStyle = useAnimatedStyle(() => ({
     left: withTiming(x, SLIDE_TIMING),
     width: withTiming(width, SLIDE_TIMING),
@@ -29,7 +34,7 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
               label={option.label}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent: { layout } }) =>
-                setLayouts((current) => ({ ...current, [option.value]: layout }))
+                setWidths((current) => ({ ...current, [option.value]: layout.width }))
               }
             >
               <Text
@@ -51,6 +56,6 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  tabs: { gap: 22, paddingHorizontal: PAGE_GUTTER, minHeight: 46 },
+  tabs: { gap: TAB_GAP, paddingHorizontal: PAGE_GUTTER, minHeight: 46 },
   underline: { position: 'absolute', bottom: 0, height: 3 },
 });

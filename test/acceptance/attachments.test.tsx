@@ -29,7 +29,9 @@ test('an attached file opens with its original content', async () => {
   const files = await openFilePicker();
   files.pickFile.mockResolvedValue(createLocalFile('quote.pdf', 'file content'));
   await pressControl('Document');
+  await pressControl('Activity', 'tab');
   await expectText('File added');
+  await pressControl('Overview', 'tab');
 
   await pressControl(/^quote\.pdf/);
 

@@ -35,6 +35,7 @@ test('invoice settings are saved', async () => {
     upiId: 'kulkarni@example',
     gstRates: expect.arrayContaining(['40.00']),
   });
+  await expectText('Open leads');
 });
 
 test('lowering the next invoice number is refused beside the field', async () => {

@@ -5,6 +5,7 @@ import type { DatePickerProps, DeviceServices } from '@/services/device-services
 import { createFakeCamera } from './fake-camera';
 import { FakeBarcodeScanner } from './fake-barcode-scanner';
 import { createFakeFiles } from './fake-files';
+import { createFakeReminders } from './fake-reminders';
 
 /** Confirms whatever is typed into it: `yyyy-MM-dd` or `HH:mm`. */
 function FakeDatePicker({ mode, value, onConfirm }: DatePickerProps) {
@@ -34,6 +35,8 @@ export function createFakeServices() {
     files: createFakeFiles(),
     camera: createFakeCamera(),
     biometrics: { isAvailable: async () => true, authenticate: jest.fn(async () => true) },
+    reminders: createFakeReminders(),
+    pickContact: jest.fn(),
     sharePdf: jest.fn(),
     shareText: jest.fn(),
     BarcodeScanner: FakeBarcodeScanner,

@@ -6,11 +6,15 @@ from dev.demo.billing import load_billing
 from dev.demo.customers import load_customers
 from dev.demo.expenses import load_expenses
 from dev.demo.insurance import load_insurance
+from dev.demo.lead_sources import load_lead_sources
 from dev.demo.leads import load_leads
 from dev.demo.messages import load_messages
+from dev.demo.notes import load_notes
 from dev.demo.rental import load_rental
 from dev.demo.settings import load_settings
+from dev.demo.tasks import load_tasks
 from dev.demo.team import create_demo_team, get_demo_email
+from dev.demo.tickets import load_tickets
 from dev.demo.trash import load_trash
 from dev.environment import DevEnvironment
 from dev.gateways import build_dev_gateways
@@ -27,6 +31,10 @@ LOADERS = [
     load_messages,
     load_insurance,
     load_rental,
+    load_lead_sources,
+    load_notes,
+    load_tasks,
+    load_tickets,
     load_trash,
 ]
 

@@ -144,7 +144,9 @@ def create_tables() -> None:
             "action",
             sa.Enum(
                 "applied",
+                "called",
                 "cancelled",
+                "completed",
                 "converted",
                 "created",
                 "deleted",
@@ -152,10 +154,13 @@ def create_tables() -> None:
                 "issued",
                 "link_revoked",
                 "messaged",
-                "refunded",
+                "noted",
                 "received",
+                "refunded",
                 "renewed",
                 "replaced",
+                "reopened",
+                "resolved",
                 "restored",
                 "returned",
                 "reversed",
@@ -186,12 +191,16 @@ def create_tables() -> None:
                 "invoice",
                 "journal",
                 "lead",
+                "lead_source",
                 "member",
                 "payment",
-                "quote",
                 "policy",
                 "premium_payment",
+                "project",
+                "quote",
+                "task",
                 "template",
+                "ticket",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -220,12 +229,16 @@ def create_tables() -> None:
                 "invoice",
                 "journal",
                 "lead",
+                "lead_source",
                 "member",
                 "payment",
-                "quote",
                 "policy",
                 "premium_payment",
+                "project",
+                "quote",
+                "task",
                 "template",
+                "ticket",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -351,12 +364,16 @@ def create_tables() -> None:
                 "invoice",
                 "journal",
                 "lead",
+                "lead_source",
                 "member",
                 "payment",
-                "quote",
                 "policy",
                 "premium_payment",
+                "project",
+                "quote",
+                "task",
                 "template",
+                "ticket",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -432,12 +449,18 @@ def create_tables() -> None:
         sa.Column("address", sa.Text(), nullable=True),
         sa.Column("city", sa.Text(), nullable=True),
         sa.Column("dob", sa.Date(), nullable=True),
+        sa.Column(
+            "birthday_key",
+            sa.Integer(),
+            sa.Computed("(date_part('month', dob) * 100 + date_part('day', dob))::integer", persisted=True),
+            nullable=True,
+        ),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "search_text",
             sa.Text(),
             sa.Computed(
-                "lower(name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || coalesce(gstin, ''))",
+                "lower(name || ' ' || replace(name, ' ', '') || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || coalesce(gstin, ''))",
                 persisted=True,
             ),
             nullable=False,
@@ -459,6 +482,13 @@ def create_tables() -> None:
         sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_customers_created_by_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
         sa.UniqueConstraint("id", "company_id", name=op.f("uq_customers_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_birthday_key"),
+        "customers",
+        ["company_id", "birthday_key"],
+        unique=False,
+        postgresql_where=sa.text("birthday_key IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_customers_company_id_chat_id"),
@@ -502,6 +532,20 @@ def create_tables() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(op.f("ix_customers_tags"), "customers", ["tags"], unique=False, postgresql_using="gin")
+    op.create_table(
+        "device_reminders",
+        sa.Column("device_session_id", sa.Uuid(), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_session_id"],
+            ["device_sessions.id"],
+            name=op.f("fk_device_reminders_device_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_session_id", "deduplication_key", name=op.f("pk_device_reminders")),
     )
     op.create_table(
         "document_counters",
@@ -635,6 +679,56 @@ def create_tables() -> None:
         unique=False,
     )
     op.create_table(
+        "lead_sources",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "indiamart", "justdial", "meta", "webhook", "web_form", name="capturekind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "facebook",
+                "instagram",
+                "linkedin",
+                "directory",
+                "messenger",
+                "manual",
+                name="leadsource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("url_token", sa.Text(), nullable=False),
+        sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("assigned_count", sa.Integer(), nullable=False),
+        sa.Column("form_fields", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("form_intro", sa.Text(), nullable=True),
+        sa.Column("encrypted_page_token", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_app_secret", sa.LargeBinary(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_lead_sources_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_lead_sources_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lead_sources")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_lead_sources_id_company_id")),
+        sa.UniqueConstraint("url_token", name=op.f("uq_lead_sources_url_token")),
+    )
+    op.create_index(
+        op.f("ix_lead_sources_company_id_created_at_id"),
+        "lead_sources",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -704,11 +798,15 @@ def create_tables() -> None:
         sa.Column(
             "kind",
             sa.Enum(
+                "follow_up_due",
                 "lead_assigned",
                 "message_failed",
                 "message_received",
                 "policy_expiring",
                 "premium_due",
+                "task_assigned",
+                "task_due",
+                "ticket_assigned",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -720,6 +818,71 @@ def create_tables() -> None:
         sa.PrimaryKeyConstraint("user_id", "company_id", "kind", name=op.f("pk_muted_notifications")),
     )
     op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "advance",
+                "asset",
+                "attachment",
+                "claim",
+                "commission",
+                "challan",
+                "company",
+                "credit_note",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "journal",
+                "lead",
+                "lead_source",
+                "member",
+                "payment",
+                "policy",
+                "premium_payment",
+                "project",
+                "quote",
+                "task",
+                "template",
+                "ticket",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column(
+            "call_outcome",
+            sa.Enum(
+                "interested",
+                "will_renew",
+                "will_pay",
+                "spoke",
+                "call_back",
+                "no_answer",
+                "not_interested",
+                "wrong_number",
+                name="calloutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("num_nonnulls(body, call_outcome) > 0", name=op.f("ck_notes_content")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_notes_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_notes_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+    )
+    op.create_index(op.f("ix_notes_record_id_created_at_id"), "notes", ["record_id", "created_at", "id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -727,11 +890,15 @@ def create_tables() -> None:
         sa.Column(
             "kind",
             sa.Enum(
+                "follow_up_due",
                 "lead_assigned",
                 "message_failed",
                 "message_received",
                 "policy_expiring",
                 "premium_due",
+                "task_assigned",
+                "task_due",
+                "ticket_assigned",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -756,12 +923,16 @@ def create_tables() -> None:
                 "invoice",
                 "journal",
                 "lead",
+                "lead_source",
                 "member",
                 "payment",
-                "quote",
                 "policy",
                 "premium_payment",
+                "project",
+                "quote",
+                "task",
                 "template",
+                "ticket",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -806,6 +977,31 @@ def create_tables() -> None:
         sa.PrimaryKeyConstraint("company_id", "channel", "address", name=op.f("pk_opt_outs")),
     )
     op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_projects_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_projects_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_projects_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_projects_company_id_created_at_id"), "projects", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_projects_company_id_deleted_at"),
+        "projects",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_table(
         "push_devices",
         sa.Column("device_session_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -823,6 +1019,13 @@ def create_tables() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
+    op.create_table(
+        "ticket_counters",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_ticket_counters_company_id")),
+        sa.PrimaryKeyConstraint("company_id", name=op.f("pk_ticket_counters")),
+    )
     op.create_table(
         "birthday_wishes",
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -870,6 +1073,7 @@ def create_tables() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("source_name", sa.Text(), nullable=True),
         sa.Column(
             "stage",
             sa.Enum(
@@ -885,9 +1089,11 @@ def create_tables() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("lost_reason", sa.Text(), nullable=True),
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("value", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("next_follow_up", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pending_reminder_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("customer_id", sa.Uuid(), nullable=True),
         sa.Column(
             "sort_value",
@@ -904,7 +1110,10 @@ def create_tables() -> None:
         sa.Column(
             "search_text",
             sa.Text(),
-            sa.Computed("lower(name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''))", persisted=True),
+            sa.Computed(
+                "lower(name || ' ' || replace(name, ' ', '') || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''))",
+                persisted=True,
+            ),
             nullable=False,
         ),
         sa.Column("name", sa.Text(), nullable=False),
@@ -982,6 +1191,13 @@ def create_tables() -> None:
     )
     op.create_index(op.f("ix_leads_customer_id"), "leads", ["customer_id"], unique=False)
     op.create_index(
+        op.f("ix_leads_pending_reminder_at"),
+        "leads",
+        ["pending_reminder_at"],
+        unique=False,
+        postgresql_where=sa.text("pending_reminder_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_leads_search_text"),
         "leads",
         ["search_text"],
@@ -1018,12 +1234,16 @@ def create_tables() -> None:
                 "invoice",
                 "journal",
                 "lead",
+                "lead_source",
                 "member",
                 "payment",
-                "quote",
                 "policy",
                 "premium_payment",
+                "project",
+                "quote",
+                "task",
                 "template",
+                "ticket",
                 name="recordtype",
                 native_enum=False,
                 length=40,
@@ -1197,6 +1417,123 @@ def create_tables() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
+        "tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "priority", sa.Enum("low", "medium", "high", name="priority", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("open", "pending", "resolved", "closed", name="ticketstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reopen_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "advance",
+                "asset",
+                "attachment",
+                "claim",
+                "commission",
+                "challan",
+                "company",
+                "credit_note",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "journal",
+                "lead",
+                "lead_source",
+                "member",
+                "payment",
+                "policy",
+                "premium_payment",
+                "project",
+                "quote",
+                "task",
+                "template",
+                "ticket",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("record_title", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("lower(number || ' ' || replace(number, '-', '') || ' ' || subject)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("custom", postgresql.JSONB(astext_type=sa.Text()), server_default="{}", nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status IN ('open', 'pending')) = (resolved_at IS NULL)", name=op.f("ck_tickets_resolution")
+        ),
+        sa.CheckConstraint("(record_type IS NULL) = (record_id IS NULL)", name=op.f("ck_tickets_link")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id", "company_id"],
+            ["memberships.user_id", "memberships.company_id"],
+            name=op.f("fk_tickets_assignee_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_tickets_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_tickets_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_tickets_customer_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_tickets_company_id_number")),
+    )
+    op.create_index(
+        op.f("ix_tickets_company_id_assignee_id_created_at_id"),
+        "tickets",
+        ["company_id", "assignee_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_company_id_created_at_id"), "tickets", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tickets_company_id_deleted_at"),
+        "tickets",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tickets_company_id_status_created_at_id"),
+        "tickets",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tickets_customer_id"), "tickets", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_tickets_search_text"),
+        "tickets",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
         "claims",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1346,6 +1683,12 @@ def create_tables() -> None:
         sa.Column("credited", sa.Numeric(precision=16, scale=2), server_default="0", nullable=False),
         sa.Column("seller", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.Column("buyer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("lower(number || ' ' || regexp_replace(number, '[^A-Za-z0-9]', '', 'g'))", persisted=True),
+            nullable=True,
+        ),
         sa.Column("link_version", sa.Integer(), server_default="0", nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
@@ -1421,6 +1764,15 @@ def create_tables() -> None:
         postgresql_ops={"number": "gin_trgm_ops"},
     )
     op.create_index(
+        op.f("ix_invoices_search_text"),
+        "invoices",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
         "ix_invoices_unpaid",
         "invoices",
         ["company_id", "due_date", "id"],
@@ -1433,6 +1785,76 @@ def create_tables() -> None:
         ["company_id", "kind", "number", "is_opening"],
         unique=True,
         postgresql_where=sa.text("NOT is_opening OR status <> 'cancelled'"),
+    )
+    op.create_table(
+        "lead_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("payload", sa.Text(), nullable=False),
+        sa.Column("payload_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "created", "failed", name="leaddeliverystatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "unreadable",
+                "contact_missing",
+                "signature_invalid",
+                "token_refused",
+                "fetch_failed",
+                "graph_url_missing",
+                name="captureerrorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(status = 'created') = (lead_id IS NOT NULL)", name=op.f("ck_lead_deliveries_result")),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_lead_deliveries_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_lead_deliveries_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["lead_id", "company_id"],
+            ["leads.id", "leads.company_id"],
+            name=op.f("fk_lead_deliveries_lead_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_id", "company_id"],
+            ["lead_sources.id", "lead_sources.company_id"],
+            name=op.f("fk_lead_deliveries_source_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lead_deliveries")),
+        sa.UniqueConstraint("source_id", "external_id", name=op.f("uq_lead_deliveries_source_id_external_id")),
+    )
+    op.create_index(
+        "ix_lead_deliveries_errors",
+        "lead_deliveries",
+        ["source_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("error_code IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_lead_deliveries_lead_id"), "lead_deliveries", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_lead_deliveries_source_id_created_at_id"),
+        "lead_deliveries",
+        ["source_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lead_deliveries_source_id_payload_hash"),
+        "lead_deliveries",
+        ["source_id", "payload_hash"],
+        unique=False,
     )
     op.create_table(
         "premium_payments",
@@ -1480,6 +1902,184 @@ def create_tables() -> None:
         ["policy_id", "due_date"],
         unique=True,
         postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "priority", sa.Enum("low", "medium", "high", name="priority", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column(
+            "status", sa.Enum("todo", "doing", "done", name="taskstatus", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pending_reminder_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_follow_up", sa.Boolean(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "advance",
+                "asset",
+                "attachment",
+                "claim",
+                "commission",
+                "challan",
+                "company",
+                "credit_note",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "journal",
+                "lead",
+                "lead_source",
+                "member",
+                "payment",
+                "policy",
+                "premium_payment",
+                "project",
+                "quote",
+                "task",
+                "template",
+                "ticket",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("record_title", sa.Text(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("policy_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "sort_due",
+            sa.DateTime(timezone=True),
+            sa.Computed("coalesce(due_at, '9000-01-01 00:00:00+00')", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("search_text", sa.Text(), sa.Computed("lower(title)", persisted=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(status = 'done') = (completed_at IS NOT NULL)", name=op.f("ck_tasks_completion")),
+        sa.CheckConstraint("(record_type IS NULL) = (record_id IS NULL)", name=op.f("ck_tasks_link")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id", "company_id"],
+            ["memberships.user_id", "memberships.company_id"],
+            name=op.f("fk_tasks_assignee_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_tasks_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_tasks_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_tasks_customer_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id", "company_id"],
+            ["leads.id", "leads.company_id"],
+            name=op.f("fk_tasks_lead_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["policy_id", "company_id"],
+            ["policies.id", "policies.company_id"],
+            name=op.f("fk_tasks_policy_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id", "company_id"],
+            ["projects.id", "projects.company_id"],
+            name=op.f("fk_tasks_project_id_company_id"),
+            ondelete="SET NULL (project_id)",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(
+        op.f("ix_tasks_company_id_assignee_id_sort_due_id"),
+        "tasks",
+        ["company_id", "assignee_id", "sort_due", "id"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_company_id_completed_at_id"),
+        "tasks",
+        ["company_id", "completed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_company_id_deleted_at"),
+        "tasks",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_company_id_sort_due_id"),
+        "tasks",
+        ["company_id", "sort_due", "id"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_customer_id"),
+        "tasks",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text("customer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_lead_id"), "tasks", ["lead_id"], unique=False, postgresql_where=sa.text("lead_id IS NOT NULL")
+    )
+    op.create_index(
+        op.f("ix_tasks_pending_reminder_at"),
+        "tasks",
+        ["pending_reminder_at"],
+        unique=False,
+        postgresql_where=sa.text("pending_reminder_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_policy_id"),
+        "tasks",
+        ["policy_id"],
+        unique=False,
+        postgresql_where=sa.text("policy_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_project_id"),
+        "tasks",
+        ["project_id"],
+        unique=False,
+        postgresql_where=sa.text("project_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_record_id"),
+        "tasks",
+        ["record_id"],
+        unique=False,
+        postgresql_where=sa.text("record_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_search_text"),
+        "tasks",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "billing_run_items",
@@ -1601,6 +2201,12 @@ def create_tables() -> None:
         sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("excess", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("lower(number || ' ' || regexp_replace(number, '[^A-Za-z0-9]', '', 'g'))", persisted=True),
+            nullable=True,
+        ),
         sa.Column("link_version", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1623,6 +2229,15 @@ def create_tables() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_credit_notes_invoice_id"), "credit_notes", ["invoice_id"], unique=False)
+    op.create_index(
+        op.f("ix_credit_notes_search_text"),
+        "credit_notes",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_table(
         "invoice_lines",
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
@@ -1695,12 +2310,16 @@ def create_tables() -> None:
                 "invoice",
                 "journal",
                 "lead",
+                "lead_source",
                 "member",
                 "payment",
-                "quote",
                 "policy",
                 "premium_payment",
+                "project",
+                "quote",
+                "task",
                 "template",
+                "ticket",
                 name="recordtype",
                 native_enum=False,
                 length=40,

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.rental.builders import create_asset, create_challan
 from tests.support.insurance import create_policy
 from tests.support.records import create_customer, create_lead, issue_invoice, pick_fields
 from tests.support.work import create_task, create_ticket
@@ -18,6 +19,8 @@ from tests.support.work import create_task, create_ticket
         ("mh-12-ab 1234", ("policy", "OG/24/1901")),
         ("inv26270001", ("invoice", "INV/26-27/0001")),
         ("inv / 26-27 / 0001", ("invoice", "INV/26-27/0001")),
+        ("pf 3k-99", ("asset", "PF3K99")),
+        ("dc 26-27 0001", ("challan", "DC/26-27/0001")),
         ("tkt 0001", ("ticket", "Printer jams")),
         ("contract", ("task", "Send the contract")),
     ],
@@ -29,6 +32,7 @@ def test_search_ignores_case_and_spacing(admin, search_text, expected):
     issue_invoice(admin, customerId=customer_id)
     create_ticket(admin, customerId=customer_id)
     create_task(admin)
+    create_challan(admin, [create_asset(admin, serial="PF3K99")], customerId=customer_id)
 
     items = admin.get_json("search", q=search_text)["items"]
 

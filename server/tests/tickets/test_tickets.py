@@ -1,5 +1,6 @@
 import pytest
 
+from tests.rental.builders import create_asset
 from tests.support.insurance import create_policy
 from tests.support.member import read_field_errors, read_json
 from tests.support.records import create_custom_field, create_customer, pick_fields, update_member
@@ -111,3 +112,9 @@ def test_deactivation_reassigns_unresolved_tickets_only(server, admin):
     read_json(update_member(admin, support, active=False, reassignToId=admin.user_id))
 
     assert admin.list_values("tickets", "subject", assigneeId=admin.user_id) == ["Waiting"]
+
+
+def test_ticket_names_its_asset(admin):
+    asset = create_asset(admin, model="LaserJet M404", serial="VNB311")
+
+    assert create_ticket(admin, **link_to("asset", asset))["recordTitle"] == "LaserJet M404 · VNB311"

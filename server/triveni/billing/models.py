@@ -4,12 +4,13 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, UniqueConstraint, func, select, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Numeric, UniqueConstraint, func, select, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from triveni.core.database import Base, CompanyRecord, DeletableRecord, build_company_foreign_key, build_trash_index
 from triveni.core.money import ZERO
+from triveni.core.text_search import build_search_index
 from triveni.customers.models import Customer
 from triveni.leads.models import Lead
 from triveni.ledger.models import Account, PaymentMode
@@ -65,6 +66,13 @@ class PublicLinkMixin:
     link_version: Mapped[int] = mapped_column(server_default="0")
 
 
+class NumberSearchMixin:
+    search_text: Mapped[str | None] = mapped_column(
+        Computed("lower(number || ' ' || regexp_replace(number, '[^A-Za-z0-9]', '', 'g'))", persisted=True),
+        deferred=True,
+    )
+
+
 class InvoiceLine(Base):
     __tablename__ = "invoice_lines"
     __table_args__ = (build_company_foreign_key("invoice_id", "invoices", ondelete="CASCADE"),)
@@ -82,7 +90,7 @@ class InvoiceLine(Base):
     amount: Mapped[Decimal]
 
 
-class Invoice(PublicLinkMixin, DeletableRecord):
+class Invoice(NumberSearchMixin, PublicLinkMixin, DeletableRecord):
     """An invoice or a quotation. A quotation's `due_date` is the last day of its validity."""
 
     __tablename__ = "invoices"
@@ -117,6 +125,7 @@ class Invoice(PublicLinkMixin, DeletableRecord):
         Index(None, "customer_id"),
         Index(None, "lead_id", postgresql_where=text("lead_id IS NOT NULL")),
         Index(None, "converted_invoice_id", postgresql_where=text("converted_invoice_id IS NOT NULL")),
+        build_search_index(),
         build_trash_index(),
         Index(None, "number", postgresql_using="gin", postgresql_ops={"number": "gin_trgm_ops"}),
     )
@@ -228,13 +237,14 @@ class CreditNoteLine(Base):
     amount: Mapped[Decimal]
 
 
-class CreditNote(PublicLinkMixin, CompanyRecord):
+class CreditNote(NumberSearchMixin, PublicLinkMixin, CompanyRecord):
     __tablename__ = "credit_notes"
     __table_args__ = (
         UniqueConstraint("id", "company_id"),
         UniqueConstraint("company_id", "number"),
         build_company_foreign_key("invoice_id", "invoices"),
         CheckConstraint("excess BETWEEN 0 AND total", name="excess_within_total"),
+        build_search_index(),
         Index(None, "company_id", "date", "created_at", "id"),
     )
 

@@ -2,7 +2,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, func, select, union
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select, union_all
 from sqlalchemy.orm import selectinload
 
 from triveni.billing.models import AMOUNT_DUE, UNPAID_STATUSES, Invoice, Payment
@@ -16,7 +16,7 @@ from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record, lock_record
-from triveni.core.text_search import match_search_text
+from triveni.core.text_search import match_search_results, match_search_text
 from triveni.customers.models import Customer
 from triveni.leads.models import Lead
 
@@ -39,14 +39,17 @@ def lock_invoice(context: CompanyContext, invoice_id: UUID) -> Invoice:
     return lock_record(context, select_invoices_with_lines(context), invoice_id)
 
 
-def select_matching_invoice_ids(context: CompanyContext, search_text: str) -> CompoundSelect[UUID]:
+def match_invoice_search(
+    context: CompanyContext, invoice_id: SQLColumnExpression[UUID], search_text: str
+) -> ColumnElement[bool]:
     """Match by number, customer or lead. A union, unlike OR, lets each branch use its own index."""
     invoice_ids = select(Invoice.id).where(Invoice.company_id == context.company.id)
-    return union(
+    matching_ids = union_all(
         invoice_ids.where(Invoice.number.icontains(search_text, autoescape=True)),
         invoice_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
         invoice_ids.join(Lead).where(match_search_text(Lead.search_text, search_text)),
     )
+    return match_search_results(context.session, invoice_id, matching_ids)
 
 
 def list_invoices(context: CompanyContext, query: InvoiceQuery) -> RowPage[Invoice]:
@@ -54,7 +57,7 @@ def list_invoices(context: CompanyContext, query: InvoiceQuery) -> RowPage[Invoi
     if query.lead_id:
         invoices = invoices.where(Invoice.lead_id == query.lead_id)
     if query.q:
-        invoices = invoices.where(Invoice.id.in_(select_matching_invoice_ids(context, query.q)))
+        invoices = invoices.where(match_invoice_search(context, Invoice.id, query.q))
     if query.status:
         invoices = invoices.where(Invoice.status.in_(query.status))
     if query.customer_id:
@@ -71,7 +74,9 @@ def get_payment(context: CompanyContext, payment_id: UUID) -> Payment:
 def list_payments(context: CompanyContext, query: PaymentQuery) -> RowPage[Payment]:
     payments = select_visible_payments(context)
     if query.q:
-        payments = payments.where(Payment.invoice_id.in_(select_matching_invoice_ids(context, query.q)))
+        payments = payments.where(match_invoice_search(context, Payment.invoice_id, query.q))
+    if query.customer_id:
+        payments = payments.where(Payment.invoice_id.in_(select(Invoice.id).filter_by(customer_id=query.customer_id)))
     if query.invoice_id:
         payments = payments.where(Payment.invoice_id == query.invoice_id)
     if query.start_date:

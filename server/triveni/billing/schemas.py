@@ -195,6 +195,7 @@ class PaymentRead(Schema):
 
 
 class PaymentQuery(SearchQuery):
+    customer_id: UUID | None = None
     invoice_id: UUID | None = None
     start_date: Date | None = None
     end_date: Date | None = None

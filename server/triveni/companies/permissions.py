@@ -21,6 +21,7 @@ class Permission(StrEnum):
     RECORD_DELETE = auto()
     RECORD_DELETE_OWN = auto()
     RENTAL_WRITE = auto()
+    TASK_DELETE_OWN = auto()
     TEMPLATE_MANAGE = auto()
 
 
@@ -36,6 +37,7 @@ PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
         Permission.PAYMENT_CREATE,
         Permission.RECORD_DELETE_OWN,
         Permission.RENTAL_WRITE,
+        Permission.TASK_DELETE_OWN,
     },
     Role.ACCOUNTANT: {
         Permission.COMMISSION_MANAGE,
@@ -47,5 +49,5 @@ PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
         Permission.BOOKS_MANAGE,
         Permission.EXPENSE_ACCESS_ALL,
     },
-    Role.SUPPORT: {Permission.POLICY_READ_ALL},
+    Role.SUPPORT: {Permission.POLICY_READ_ALL, Permission.TASK_DELETE_OWN},
 }

@@ -32,6 +32,9 @@ class Settings(BaseSettings):
     push_url: str | None = None
     push_secret: SecretStr | None = Field(default=None, min_length=32)
 
+    # The versioned base URL of Meta's Graph API, from which Facebook and Instagram leads are fetched.
+    meta_graph_url: str | None = None
+
     backup_url: str | None = None
     backup_public_key: str | None = Field(default=None, pattern=r"^age1[0-9a-z]{58}$")
     backup_retention_days: int = Field(default=30, ge=1)
@@ -42,6 +45,7 @@ class Settings(BaseSettings):
     invitation_limit_per_user: str = "50/day"
     test_message_limit_per_user: str = "20/hour"
     ocr_limit_per_user: str = "300/hour"
+    enquiry_limit_per_address: str = "20/10 minutes"
 
     def build_public_url(self, path: str) -> str:
         return self.public_url.rstrip("/") + path

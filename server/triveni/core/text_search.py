@@ -56,6 +56,15 @@ def match_search_text(lowercase_column: SQLColumnExpression[str], search_text: s
     return has_every_word
 
 
+def match_words_or_identifier(lowercase_column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
+    """`mh 12-ab` also matches `mh12ab`, the form in which search columns hold their numbers."""
+    has_words = match_search_text(lowercase_column, search_text)
+    identifier = re.sub(r"[^a-z0-9]", "", search_text.lower()) if search_text.isascii() else ""
+    if len(identifier) < TRIGRAM_LENGTH or identifier == search_text.lower():
+        return has_words
+    return or_(has_words, match_substring(lowercase_column, identifier))
+
+
 def match_search_results(
     session: Session, id_column: SQLColumnExpression[UUID], matching_ids: CompoundSelect[UUID]
 ) -> ColumnElement[bool]:

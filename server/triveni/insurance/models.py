@@ -79,7 +79,7 @@ def build_agent_foreign_key() -> ForeignKeyConstraint:
     return ForeignKeyConstraint(["agent_id", "company_id"], ["memberships.user_id", "memberships.company_id"])
 
 
-def select_related_value(column: InstrumentedAttribute[Any], record_id: SQLColumnExpression[UUID]) -> ScalarSelect[Any]:
+def select_related_value(column: InstrumentedAttribute[Any], record_id: SQLColumnExpression[Any]) -> ScalarSelect[Any]:
     model: Any = column.class_
     return select(column).where(model.id == record_id).correlate_except(model).scalar_subquery()
 

@@ -25,6 +25,8 @@ from triveni.insurance.rules import DUE_DAY_COUNT, GRACE_DAY_COUNT, calculate_st
 from triveni.insurance.schemas import PolicyCreate, PolicyRenewal, PolicyUpdate
 from triveni.insurance.visibility import select_visible_policies
 from triveni.records.models import RecordType
+from triveni.records.task_transfer import transfer_open_tasks
+from triveni.tasks.models import Task
 
 # What a renewal takes from the renewed policy. Amounts that change every year are left out.
 INHERITED_FIELD_NAMES = (
@@ -123,6 +125,7 @@ def update_policy(context: CompanyContext, policy_id: UUID, payload: PolicyUpdat
     policy = lock_policy(context, policy_id)
     if payload.agent_id not in (None, policy.agent_id):
         check_agent(context, payload.agent_id)
+        transfer_open_tasks(context, Task.policy_id == policy.id, policy.agent_id, payload.agent_id)
     if payload.customer_id not in (None, policy.customer_id):
         retain_customer(context, payload.customer_id)
     changes = apply_changes(policy, payload.model_dump(exclude={"custom"}, exclude_unset=True))

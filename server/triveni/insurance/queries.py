@@ -1,18 +1,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpression, func, or_, select, union, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpression, func, select, union, union_all
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record, lock_record
-from triveni.core.text_search import match_search_results, match_search_text, match_substring
+from triveni.core.text_search import match_search_results, match_search_text, match_words_or_identifier
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import match_custom_filters
 from triveni.customers.models import Customer
 from triveni.insurance.models import Policy
-from triveni.insurance.rules import compact_identifier
 from triveni.insurance.schemas import MAX_BULK_COUNT, PolicyFilter, PolicyQuery, PolicySort
 from triveni.insurance.visibility import select_visible_policies
 
@@ -34,12 +33,9 @@ def lock_policy(context: CompanyContext, policy_id: UUID) -> Policy:
 def select_matching_policy_ids(context: CompanyContext, search_text: str) -> CompoundSelect[UUID]:
     """Search by policy number, vehicle, insurer or customer. The caller applies visibility."""
     policy_ids = select(Policy.id).where(Policy.company_id == context.company.id).correlate(None)
-    is_match = match_search_text(Policy.search_text, search_text)
-    if search_text.isascii() and (identifier := compact_identifier(search_text)):
-        is_match = or_(is_match, match_substring(Policy.search_text, identifier.lower()))
     # A union lets each table use its own trigram index.
     return union_all(
-        policy_ids.where(is_match),
+        policy_ids.where(match_words_or_identifier(Policy.search_text, search_text)),
         policy_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
     )
 

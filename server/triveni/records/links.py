@@ -3,7 +3,7 @@
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression
+from sqlalchemy import ColumnElement, SQLColumnExpression, func
 
 from triveni.billing.models import Invoice
 from triveni.companies.context import CompanyContext, build_member_context
@@ -15,6 +15,7 @@ from triveni.insurance.models import Policy
 from triveni.leads.models import Lead
 from triveni.records.models import RecordType
 from triveni.records.visibility import VISIBLE_ROW_SELECTORS
+from triveni.rental.models import Asset, Challan
 from triveni.tickets.models import Ticket
 
 
@@ -29,6 +30,8 @@ class RecordLink(NamedTuple):
 
 # The types that can be linked, each with the columns that fill a `RecordLink`.
 LINK_COLUMNS: dict[RecordType, dict[str, SQLColumnExpression[Any]]] = {
+    RecordType.ASSET: {"record_title": func.concat_ws(" · ", Asset.model, Asset.serial)},
+    RecordType.CHALLAN: {"record_title": Challan.number, "customer_id": Challan.customer_id},
     RecordType.CUSTOMER: {"record_title": Customer.name, "customer_id": Customer.id},
     RecordType.INVOICE: {"record_title": Invoice.number, "customer_id": Invoice.customer_id},
     RecordType.LEAD: {"record_title": Lead.name, "lead_id": Lead.id},

@@ -24,6 +24,8 @@ from triveni.leads.visibility import select_visible_leads
 from triveni.ledger.visibility import select_visible_journals
 from triveni.records.models import RecordType
 from triveni.rental.visibility import select_visible_assets, select_visible_challans
+from triveni.tasks.visibility import select_visible_projects, select_visible_tasks
+from triveni.tickets.visibility import select_visible_tickets
 
 VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]] = {
     RecordType.CUSTOMER: select_visible_customers,
@@ -39,6 +41,9 @@ VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]]
     RecordType.CLAIM: select_visible_claims,
     RecordType.ASSET: select_visible_assets,
     RecordType.CHALLAN: select_visible_challans,
+    RecordType.PROJECT: select_visible_projects,
+    RecordType.TASK: select_visible_tasks,
+    RecordType.TICKET: select_visible_tickets,
 }
 
 

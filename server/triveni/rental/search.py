@@ -1,22 +1,16 @@
 """Search conditions that ignore the case, spacing and separators of serials and numbers."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, union_all
+from sqlalchemy import ColumnElement, select, union_all
 
 from triveni.companies.context import CompanyContext
-from triveni.core.text_search import match_search_results, match_search_text, match_substring
+from triveni.core.text_search import match_search_results, match_search_text, match_words_or_identifier
 from triveni.customers.models import Customer
-from triveni.rental.models import SEPARATORS, Asset, Challan, ChallanLine
-
-
-def match_identifier_search(lowercase_column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
-    is_match = match_search_text(lowercase_column, search_text)
-    compact_text = search_text.lower().translate(str.maketrans("", "", SEPARATORS))
-    return or_(is_match, match_substring(lowercase_column, compact_text)) if compact_text else is_match
+from triveni.rental.models import Asset, Challan, ChallanLine
 
 
 def match_asset_search(search_text: str) -> ColumnElement[bool]:
     """Match by serial, model or category."""
-    return match_identifier_search(Asset.search_text, search_text)
+    return match_words_or_identifier(Asset.search_text, search_text)
 
 
 def match_challan_search(context: CompanyContext, search_text: str) -> ColumnElement[bool]:
@@ -26,7 +20,7 @@ def match_challan_search(context: CompanyContext, search_text: str) -> ColumnEle
         context.session,
         Challan.id,
         union_all(
-            challan_ids.where(match_identifier_search(Challan.search_text, search_text)),
+            challan_ids.where(match_words_or_identifier(Challan.search_text, search_text)),
             challan_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
             challan_ids.join(Challan.lines).join(ChallanLine.asset).where(match_asset_search(search_text)),
         ),

@@ -1,25 +1,13 @@
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
+from sqlalchemy import func, select
 
 from triveni.companies.context import CompanyContext
 from triveni.core.records import get_selected_model
-from triveni.core.text_search import match_search_text, match_substring
-from triveni.insurance.rules import compact_identifier
+from triveni.core.text_search import match_words_or_identifier
 from triveni.search.schemas import GlobalSearchQuery, SearchResult, SearchResults
 from triveni.search.sources import SEARCH_SOURCES, SearchSource
 
 # Only this many matches of a type are ranked, so that a common word costs no more than a rare one.
 MAX_CANDIDATE_COUNT = 300
-# A shorter pattern cannot use a trigram index.
-MIN_IDENTIFIER_LENGTH = 3
-
-
-def match_words_or_identifier(lowercase_column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
-    """`mh 12-ab` also matches `mh12ab`, the form in which search columns hold their numbers."""
-    has_words = match_search_text(lowercase_column, search_text)
-    identifier = compact_identifier(search_text).lower() if search_text.isascii() else ""
-    if len(identifier) < MIN_IDENTIFIER_LENGTH or identifier == search_text.lower():
-        return has_words
-    return or_(has_words, match_substring(lowercase_column, identifier))
 
 
 def find_matches(context: CompanyContext, source: SearchSource, search_text: str, limit: int) -> list[SearchResult]:

@@ -13,6 +13,8 @@ from triveni.insurance.visibility import select_visible_policies
 from triveni.leads.models import Lead
 from triveni.leads.visibility import select_visible_leads
 from triveni.records.models import RecordType
+from triveni.rental.models import Asset, Challan
+from triveni.rental.visibility import select_visible_assets, select_visible_challans
 from triveni.tasks.models import Task
 from triveni.tasks.visibility import select_visible_tasks
 from triveni.tickets.models import Ticket
@@ -39,6 +41,8 @@ SEARCH_SOURCES = [
         Policy.policy_no,
         func.concat_ws(" · ", Policy.customer_name, func.coalesce(Policy.vehicle_no, Policy.insurer)),
     ),
+    SearchSource(RecordType.ASSET, select_visible_assets, Asset.serial, Asset.model),
+    SearchSource(RecordType.CHALLAN, select_visible_challans, Challan.number, Challan.customer_name),
     SearchSource(RecordType.INVOICE, select_visible_invoices, Invoice.number, Invoice.customer_name),
     SearchSource(RecordType.QUOTE, select_visible_quotes, Invoice.number, Invoice.customer_name),
     SearchSource(RecordType.CREDIT_NOTE, select_visible_credit_notes, CreditNote.number, CreditNote.reason),

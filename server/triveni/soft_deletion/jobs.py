@@ -8,6 +8,7 @@ from triveni.activity.service import purge_activities
 from triveni.attachments.service import purge_attachments
 from triveni.core.context import Context
 from triveni.core.database import RESTORE_PERIOD, DeletableRecord
+from triveni.notes.service import purge_notes
 from triveni.notifications.service import purge_notifications
 from triveni.runtime.resources import Runtime
 from triveni.soft_deletion.policies import DELETION_POLICIES
@@ -23,6 +24,7 @@ def purge_record(runtime: Runtime, model: type[DeletableRecord], record_id: UUID
         if context.session.scalar(select_expired_ids(context, model).where(model.id == record_id).with_for_update()):
             purge_attachments(context, record_id)
             purge_activities(context, record_id)
+            purge_notes(context, record_id)
             purge_notifications(context, record_id)
             context.session.execute(delete(model).where(model.id == record_id))
 

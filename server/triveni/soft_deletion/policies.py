@@ -10,9 +10,13 @@ from triveni.expenses.service import EXPENSE_DELETION
 from triveni.insurance.claims.service import CLAIM_DELETION
 from triveni.insurance.policies import POLICY_DELETION
 from triveni.insurance.premiums.service import PREMIUM_PAYMENT_DELETION
+from triveni.lead_capture.sources import LEAD_SOURCE_DELETION
 from triveni.leads.service import LEAD_DELETION
 from triveni.messaging.templates import TEMPLATE_DELETION
 from triveni.rental.assets.service import ASSET_DELETION
+from triveni.tasks.projects import PROJECT_DELETION
+from triveni.tasks.service import TASK_DELETION
+from triveni.tickets.service import TICKET_DELETION
 
 
 class Collection(StrEnum):
@@ -29,6 +33,10 @@ class Collection(StrEnum):
     POLICIES = "policies"
     PREMIUM_PAYMENTS = "premium-payments"
     TEMPLATES = "templates"
+    LEAD_SOURCES = "lead-sources"
+    PROJECTS = "projects"
+    TASKS = "tasks"
+    TICKETS = "tickets"
 
 
 # In purge order: a record comes before those that it refers to.
@@ -39,6 +47,10 @@ DELETION_POLICIES: dict[Collection, DeletionPolicy[Any]] = {
     Collection.EXPENSES: EXPENSE_DELETION,
     Collection.INVOICES: DRAFT_DELETION,
     Collection.TEMPLATES: TEMPLATE_DELETION,
+    Collection.LEAD_SOURCES: LEAD_SOURCE_DELETION,
+    Collection.TASKS: TASK_DELETION,
+    Collection.PROJECTS: PROJECT_DELETION,
+    Collection.TICKETS: TICKET_DELETION,
     Collection.CLAIMS: CLAIM_DELETION,
     Collection.PREMIUM_PAYMENTS: PREMIUM_PAYMENT_DELETION,
     Collection.POLICIES: POLICY_DELETION,

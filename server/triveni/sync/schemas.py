@@ -12,7 +12,10 @@ from triveni.expenses.mutations import ExpenseMutation
 from triveni.insurance.mutations import InsuranceMutation
 from triveni.leads.mutations import LeadMutation
 from triveni.messaging.mutations import MessagingMutation
+from triveni.notes.mutations import NoteMutation
 from triveni.rental.mutations import RentalMutation
+from triveni.tasks.mutations import TaskMutation
+from triveni.tickets.mutations import TicketMutation
 
 MAX_MUTATION_COUNT = 200
 
@@ -23,7 +26,10 @@ Mutation = Annotated[
     | InsuranceMutation
     | LeadMutation
     | MessagingMutation
-    | RentalMutation,
+    | RentalMutation
+    | NoteMutation
+    | TaskMutation
+    | TicketMutation,
     Field(discriminator="type"),
 ]
 

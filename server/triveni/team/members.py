@@ -15,13 +15,18 @@ from triveni.core.live_events import publish_event
 from triveni.insurance.policies import reassign_policies
 from triveni.leads.service import reassign_open_leads
 from triveni.records.models import RecordType
+from triveni.tasks.service import reassign_open_tasks
 from triveni.team.invitations import revoke_known_invitations
 from triveni.team.schemas import MemberUpdate
+from triveni.tickets.service import reassign_open_tickets
 
 # Each moves one kind of open work from the first user to the second.
 REASSIGN_FUNCTIONS: list[Callable[[CompanyContext, UUID, UUID], None]] = [
     reassign_open_leads,
     reassign_policies,
+    # After leads and policies, whose new owner decides who can see their tasks.
+    reassign_open_tasks,
+    reassign_open_tickets,
 ]
 
 

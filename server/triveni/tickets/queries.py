@@ -1,12 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, func, select, union
+from sqlalchemy import CompoundSelect, Select, func, select, union_all
 
 from triveni.companies.context import CompanyContext
 from triveni.core.pagination import Page, SortOrder, fetch_page
 from triveni.core.records import get_record, get_selected_model
-from triveni.core.text_search import match_search_text
+from triveni.core.text_search import match_search_results, match_search_text
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import match_custom_filters
 from triveni.customers.models import Customer
@@ -56,7 +56,7 @@ def read_ticket(context: CompanyContext, ticket: Ticket) -> TicketRead:
 def select_matching_ticket_ids(context: CompanyContext, search_text: str) -> CompoundSelect[UUID]:
     """Match by number, subject or customer. A union lets each table use its own trigram index."""
     ticket_ids = select(Ticket.id).where(Ticket.company_id == context.company.id).correlate(None)
-    return union(
+    return union_all(
         ticket_ids.where(match_search_text(Ticket.search_text, search_text)),
         ticket_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
     )
@@ -69,7 +69,8 @@ def list_tickets(context: CompanyContext, query: TicketQuery) -> Page[TicketRead
         .where(*match_custom_filters(context, CustomEntity.TICKET, Ticket, query.custom))
     )
     if query.q:
-        tickets = tickets.where(Ticket.id.in_(select_matching_ticket_ids(context, query.q)))
+        matching_ids = select_matching_ticket_ids(context, query.q)
+        tickets = tickets.where(match_search_results(context.session, Ticket.id, matching_ids))
     if query.status:
         tickets = tickets.where(Ticket.status.in_(query.status))
     if query.priority:

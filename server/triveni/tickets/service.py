@@ -22,7 +22,7 @@ from triveni.tickets.schemas import TicketCreate, TicketUpdate
 from triveni.tickets.visibility import select_visible_tickets
 
 # What a ticket can be about.
-TICKET_LINK_TYPES = (RecordType.POLICY,)
+TICKET_LINK_TYPES = (RecordType.ASSET, RecordType.POLICY)
 
 
 def describe_ticket(ticket: Ticket) -> Subject:

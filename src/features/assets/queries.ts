@@ -32,7 +32,7 @@ function applyFields(asset: AssetRead, fields: AssetUpdate): AssetRead {
   };
 }
 
-const assetEntity: Entity<AssetRead> = {
+export const assetEntity: Entity<AssetRead> = {
   name: 'asset',
   operationIds: ['listAssets', 'getAsset'],
   listSearchValues: (asset) => [...listAssetSearchValues(asset), asset.category],

@@ -5,6 +5,8 @@ import { cancelInvoice, type InvoiceRead } from '@/api/generated';
 import { showToast, type ToastAction } from '@/lib/toast';
 import type { Synced } from '@/offline/entity';
 import { useCompanyPath, useMember, usePermission } from '@/stores/membership';
+import { startCall } from '../calls/start-call';
+import { useCustomer } from '../customers/queries';
 import { useDeleteAction } from '../trash/deletion';
 import { isIssued } from './invoice-status';
 import { DocumentMenu } from './sharing/document-menu';
@@ -50,6 +52,7 @@ export function InvoiceMenu({ invoice }: { invoice: Synced<InvoiceRead> }) {
   const pdfAction = usePdfAction({ recordType: kind, recordId: id }, invoice.number);
   const creditNoteAction = useCreditNoteAction(id);
   const cancellation = useCancellation(invoice);
+  const phone = useCustomer(customerId ?? '').data?.phone;
 
   return (
     <>
@@ -65,6 +68,13 @@ export function InvoiceMenu({ invoice }: { invoice: Synced<InvoiceRead> }) {
             tone: 'rental',
             onPress: () => router.push(customerId ? `/customers/${customerId}` : `/leads/${leadId}`),
           },
+          kind === 'invoice' &&
+            !isDraft &&
+            phone && {
+              label: t('common.call'),
+              icon: 'call',
+              onPress: () => startCall({ recordType: 'invoice', recordId: id, name: invoice.customerName, phone }),
+            },
           canDuplicate && {
             label: t('billing.duplicate'),
             icon: 'copy',

@@ -11,12 +11,13 @@ import {
   type ListPaymentsData,
   type PaymentRead,
 } from '@/api/generated';
+import { findLocalRecord } from '@/offline/cached-records';
 import type { Synced } from '@/offline/entity';
 import type { ListState, ReadState } from '@/offline/read-state';
 import { useRecord } from '@/offline/use-record';
 import { hasSameFilters, useRecordList } from '@/offline/use-record-list';
 import { prefetchFirstPage, prefetchRead, prefetchWorkingSet } from '@/offline/working-set';
-import { useCompanyPath, type Member } from '@/stores/membership';
+import { useCompanyPath, useMember, type Member } from '@/stores/membership';
 import { invoiceEntity, paymentEntity } from './entities';
 
 export type InvoiceQuery = NonNullable<ListInvoicesData['query']>;
@@ -48,9 +49,12 @@ export function usePayment(id: string): ReadState<Synced<PaymentRead>> {
 }
 
 export function usePaymentList(query: NonNullable<ListPaymentsData['query']>): ListState<Synced<PaymentRead>> {
+  const member = useMember();
   return useRecordList(paymentEntity, listPaymentsInfiniteOptions({ path: useCompanyPath(), query }), {
     isUnfiltered: hasSameFilters(query, {}),
-    includesCreated: (payment) => !query.invoiceId || payment.invoiceId === query.invoiceId,
+    includesCreated: ({ invoiceId }) =>
+      (!query.invoiceId || invoiceId === query.invoiceId) &&
+      (!query.customerId || findLocalRecord(invoiceEntity, member, invoiceId)?.customerId === query.customerId),
   });
 }
 

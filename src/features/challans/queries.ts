@@ -20,7 +20,7 @@ export type ChallanQuery = NonNullable<ListChallansData['query']>;
 
 export const OPEN_CHALLANS_QUERY: ChallanQuery = { status: ['open'] };
 
-const challanEntity: Entity<ChallanRead> = {
+export const challanEntity: Entity<ChallanRead> = {
   name: 'challan',
   operationIds: ['listChallans', 'getChallan'],
   listSearchValues: ({ number, customerName, lines }) => [

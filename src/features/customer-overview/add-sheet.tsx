@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { CustomerRead } from '@/api/generated';
+import { useCompany, usePermission } from '@/stores/membership';
 import { ActionSheet } from '@/ui/sheets/action-sheet';
 import { useCanAddPolicies } from '../insurance/queries';
 import { openNewTask } from '../tasks/related-tasks';
@@ -13,6 +14,8 @@ interface AddSheetProps {
 
 export function AddSheet({ customer: { id, name }, onAddNote, onClose }: AddSheetProps) {
   const { t } = useTranslation();
+  const { modes } = useCompany();
+  const canIssueChallans = usePermission('rental_write') && modes.includes('rental');
   return (
     <ActionSheet
       title={t('home.addNew')}
@@ -37,6 +40,12 @@ export function AddSheet({ customer: { id, name }, onAddNote, onClose }: AddShee
           icon: 'shield-checkmark',
           tone: 'insurance',
           onPress: () => router.push(`/policies/new?customerId=${id}`),
+        },
+        canIssueChallans && {
+          label: t('records.types.challan'),
+          icon: 'laptop',
+          tone: 'rental',
+          onPress: () => router.push(`/challans/new?customerId=${id}`),
         },
       ]}
     />

@@ -34,7 +34,7 @@ export type RenewalQuery = NonNullable<ListRenewalsData['query']>;
 export const CURRENT_STATUSES: PolicyStatus[] = ['active', 'due', 'expired'];
 const WORKING_SET_QUERY: PolicyQuery = { status: CURRENT_STATUSES, sort: 'end_date' };
 
-const policyEntity: Entity<PolicyRead> = {
+export const policyEntity: Entity<PolicyRead> = {
   name: 'policy',
   operationIds: ['listPolicies', 'getPolicy', 'listRenewals', 'listPremiumsDue', 'listRenewalChain'],
   listSearchValues: (policy) => [

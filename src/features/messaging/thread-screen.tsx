@@ -10,10 +10,10 @@ import { formatRelativeDay, getZonedDate } from '@/lib/dates';
 import { formatContactAddress } from '@/lib/phone';
 import type { Synced } from '@/offline/entity';
 import type { ListState } from '@/offline/read-state';
-import { openDialer } from '@/services/external-apps';
 import { useIsOnline } from '@/stores/connection';
 import { useCompany, useCompanyPath, useToday } from '@/stores/membership';
 import { Header, HeaderButton } from '@/ui/header/header';
+import { HeaderMenu } from '@/ui/header/header-menu';
 import { Column } from '@/ui/layout';
 import { useRouteId } from '@/ui/navigation';
 import { FallbackScreen, Screen, ScrollBody } from '@/ui/screens/screen';
@@ -21,8 +21,10 @@ import { EmptyState } from '@/ui/states/empty-state';
 import { ReadFallback } from '@/ui/states/read-fallback';
 import { Text } from '@/ui/text';
 import { PAGE_GUTTER } from '@/ui/theme';
+import { startCall } from '../calls/start-call';
 import { useCustomer } from '../customers/queries';
 import { useLead } from '../leads/queries';
+import { createTicketAction } from '../tickets/chat-action';
 import { Composer } from './composer';
 import { MessageBubble } from './message-bubble';
 import { MessageFailure } from './message-failure';
@@ -112,11 +114,20 @@ function Thread({ recipient }: { recipient: Recipient }) {
 
   const actions = (
     <>
-      {phone ? <HeaderButton label={t('common.call')} icon="call-outline" onPress={() => openDialer(phone)} /> : null}
-      <HeaderButton
-        label={t(`records.types.${type}`)}
-        icon="person-outline"
-        onPress={() => router.push(`/${type}s/${id}`)}
+      {phone ? (
+        <HeaderButton
+          label={t('common.call')}
+          icon="call-outline"
+          onPress={() => startCall({ recordType: type, recordId: id, name, phone })}
+        />
+      ) : null}
+      <HeaderMenu
+        title={name}
+        icon="chatbubble-outline"
+        actions={[
+          { label: t(`records.types.${type}`), icon: 'person', onPress: () => router.push(`/${type}s/${id}`) },
+          createTicketAction(recipient, messages.data ?? []),
+        ]}
       />
     </>
   );

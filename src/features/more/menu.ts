@@ -68,6 +68,10 @@ const MENU_SECTIONS: MenuSection[] = [
     tone: 'info',
     entries: [
       { labelKey: 'leads.title', icon: 'funnel', path: '/leads', permission: 'lead_access' },
+      { labelKey: 'common.today', icon: 'today', path: '/today' },
+      { labelKey: 'tasks.title', icon: 'checkbox', path: '/tasks' },
+      { labelKey: 'projects.title', icon: 'folder-open', path: '/projects' },
+      { labelKey: 'tickets.title', icon: 'help-buoy', path: '/tickets' },
       { labelKey: 'sync.title', icon: 'cloud-done', path: '/sync' },
     ],
   },

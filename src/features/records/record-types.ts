@@ -31,13 +31,17 @@ export const RECORD_TYPES: Record<RecordType, RecordTypeInfo> = {
   invitation: { icon: 'mail', tone: 'info' },
   invoice: { icon: 'receipt', tone: 'warning', basePath: '/invoices' },
   lead: { icon: 'funnel', tone: 'info', basePath: '/leads' },
+  lead_source: { icon: 'magnet', tone: 'info', basePath: '/settings/lead-sources' },
   member: { icon: 'people', tone: 'rental' },
   payment: { icon: 'wallet', tone: 'success', basePath: '/payments' },
   claim: { icon: 'medkit', tone: 'insurance', basePath: '/claims' },
   commission: { icon: 'ribbon', tone: 'success' },
   policy: { icon: 'shield-checkmark', tone: 'insurance', basePath: '/policies' },
   premium_payment: { icon: 'wallet', tone: 'success' },
+  project: { icon: 'folder-open', tone: 'info', basePath: '/projects' },
+  task: { icon: 'checkbox', tone: 'info', basePath: '/tasks' },
   template: { icon: 'flash', tone: 'info', basePath: '/templates' },
+  ticket: { icon: 'help-buoy', tone: 'insurance', basePath: '/tickets' },
 };
 
 export function isRecordType(name: string): name is RecordType {

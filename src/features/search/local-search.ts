@@ -8,7 +8,9 @@ import { createOverlay } from '@/offline/overlay';
 import { useQueueStore } from '@/offline/queue-store';
 import { buildSearchText, findNewestCopy, searchSources } from '@/offline/record-sources';
 import type { Member } from '@/stores/membership';
+import { assetEntity } from '../assets/queries';
 import { invoiceEntity } from '../billing/entities';
+import { challanEntity } from '../challans/queries';
 import { customerEntity } from '../customers/queries';
 import { policyEntity } from '../insurance/queries';
 import { leadEntity } from '../leads/queries';
@@ -60,6 +62,8 @@ const LOCAL_SOURCES = [
     title: policy.policyNo,
     detail: joinDetails(policy.customerName, policy.vehicleNo ?? policy.insurer),
   })),
+  createSource('asset', assetEntity, ({ serial, model }) => ({ title: serial, detail: model })),
+  createSource('challan', challanEntity, ({ number, customerName }) => ({ title: number, detail: customerName })),
   createSource('invoice', invoiceEntity, ({ number, customerName }) => ({
     title: number ?? customerName,
     detail: number && customerName,

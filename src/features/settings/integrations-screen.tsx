@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/ui/screens/screen';
+import { LeadSourcesCard } from '../lead-sources/lead-sources-card';
 import { ChannelsCard } from '../messaging/channels-card';
 import { SenderCard } from '../messaging/sender-card';
 
@@ -7,6 +8,7 @@ export function IntegrationsScreen() {
   const { t } = useTranslation();
   return (
     <ScrollScreen title={t('settings.integrations')}>
+      <LeadSourcesCard />
       <ChannelsCard />
       <SenderCard />
     </ScrollScreen>

@@ -8,7 +8,9 @@ import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 import { Column } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
+import { CallOutcomeHost } from '../calls/call-outcome-sheet';
 import { useNotificationLinks, usePushRegistration } from '../notifications/use-push';
+import { DeviceReminders } from '../reminders/device-reminders';
 import { useStackOptions } from './stack-options';
 import { useLiveUpdates } from './use-live-updates';
 import { useWorkingSetRefresh } from './use-working-set-refresh';
@@ -31,6 +33,8 @@ function CompanyStack() {
     // Sheets render at their provider, so this one gives them the member.
     <BottomSheetModalProvider>
       <Stack screenOptions={useStackOptions()} />
+      <CallOutcomeHost />
+      <DeviceReminders />
     </BottomSheetModalProvider>
   );
 }

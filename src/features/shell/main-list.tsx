@@ -6,6 +6,7 @@ import { AssetListScreen } from '../assets/asset-list-screen';
 import { InvoiceListScreen } from '../billing/invoice-list-screen';
 import { PolicyListScreen } from '../insurance/policy-list-screen';
 import { LeadListScreen } from '../leads/lead-list-screen';
+import { TicketListScreen } from '../tickets/ticket-list-screen';
 
 interface MainList extends Omit<Tab, 'name'> {
   ListComponent: ComponentType;
@@ -16,6 +17,7 @@ export function useMainList(): MainList {
   const { t } = useTranslation();
   const mode = useMode();
   const canAccessLeads = usePermission('lead_access');
+  const canInvoice = usePermission('invoice_write');
   if (mode === 'insurance')
     return {
       label: t('insurance.policies'),
@@ -27,6 +29,13 @@ export function useMainList(): MainList {
     return { label: t('assets.title'), icon: 'laptop-outline', activeIcon: 'laptop', ListComponent: AssetListScreen };
   if (canAccessLeads)
     return { label: t('leads.title'), icon: 'funnel-outline', activeIcon: 'funnel', ListComponent: LeadListScreen };
+  if (!canInvoice)
+    return {
+      label: t('tickets.title'),
+      icon: 'help-buoy-outline',
+      activeIcon: 'help-buoy',
+      ListComponent: TicketListScreen,
+    };
   return {
     label: t('billing.invoices'),
     icon: 'receipt-outline',

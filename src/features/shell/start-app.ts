@@ -5,6 +5,7 @@ import type { CrashReporter, DeviceServices } from '@/services/device-services';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 import { persistSession, restoreSession } from '@/stores/session-persistence';
+import { cancelRemindersOnSignOut } from '../reminders/device-reminders';
 
 /** Reads what the first screen needs from the phone. If the stored session cannot be read, the app opens on sign-in. */
 export async function restoreAppState(apiUrl: string, { tokenStorage, crashReporter }: DeviceServices): Promise<void> {
@@ -27,6 +28,7 @@ export function startBackgroundWork(services: DeviceServices): () => void {
   const stopFunctions = [
     persistSession(services.tokenStorage),
     identifyCrashReports(services.crashReporter),
+    cancelRemindersOnSignOut(services),
     monitorConnectivity(),
     manageUserData(services.files),
   ];

@@ -12,12 +12,17 @@ import { prefetchMonthExpenses } from '../expenses/queries';
 import { prefetchPolicies } from '../insurance/queries';
 import { prefetchOpenLeads } from '../leads/queries';
 import { prefetchMessaging } from '../messaging/queries';
+import { prefetchProjects } from '../tasks/projects/queries';
+import { prefetchOpenTasks } from '../tasks/queries';
 import { prefetchMembers } from '../team/queries';
+import { prefetchOpenTickets } from '../tickets/queries';
+import { prefetchAgenda } from '../today/queries';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
 /** Each of these downloads only when its data is stale, and only what the member may see. */
 const PREFETCH_FUNCTIONS: ((member: Member) => Promise<void>)[] = [
+  prefetchAgenda,
   prefetchCustomerDirectory,
   prefetchCustomFields,
   prefetchMembers,
@@ -26,7 +31,10 @@ const PREFETCH_FUNCTIONS: ((member: Member) => Promise<void>)[] = [
   prefetchAssets,
   prefetchOpenChallans,
   prefetchOpenLeads,
+  prefetchOpenTasks,
+  prefetchOpenTickets,
   prefetchPolicies,
+  prefetchProjects,
   prefetchUnpaidInvoices,
 ];
 

@@ -16,7 +16,7 @@ import { useLinkTitle, type RecordLink } from '../records/linked-record-card';
 import { useSearchResults } from '../search/queries';
 import { ResultRow } from '../search/result-row';
 
-const LINKABLE_TYPES: RecordType[] = ['customer', 'lead', 'policy', 'invoice', 'ticket'];
+const LINKABLE_TYPES: RecordType[] = ['customer', 'lead', 'policy', 'asset', 'challan', 'invoice', 'ticket'];
 
 function RecordPickerSheet({ onPick, onClose }: { onPick: (result: SearchResult) => void; onClose: () => void }) {
   const { t } = useTranslation();

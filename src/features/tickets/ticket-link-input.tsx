@@ -6,6 +6,8 @@ import type { Option } from '@/ui/chips';
 import { Field } from '@/ui/form/field';
 import { PickerBox } from '@/ui/form/input';
 import { OptionSheet } from '@/ui/sheets/option-sheet';
+import { formatAssetName } from '../assets/serials';
+import { useChallanList } from '../challans/queries';
 import { describeCover, POLICY_ICONS } from '../insurance/policy-display';
 import { usePolicyList } from '../insurance/queries';
 import { useLinkTitle, type RecordLink } from '../records/linked-record-card';
@@ -22,9 +24,21 @@ function usePolicyOptions(customerId: string): LinkOption[] {
   }));
 }
 
+function useRentedAssetOptions(customerId: string): LinkOption[] {
+  const lines = (useChallanList({ customerId }).data ?? []).flatMap((challan) => challan.lines);
+  return lines
+    .filter((line) => !line.endDate)
+    .map(({ assetId, asset }) => ({
+      recordType: 'asset',
+      value: assetId,
+      label: formatAssetName(asset),
+      icon: 'laptop',
+    }));
+}
+
 /** The customer's records that a ticket can be about. */
 function useLinkOptions(customerId: string): LinkOption[] {
-  return [...usePolicyOptions(customerId)];
+  return [...usePolicyOptions(customerId), ...useRentedAssetOptions(customerId)];
 }
 
 interface TicketLinkInputProps {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { describeError } from '@/api/errors';
-import { deleteRecord, restoreRecord, type Collection } from '@/api/generated';
+import { deleteRecord, restoreRecord, type Collection, type Permission } from '@/api/generated';
 import { invalidateServerData } from '@/api/query-client';
 import { showToast } from '@/lib/toast';
 import type { Identified, Synced } from '@/offline/entity';
@@ -28,12 +28,16 @@ export function useDeleteRecord(collection: Collection, id: string, title: strin
 export function useDeleteAction(
   collection: Collection,
   record: Synced<Identified>,
-  { title, isOwn = false }: { title: string; isOwn?: boolean },
+  {
+    title,
+    isOwn = false,
+    ownPermission = 'record_delete_own',
+  }: { title: string; isOwn?: boolean; ownPermission?: Permission },
 ): Action | false {
   const { t } = useTranslation();
   const deletion = useDeleteRecord(collection, record.id, title, goBack);
   const canDeleteAny = usePermission('record_delete');
-  const canDeleteOwn = usePermission('record_delete_own');
+  const canDeleteOwn = usePermission(ownPermission);
   // A record with queued writes is discarded from the Sync screen instead.
   const canDelete = !record.syncStatus && (canDeleteAny || (isOwn && canDeleteOwn));
   return canDelete && { label: t('trash.delete'), icon: 'trash', tone: 'danger', onPress: deletion.run };

@@ -1,6 +1,5 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, type RefreshControlProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { invalidateServerData } from '@/api/query-client';
 import type { ReadState } from '@/offline/read-state';
 import { useConnectionStore } from '@/stores/connection';
@@ -59,7 +58,7 @@ export function ScrollBody({ children }: { children: ReactNode }) {
 /** The fixed strip that holds a screen's main buttons. */
 export function Footer({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
-  const paddingBottom = useSafeAreaInsets().bottom + 12;
+  const paddingBottom = useBottomPadding(12);
   return (
     <Column
       gap={8}

@@ -7,7 +7,7 @@ from sqlalchemy.orm import selectinload
 from triveni.billing.credit_notes.calculation import calculate_uncredited_lines
 from triveni.billing.credit_notes.schemas import CreditNoteLineRead, CreditNoteQuery
 from triveni.billing.models import CreditNote
-from triveni.billing.queries import get_invoice, select_matching_invoice_ids
+from triveni.billing.queries import get_invoice, match_invoice_search
 from triveni.billing.visibility import select_visible_credit_notes
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
@@ -31,7 +31,7 @@ def get_credit_note(context: CompanyContext, note_id: UUID) -> CreditNote:
 def list_credit_notes(context: CompanyContext, query: CreditNoteQuery) -> RowPage[CreditNote]:
     notes = select_credit_notes_with_lines(context)
     if query.q:
-        has_matching_invoice = CreditNote.invoice_id.in_(select_matching_invoice_ids(context, query.q))
+        has_matching_invoice = match_invoice_search(context, CreditNote.invoice_id, query.q)
         notes = notes.where(or_(CreditNote.number.icontains(query.q, autoescape=True), has_matching_invoice))
     if query.invoice_id:
         notes = notes.where(CreditNote.invoice_id == query.invoice_id)

@@ -13,7 +13,8 @@ import type { DocumentReference } from './pdf-action';
 export type Buyer = Pick<InvoiceRead, 'customerId' | 'leadId'>;
 
 interface SendDocumentSheetProps {
-  record: DocumentReference;
+  /** Left out for a template that needs only the buyer, such as a birthday wish. */
+  record?: DocumentReference;
   buyer: Buyer;
   purpose: TemplatePurpose;
   initialChannel?: Channel;
@@ -36,7 +37,7 @@ export function SendDocumentSheet({ buyer, purpose, ...sheet }: SendDocumentShee
   if (contact.data && template)
     return <SendTemplateSheet {...sheet} recipient={{ ...contact.data, type }} template={template} />;
   return (
-    <Sheet title={t(`records.types.${sheet.record.recordType}`)} icon="flash-outline" onClose={sheet.onClose}>
+    <Sheet title={t(`records.types.${sheet.record?.recordType ?? type}`)} icon="flash-outline" onClose={sheet.onClose}>
       <ReadFallback state={contact.data ? templates : contact} skeleton={<ListSkeleton rowCount={2} />} />
     </Sheet>
   );

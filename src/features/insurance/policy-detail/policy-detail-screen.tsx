@@ -53,7 +53,11 @@ function PolicySummary({ policy, onRemind }: { policy: Synced<PolicyRead>; onRem
       />
       <HeaderActions
         actions={[
-          ...listContactActions('customer', { id: customerId, phone: customerPhone }),
+          ...listContactActions(
+            'customer',
+            { id: customerId, name: policy.customerName, phone: customerPhone },
+            { recordType: 'policy', recordId: policy.id },
+          ),
           onRemind && {
             label: t('renewals.remind'),
             icon: 'notifications-outline',

@@ -5,7 +5,6 @@ import { ReminderKind, type PolicyRead } from '@/api/generated';
 import { formatShortDate, getZonedDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import type { Synced } from '@/offline/entity';
-import { openDialer } from '@/services/external-apps';
 import { useConnectionStore } from '@/stores/connection';
 import { useCompany, usePermission, useToday } from '@/stores/membership';
 import { Badge, SyncBadge } from '@/ui/badge';
@@ -16,6 +15,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { RADII, useTheme, type ColorName } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { startCall } from '../../calls/start-call';
 import { describeCover, formatDaysUntil, getRenewalGroup, POLICY_ICONS, RENEWAL_GROUP_TONES } from '../policy-display';
 import { SelectableCard, type RowSelection } from '../selection';
 import { useSendReminders } from './reminders';
@@ -68,7 +68,9 @@ function ReminderRow({ policy, kind }: { policy: PolicyRead; kind: ReminderKind 
       {customerPhone ? (
         <Touchable
           label={t('common.callName', { name: policy.customerName })}
-          onPress={() => openDialer(customerPhone)}
+          onPress={() =>
+            startCall({ recordType: 'policy', recordId: policy.id, name: policy.customerName, phone: customerPhone })
+          }
           style={callStyle}
         >
           <Icon name="call-outline" color="info" size={18} />
