@@ -457,10 +457,16 @@ def create_tables() -> None:
         ),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
+            "compact_name",
+            sa.Text(collation="C"),
+            sa.Computed("lower(replace(name, ' ', ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "search_text",
             sa.Text(),
             sa.Computed(
-                "lower(name || ' ' || replace(name, ' ', '') || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || coalesce(gstin, ''))",
+                "lower(name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || coalesce(gstin, ''))",
                 persisted=True,
             ),
             nullable=False,
@@ -496,6 +502,9 @@ def create_tables() -> None:
         ["company_id", "chat_id"],
         unique=False,
         postgresql_where=sa.text("chat_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_compact_name"), "customers", ["company_id", "compact_name"], unique=False
     )
     op.create_index(
         op.f("ix_customers_company_id_created_at_id"), "customers", ["company_id", "created_at", "id"], unique=False
@@ -1108,12 +1117,15 @@ def create_tables() -> None:
             nullable=False,
         ),
         sa.Column(
+            "compact_name",
+            sa.Text(collation="C"),
+            sa.Computed("lower(replace(name, ' ', ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
             "search_text",
             sa.Text(),
-            sa.Computed(
-                "lower(name || ' ' || replace(name, ' ', '') || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''))",
-                persisted=True,
-            ),
+            sa.Computed("lower(name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''))", persisted=True),
             nullable=False,
         ),
         sa.Column("name", sa.Text(), nullable=False),
@@ -1158,6 +1170,7 @@ def create_tables() -> None:
         unique=False,
         postgresql_where=sa.text("chat_id IS NOT NULL"),
     )
+    op.create_index(op.f("ix_leads_company_id_compact_name"), "leads", ["company_id", "compact_name"], unique=False)
     op.create_index(
         op.f("ix_leads_company_id_created_at_id"), "leads", ["company_id", "created_at", "id"], unique=False
     )

@@ -59,3 +59,9 @@ def test_deleted_record_is_not_found(admin):
     admin.delete(f"leads/{create_lead(admin)['id']}")
 
     assert admin.list_values("search", "id", q="rohan") == []
+
+
+def test_a_word_does_not_match_across_two_names(admin):
+    create_customer(admin, name="Pooja Shah")
+
+    assert admin.get_json("search", q="asha")["items"] == []

@@ -4,13 +4,15 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
+    Computed,
     Index,
     SQLColumnExpression,
+    Text,
     and_,
     or_,
     select,
 )
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import MappedColumn, Session, mapped_column
 
 from triveni.core.bulk_sql import match_ids
 from triveni.core.records import has_row
@@ -32,9 +34,22 @@ def build_search_index() -> Index:
     )
 
 
+def build_compact_name_column() -> MappedColumn[str]:
+    """The row's `name` in lower case with no spaces. The C collation lets a B-tree index match its prefix."""
+    return mapped_column(Text(collation="C"), Computed("lower(replace(name, ' ', ''))", persisted=True), deferred=True)
+
+
+def escape_wildcards(text: str) -> str:
+    return re.sub(r"([\\%_])", r"\\\1", text)
+
+
 def match_substring(column: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
-    escaped_text = re.sub(r"([\\%_])", r"\\\1", text)
-    return column.like(f"%{escaped_text}%")
+    return column.like(f"%{escape_wildcards(text)}%")
+
+
+def match_compact_name(column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
+    """`rajkumar` matches Raj Kumar. A prefix, because as a substring `asha` would match Pooja Shah."""
+    return column.like(f"{escape_wildcards(search_text.lower().replace(' ', ''))}%")
 
 
 def match_word(lowercase_column: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:

@@ -8,11 +8,10 @@ from sqlalchemy.schema import SchemaItem
 
 from triveni.core.channels import Channel
 from triveni.core.database import Base, build_trash_index
-from triveni.core.text_search import build_search_index
+from triveni.core.text_search import build_compact_name_column, build_search_index
 from triveni.custom_fields.models import CustomizableRecord
 
-# The name is repeated without spaces, so that `rohanmehta` finds Rohan Mehta.
-CONTACT_SEARCH_SQL = "name || ' ' || replace(name, ' ', '') || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')"
+CONTACT_SEARCH_SQL = "name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')"
 
 
 class Contact(CustomizableRecord):
@@ -48,6 +47,7 @@ def build_contact_constraints() -> tuple[SchemaItem, ...]:
         Index(None, "company_id", "phone"),
         Index(None, "company_id", "email", postgresql_where=text("email IS NOT NULL")),
         Index(None, "company_id", "chat_id", postgresql_where=text("chat_id IS NOT NULL")),
+        Index(None, "company_id", "compact_name"),
         build_search_index(),
         build_trash_index(),
     )
@@ -84,6 +84,7 @@ class Customer(Contact):
         Computed("(date_part('month', dob) * 100 + date_part('day', dob))::integer", persisted=True), deferred=True
     )
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    compact_name: Mapped[str] = build_compact_name_column()
     search_text: Mapped[str] = mapped_column(
         Computed(f"lower({CONTACT_SEARCH_SQL} || ' ' || coalesce(gstin, ''))", persisted=True), deferred=True
     )

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from triveni.auth.models import User
 from triveni.core.database import build_company_foreign_key
+from triveni.core.text_search import build_compact_name_column
 from triveni.customers.models import CONTACT_SEARCH_SQL, Contact, build_contact_constraints
 
 
@@ -63,6 +64,7 @@ class Lead(Contact):
     sort_follow_up: Mapped[dt.datetime] = mapped_column(
         Computed("coalesce(next_follow_up, '9000-01-01 00:00:00+00')", persisted=True)
     )
+    compact_name: Mapped[str] = build_compact_name_column()
     search_text: Mapped[str] = mapped_column(Computed(f"lower({CONTACT_SEARCH_SQL})", persisted=True), deferred=True)
 
     assignee_name: Mapped[str | None] = column_property(

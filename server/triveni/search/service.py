@@ -2,7 +2,7 @@ from sqlalchemy import func, select
 
 from triveni.companies.context import CompanyContext
 from triveni.core.records import get_selected_model
-from triveni.core.text_search import match_words_or_identifier
+from triveni.core.text_search import match_compact_name, match_words_or_identifier
 from triveni.search.schemas import GlobalSearchQuery, SearchResult, SearchResults
 from triveni.search.sources import SEARCH_SOURCES, SearchSource
 
@@ -13,12 +13,10 @@ MAX_CANDIDATE_COUNT = 300
 def find_matches(context: CompanyContext, source: SearchSource, search_text: str, limit: int) -> list[SearchResult]:
     rows = source.select_rows(context)
     model = get_selected_model(rows)
-    candidate_ids = (
-        rows.with_only_columns(model.id)
-        .where(match_words_or_identifier(model.search_text, search_text))
-        .limit(MAX_CANDIDATE_COUNT)
-        .correlate(None)
-    )
+    is_match = match_words_or_identifier(model.search_text, search_text)
+    if source.compact_name is not None:
+        is_match |= match_compact_name(source.compact_name, search_text)
+    candidate_ids = rows.with_only_columns(model.id).where(is_match).limit(MAX_CANDIDATE_COUNT).correlate(None)
     matches = context.session.execute(
         select(model.id, source.title, source.detail)
         .where(model.id.in_(candidate_ids))

@@ -27,14 +27,21 @@ class SearchSource(NamedTuple):
     select_rows: Callable[[CompanyContext], Select[Any]]
     title: SQLColumnExpression[Any]
     detail: SQLColumnExpression[Any]
+    compact_name: SQLColumnExpression[str] | None = None
 
 
 # In the order of the results.
 SEARCH_SOURCES = [
     SearchSource(
-        RecordType.CUSTOMER, select_visible_customers, Customer.name, func.coalesce(Customer.phone, Customer.email)
+        RecordType.CUSTOMER,
+        select_visible_customers,
+        Customer.name,
+        func.coalesce(Customer.phone, Customer.email),
+        Customer.compact_name,
     ),
-    SearchSource(RecordType.LEAD, select_visible_leads, Lead.name, func.coalesce(Lead.phone, Lead.email)),
+    SearchSource(
+        RecordType.LEAD, select_visible_leads, Lead.name, func.coalesce(Lead.phone, Lead.email), Lead.compact_name
+    ),
     SearchSource(
         RecordType.POLICY,
         select_visible_policies,
