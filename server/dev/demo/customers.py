@@ -3,7 +3,7 @@ from triveni.companies.models import Role
 from triveni.core.channels import Channel
 from triveni.customers.models import Customer
 from triveni.customers.schemas import CustomerCreate, CustomerQuery, CustomerUpdate
-from triveni.customers.service import create_customer, list_customers, update_customer
+from triveni.customers.service import create_customer, get_customer, list_customers, update_customer
 
 # name, address, city, state code, GSTIN, date of birth, tags
 CUSTOMERS = [
@@ -45,4 +45,5 @@ def load_customers(team: DemoTeam) -> None:
 
 
 def get_demo_customer(team: DemoTeam, name: str) -> Customer:
-    return list_customers(team.build_context(Role.ADMIN), CustomerQuery(q=name)).items[0]
+    context = team.build_context(Role.ADMIN)
+    return get_customer(context, list_customers(context, CustomerQuery(q=name)).items[0].id)

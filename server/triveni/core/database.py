@@ -1,6 +1,6 @@
 import datetime as dt
 import enum
-import selectors
+import select
 from decimal import Decimal
 from uuid import UUID, uuid4
 
@@ -107,10 +107,10 @@ def parse_database_url(database_url: str) -> URL:
 
 def discard_closed_connection(connection: psycopg.Connection, *_: object) -> None:
     """Does the job of `pool_pre_ping` without its round trip: an idle socket is readable only once it is closed."""
-    with selectors.DefaultSelector() as selector:
-        selector.register(connection, selectors.EVENT_READ)
-        if selector.select(timeout=0):
-            raise DisconnectionError("PostgreSQL closed the pooled connection")
+    poller = select.poll()
+    poller.register(connection, select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("PostgreSQL closed the pooled connection")
 
 
 def create_database_engine(database_url: str, pool_size: int = 1, statement_timeout_seconds: float = 0) -> Engine:

@@ -3,6 +3,7 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -10,9 +11,11 @@ from sqlalchemy import Select, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from triveni.core.errors import FieldErrorCode, InvalidInputError
+from triveni.core.records import get_selected_model
 from triveni.core.schemas import OptionalShortText, Schema, constrain_text
 
 ItemT = TypeVar("ItemT")
+SchemaT = TypeVar("SchemaT", bound=Schema)
 
 
 class PageQuery(Schema):
@@ -59,14 +62,42 @@ class SortOrder:
         return values
 
 
-def fetch_page(session: Session, statement: Select[ItemT], order: SortOrder, query: PageQuery) -> RowPage[ItemT]:
+def select_page(statement: Select[ItemT], order: SortOrder, query: PageQuery) -> Select[ItemT]:
+    """Select one row more than the page holds, which shows whether there is a next page."""
     if query.cursor:
         sort_key, last_values = tuple_(*order.columns), order.decode_cursor(query.cursor)
         statement = statement.where(sort_key < last_values if order.descending else sort_key > last_values)
     ordering = [column.desc() if order.descending else column.asc() for column in order.columns]
-    rows = session.scalars(statement.order_by(*ordering).limit(query.limit + 1)).all()
+    return statement.order_by(*ordering).limit(query.limit + 1)
+
+
+def build_page(rows: Sequence[ItemT], order: SortOrder, query: PageQuery) -> RowPage[ItemT]:
     items = rows[: query.limit]
     return RowPage(items, order.encode_cursor(items[-1]) if len(rows) > query.limit else None)
+
+
+def fetch_page(session: Session, statement: Select[ItemT], order: SortOrder, query: PageQuery) -> RowPage[ItemT]:
+    return build_page(session.scalars(select_page(statement, order, query)).all(), order, query)
+
+
+@cache
+def list_schema_columns(model: type, schema: type[Schema], order: SortOrder) -> list[Any]:
+    """Return the column of each field of `schema`, then the remaining sort columns."""
+    field_columns = {name: getattr(model, name) for name in schema.model_fields}
+    return list((field_columns | {column.key: column for column in order.columns}).values())
+
+
+def fetch_schema_page(
+    session: Session, statement: Select[Any], order: SortOrder, query: PageQuery, schema: type[SchemaT]
+) -> RowPage[SchemaT]:
+    """A faster `fetch_page` that builds no ORM objects. Each field of `schema` must name a column of the model."""
+    field_names = list(schema.model_fields)
+    model: type = get_selected_model(statement)
+    columns = list_schema_columns(model, schema, order)
+    rows = session.connection().execute(select_page(statement, order, query).with_only_columns(*columns)).all()
+    page = build_page(rows, order, query)
+    items = [schema.model_validate(dict(zip(field_names, row, strict=False))) for row in page.items]
+    return RowPage(items, page.next_cursor)
 
 
 def count_rows(session: Session, statement: Select[Any]) -> int:

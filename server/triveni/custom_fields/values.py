@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter, ValidationError
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from triveni.companies.context import CompanyContext
 from triveni.core.errors import FieldErrorCode, InvalidInputError
@@ -36,9 +36,13 @@ def normalize_value(field: CustomField, value: str) -> str:
     return value
 
 
+# Most writes run this statement, so it is built once.
+SELECT_ENTITY_FIELDS = select(CustomField).filter_by(company_id=bindparam("company_id"), entity=bindparam("entity"))
+
+
 def load_fields_by_id(context: CompanyContext, entity: CustomEntity) -> dict[str, CustomField]:
     """Include removed fields, so that a write queued before the removal still applies whole."""
-    fields = context.session.scalars(select(CustomField).filter_by(company_id=context.company.id, entity=entity))
+    fields = context.session.scalars(SELECT_ENTITY_FIELDS, {"company_id": context.company.id, "entity": entity})
     return {str(field.id): field for field in fields}
 
 

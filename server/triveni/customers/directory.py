@@ -4,9 +4,9 @@ import datetime as dt
 
 from triveni.companies.context import CompanyContext
 from triveni.core.database import RESTORE_PERIOD
-from triveni.core.pagination import SortOrder, fetch_page
+from triveni.core.pagination import SortOrder, fetch_schema_page
 from triveni.customers.models import Customer
-from triveni.customers.schemas import DirectoryPage, DirectoryQuery
+from triveni.customers.schemas import CustomerRead, DirectoryPage, DirectoryQuery
 from triveni.customers.visibility import is_limited_to_served_customers, select_visible_customers
 
 RECENTLY_UPDATED_FIRST = SortOrder(Customer.updated_at, Customer.id, descending=True)
@@ -28,7 +28,7 @@ def read_directory(context: CompanyContext, query: DirectoryQuery) -> DirectoryP
         customers = customers.where(Customer.updated_at >= query.since)
         removed_customers = select_visible_customers(context, deleted=True).where(Customer.updated_at >= query.since)
         removed_ids = list(context.session.scalars(removed_customers.with_only_columns(Customer.id)))
-    page = fetch_page(context.session, customers, RECENTLY_UPDATED_FIRST, query)
+    page = fetch_schema_page(context.session, customers, RECENTLY_UPDATED_FIRST, query, CustomerRead)
     return DirectoryPage(
         items=page.items,
         next_cursor=page.next_cursor,

@@ -1,8 +1,19 @@
 import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    literal_column,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.schema import SchemaItem
 
@@ -30,9 +41,14 @@ class Contact(CustomizableRecord):
     consents: Mapped[dict[str, dict[str, str]]] = mapped_column(JSONB)
     sort_name: Mapped[str] = mapped_column(Computed("lower(name)", persisted=True))
 
-    @property
+    @hybrid_property
     def consent_channels(self) -> list[str]:
         return sorted(self.consents)
+
+    @consent_channels.inplace.expression
+    @classmethod
+    def select_consent_channels(cls) -> ColumnElement[list[str]]:
+        return literal_column("ARRAY(SELECT jsonb_object_keys(consents) ORDER BY 1)")
 
     def get_address(self, channel: Channel) -> str | None:
         return {Channel.CHAT: self.phone or self.chat_id, Channel.EMAIL: self.email, Channel.SMS: self.phone}[channel]
@@ -83,7 +99,7 @@ class Customer(Contact):
     birthday_key: Mapped[int | None] = mapped_column(
         Computed("(date_part('month', dob) * 100 + date_part('day', dob))::integer", persisted=True), deferred=True
     )
-    tags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    tags: Mapped[list[str]] = mapped_column(ARRAY(Text, dimensions=1))
     compact_name: Mapped[str] = build_compact_name_column()
     search_text: Mapped[str] = mapped_column(
         Computed(f"lower({CONTACT_SEARCH_SQL} || ' ' || coalesce(gstin, ''))", persisted=True), deferred=True

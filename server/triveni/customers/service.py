@@ -7,14 +7,21 @@ from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
 from triveni.core.gstin import check_gstin_state
-from triveni.core.pagination import RowPage, SortOrder, fetch_page
+from triveni.core.pagination import RowPage, SortOrder, fetch_schema_page
 from triveni.core.records import CreateResult, apply_changes, find_replay, get_record, lock_record
 from triveni.core.text_search import match_search_text
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import build_custom_values, match_custom_filters, update_custom_values
 from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact, update_contact
 from triveni.customers.models import Contact, Customer
-from triveni.customers.schemas import CustomerCreate, CustomerFields, CustomerQuery, CustomerSort, CustomerUpdate
+from triveni.customers.schemas import (
+    CustomerCreate,
+    CustomerFields,
+    CustomerQuery,
+    CustomerRead,
+    CustomerSort,
+    CustomerUpdate,
+)
 from triveni.customers.visibility import select_visible_customers
 from triveni.records.models import RecordType
 
@@ -33,7 +40,7 @@ def resolve_state_code(payload: CustomerFields, default_state_code: str) -> str:
     return payload.state_code or (payload.gstin[:2] if payload.gstin else default_state_code)
 
 
-def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[Customer]:
+def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[CustomerRead]:
     customers = select_visible_customers(context).where(
         *match_custom_filters(context, CustomEntity.CUSTOMER, Customer, query.custom)
     )
@@ -45,7 +52,7 @@ def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[Cus
         customers = customers.where(Customer.tags.contains([query.tag]))
     if query.has_gstin is not None:
         customers = customers.where(Customer.gstin.is_not(None) if query.has_gstin else Customer.gstin.is_(None))
-    return fetch_page(context.session, customers, SORT_ORDERS[query.sort], query)
+    return fetch_schema_page(context.session, customers, SORT_ORDERS[query.sort], query, CustomerRead)
 
 
 def list_tags(context: CompanyContext) -> Sequence[str]:

@@ -7,13 +7,13 @@ from sqlalchemy import Select, func
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.money import ZERO
-from triveni.core.pagination import RowPage, SortOrder, fetch_page
+from triveni.core.pagination import RowPage, SortOrder, fetch_schema_page
 from triveni.core.records import get_record
 from triveni.core.text_search import match_search_text
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import match_custom_filters
 from triveni.leads.models import OPEN_STAGES, Lead, LeadStage
-from triveni.leads.schemas import LeadQuery, LeadSort, Pipeline, StageTotal
+from triveni.leads.schemas import LeadQuery, LeadRead, LeadSort, Pipeline, StageTotal
 from triveni.leads.visibility import select_visible_leads
 
 SORT_ORDERS = {
@@ -39,7 +39,7 @@ def list_customer_lead_ids(context: CompanyContext, customer_id: UUID) -> Sequen
     return context.session.scalars(leads.with_only_columns(Lead.id)).all()
 
 
-def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[Lead]:
+def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[LeadRead]:
     context.require_permission(Permission.LEAD_ACCESS)
     leads = select_visible_leads(context).where(*match_custom_filters(context, CustomEntity.LEAD, Lead, query.custom))
     if query.q:
@@ -57,7 +57,7 @@ def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[Lead]:
     if query.follow_up_due:
         end_of_today = dt.datetime.combine(context.today, dt.time.max, context.time_zone)
         leads = leads.where(Lead.stage.in_(OPEN_STAGES), Lead.sort_follow_up <= end_of_today)
-    return fetch_page(context.session, leads, SORT_ORDERS[query.sort], query)
+    return fetch_schema_page(context.session, leads, SORT_ORDERS[query.sort], query, LeadRead)
 
 
 def summarize_pipeline(context: CompanyContext) -> Pipeline:
