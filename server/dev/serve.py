@@ -17,7 +17,7 @@ SHUTDOWN_TIMEOUT_SECONDS = 10
 
 def build_commands(environment: DevEnvironment, reloads: bool) -> dict[str, list[str]]:
     api = ["uvicorn", "dev.api:create_dev_api", "--factory", "--log-level=warning", "--timeout-keep-alive=75"]
-    api += [f"--host={environment.api_host}", f"--port={environment.api_port}"]
+    api += [f"--host={environment.api_host}", f"--port={environment.api_port}", "--ws-per-message-deflate=false"]
     if reloads:
         api += ["--reload", "--reload-dir=triveni", "--reload-dir=dev"]
     celery = ["celery", "--quiet", "--app=dev.worker"]

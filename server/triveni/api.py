@@ -30,6 +30,7 @@ from triveni.messaging.router import router as messaging_router
 from triveni.notes.router import router as notes_router
 from triveni.notifications.router import router as notifications_router
 from triveni.ocr.router import router as ocr_router
+from triveni.realtime.hub import EventHub
 from triveni.realtime.router import router as realtime_router
 from triveni.reminders.router import router as reminders_router
 from triveni.rental.router import router as rental_router
@@ -99,6 +100,7 @@ def create_api(settings: Settings, gateways: Gateways) -> FastAPI:
     )
     api.state.runtime = Runtime(settings, gateways, settings.request_statement_timeout_seconds)
     api.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    api.state.event_hub = EventHub()
     api.add_middleware(BodyLimitMiddleware)
     api.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(api)

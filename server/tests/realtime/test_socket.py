@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import pytest
 from starlette.websockets import WebSocketDisconnect
 
 from tests.support.messages import (
@@ -14,6 +15,7 @@ from tests.support.messages import (
     receive_message,
 )
 from tests.support.records import create_lead, pick_fields, update_member
+from triveni.core.live_events import get_event_channel
 
 
 def is_refused(server, path):
@@ -92,3 +94,13 @@ def test_deactivation_closes_the_members_socket(server, admin):
         update_member(admin, agent, active=False)
 
         assert pick_fields(socket.receive(), "type", "code") == ("websocket.close", 1008)
+
+
+def test_socket_closes_when_the_subscription_fails(server, admin):
+    with open_socket(admin) as socket:
+        server.runtime.redis.publish(get_event_channel(server.runtime.settings), "not an envelope")
+
+        with pytest.raises(WebSocketDisconnect) as disconnect:
+            socket.receive_json()
+
+    assert disconnect.value.code == 1013

@@ -26,9 +26,9 @@ class LiveEnvelope(Schema):
     event: dict[str, Any] | None
 
 
-def get_company_channel(settings: Settings, company_id: UUID) -> str:
+def get_event_channel(settings: Settings) -> str:
     # Redis pub/sub ignores the database number, so the prefix is what separates installations.
-    return f"{settings.redis_key_prefix}:events:{company_id}"
+    return f"{settings.redis_key_prefix}:events"
 
 
 def get_pending_envelopes(session: Session) -> list[LiveEnvelope]:

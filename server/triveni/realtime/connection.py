@@ -1,5 +1,5 @@
 import datetime as dt
-from collections.abc import Callable
+from collections.abc import AsyncIterable, Callable
 from typing import TypeVar
 from uuid import UUID
 
@@ -8,18 +8,15 @@ from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from redis import RedisError
-from redis.asyncio import Redis
-from redis.asyncio.client import PubSub
-from redis.asyncio.retry import Retry
-from redis.backoff import NoBackoff
 
 from triveni.auth.tokens import AccessClaims
 from triveni.core.context import Context
 from triveni.core.error_responses import convert_validation_errors
 from triveni.core.errors import ApiError
-from triveni.core.live_events import LiveEnvelope, get_company_channel
+from triveni.core.live_events import LiveEnvelope
 from triveni.core.schemas import Schema
 from triveni.realtime import service
+from triveni.realtime.hub import EventHub, MissedEventsError
 from triveni.realtime.schemas import MessageAckEvent, MessageSendEvent, ReadyEvent
 from triveni.realtime.tokens import redeem_socket_token
 from triveni.runtime.resources import Runtime
@@ -36,7 +33,7 @@ class FrameIdentity(Schema):
 
 
 class Connection:
-    """One user's socket. It has its own Redis subscription, so API processes share nothing else."""
+    """One user's socket."""
 
     def __init__(self, websocket: WebSocket, claims: AccessClaims) -> None:
         self.websocket = websocket
@@ -66,9 +63,10 @@ class Connection:
         if is_visible and envelope.event:
             await self.websocket.send_json(envelope.event)
 
-    async def forward_events(self, subscription: PubSub) -> None:
-        async for publication in subscription.listen():
-            await self.forward_envelope(LiveEnvelope.model_validate_json(publication["data"]))
+    async def forward_events(self, envelopes: AsyncIterable[LiveEnvelope]) -> None:
+        async for envelope in envelopes:
+            await self.forward_envelope(envelope)
+        raise MissedEventsError
 
     async def handle_frame(self, frame: str | bytes) -> MessageAckEvent:
         client_id = None
@@ -91,20 +89,14 @@ class Connection:
             await self.send_event(await self.handle_frame(frame.get("text") or frame.get("bytes") or ""))
 
     async def serve_events(self) -> None:
-        settings = self.runtime.settings
+        hub: EventHub = self.websocket.app.state.event_hub
         company_ids = await self.run_transaction(lambda context: service.list_company_ids(context, self.claims))
-        # A silent reconnect would hide lost events. Without one the socket closes, and the client catches up.
-        redis = Redis.from_url(
-            settings.redis_url, retry=Retry(NoBackoff(), 0), socket_timeout=None, socket_keepalive=True
-        )
-        async with redis, redis.pubsub() as subscription, anyio.create_task_group() as tasks:
-            if company_ids:
-                await subscription.subscribe(*(get_company_channel(settings, company_id) for company_id in company_ids))
-            # Redis confirms each channel. `ready` must not be sent before events can arrive.
-            for _ in company_ids:
-                await subscription.get_message(timeout=None)
+        async with (
+            hub.subscribe_companies(self.runtime.settings, company_ids) as envelopes,
+            anyio.create_task_group() as tasks,
+        ):
             tasks.start_soon(self.send_heartbeats)
-            tasks.start_soon(self.forward_events, subscription)
+            tasks.start_soon(self.forward_events, envelopes)
             await self.answer_frames()
             tasks.cancel_scope.cancel()
 
@@ -116,7 +108,7 @@ async def serve_socket(websocket: WebSocket, token: str) -> None:
         await Connection(websocket, claims).serve_events()
     except* ApiError:
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
-    except* RedisError:
+    except* (MissedEventsError, RedisError):
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
     except* WebSocketDisconnect:
         pass

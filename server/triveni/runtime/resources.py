@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from triveni.core.context import Context
 from triveni.core.database import create_database_engine
-from triveni.core.live_events import LiveEnvelope, get_company_channel, get_pending_envelopes
+from triveni.core.live_events import LiveEnvelope, get_event_channel, get_pending_envelopes
 from triveni.core.outbox import get_enqueued_jobs
 from triveni.core.rate_limiter import RateLimiter
 from triveni.core.settings import Settings
@@ -50,7 +50,7 @@ class Runtime:
     def publish_envelopes(self, envelopes: list[LiveEnvelope]) -> None:
         try:
             for envelope in envelopes:
-                self.redis.publish(get_company_channel(self.settings, envelope.company_id), envelope.model_dump_json())
+                self.redis.publish(get_event_channel(self.settings), envelope.model_dump_json())
         except RedisError:
             logger.warning("Redis is unreachable; clients will catch up when their sockets reconnect")
 
