@@ -2,6 +2,7 @@
 
 import logging
 import threading
+import time
 from typing import Any
 from uuid import uuid4
 
@@ -14,6 +15,7 @@ from triveni.messaging.models import MessageStatus
 # A message that contains this is reported as failed.
 FAILURE_MARKER = "#fail"
 REPORT_INTERVAL_SECONDS = 1
+MAX_REPORT_ATTEMPT_COUNT = 5
 
 logger = logging.getLogger(__name__)
 
@@ -46,7 +48,11 @@ class FakeMessenger:
         return message.provider_id
 
     def post_event(self, event: dict[str, Any]) -> None:
-        try:
-            self.callback_client.post_json({"events": [event]}, uuid4())
-        except DeliveryError as error:
-            logger.warning("status callback failed: %s", error)
+        # The worker can start before the API does.
+        for _ in range(MAX_REPORT_ATTEMPT_COUNT):
+            try:
+                self.callback_client.post_json({"events": [event]}, uuid4())
+                return
+            except DeliveryError:
+                time.sleep(REPORT_INTERVAL_SECONDS)
+        logger.warning("the status callback for messageId=%s failed", event["messageId"])

@@ -7,6 +7,7 @@ from dev.isolation import create_isolated_environment
 from tests.support.server import Server, build_test_gateways
 from triveni.api import create_api
 from triveni.auth.passwords import password_hasher
+from triveni.core.database import create_database_engine
 from triveni.runtime.resources import Runtime
 
 password_hasher.update(bcrypt_sha256__rounds=4)
@@ -31,10 +32,20 @@ def settings(environment):
     return environment.build_settings().model_copy(update={"redis_key_prefix": prefix})
 
 
+@pytest.fixture(scope="session")
+def engine(environment):
+    """Shared by the tests, so that each statement is compiled once."""
+    shared_engine = create_database_engine(environment.database_url, environment.build_settings().database_pool_size)
+    yield shared_engine
+    shared_engine.dispose()
+
+
 @pytest.fixture
-def server(environment, http_client, settings):
+def server(environment, http_client, settings, engine):
     """The API with a new clock and new gateways. Tests share a database and each creates its own company."""
-    test_server = Server(http_client, Runtime(settings, build_test_gateways(environment)))
+    runtime = Runtime(settings, build_test_gateways(environment))
+    runtime.engine = engine
+    test_server = Server(http_client, runtime)
     yield test_server
     test_server.close()
 

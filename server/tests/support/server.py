@@ -53,6 +53,7 @@ class Server:
         self.mailer = runtime.gateways.mailer
         self.messenger = runtime.gateways.messenger
         self.push = runtime.gateways.push
+        self.created_engines = []
         client.app.state.runtime = runtime
 
     @property
@@ -61,11 +62,12 @@ class Server:
 
     def close(self):
         self.execute_statement(delete(OutboxJob).returning(OutboxJob.id))
-        self.runtime.engine.dispose()
+        for engine in self.created_engines:
+            engine.dispose()
 
     def override_settings(self, **changes):
-        self.runtime.engine.dispose()
         self.client.app.state.runtime = Runtime(self.runtime.settings.model_copy(update=changes), self.runtime.gateways)
+        self.created_engines.append(self.runtime.engine)
 
     def override_gateways(self, **changes):
         self.runtime.gateways = replace(self.runtime.gateways, **changes)

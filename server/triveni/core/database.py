@@ -122,6 +122,7 @@ def create_database_engine(database_url: str, pool_size: int = 1, statement_time
         pool_size=pool_size,
         max_overflow=0,
         pool_use_lifo=True,
+        query_cache_size=1500,
         hide_parameters=True,
         # Several times faster than the standard library's, which was a fifth of a list request.
         json_deserializer=from_json,

@@ -1,10 +1,12 @@
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import cached_property
 
 from redis import Redis, RedisError
 from redis.backoff import NoBackoff
 from redis.retry import Retry
+from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from triveni.core.context import Context
@@ -28,13 +30,16 @@ class Runtime:
         self.engine = create_database_engine(
             settings.database_url, settings.database_pool_size, statement_timeout_seconds
         )
-        self.read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.celery = create_broker_client(settings)
         self.rate_limiter = RateLimiter(settings)
         # One immediate retry replaces a connection that a Redis restart has broken.
         self.redis = Redis.from_url(
             settings.redis_url, socket_timeout=1, socket_connect_timeout=1, retry=Retry(NoBackoff(), 1)
         )
+
+    @cached_property
+    def read_engine(self) -> Engine:
+        return self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     def create_context(self) -> Context:
         session = Session(self.engine, expire_on_commit=False)
