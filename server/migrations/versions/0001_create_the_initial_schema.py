@@ -455,7 +455,7 @@ def create_tables() -> None:
             sa.Computed("(date_part('month', dob) * 100 + date_part('day', dob))::integer", persisted=True),
             nullable=True,
         ),
-        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column(
             "compact_name",
             sa.Text(collation="C"),
@@ -534,6 +534,14 @@ def create_tables() -> None:
         op.f("ix_customers_company_id_updated_at_id"), "customers", ["company_id", "updated_at", "id"], unique=False
     )
     op.create_index(
+        "ix_customers_count",
+        "customers",
+        ["company_id"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("deleted_at IS NULL AND true"),
+    )
+    op.create_index(
         op.f("ix_customers_search_text"),
         "customers",
         ["search_text"],
@@ -541,6 +549,14 @@ def create_tables() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_customers_tagged",
+        "customers",
+        ["company_id"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("deleted_at IS NULL AND cardinality(tags) > 0"),
     )
     op.create_index(op.f("ix_customers_tags"), "customers", ["tags"], unique=False, postgresql_using="gin")
     op.create_table(
@@ -1211,6 +1227,14 @@ def create_tables() -> None:
         postgresql_where=sa.text("pending_reminder_at IS NOT NULL"),
     )
     op.create_index(
+        "ix_leads_pipeline",
+        "leads",
+        ["company_id", "stage"],
+        unique=False,
+        postgresql_include=["value"],
+        postgresql_where=sa.text("deleted_at IS NULL AND true"),
+    )
+    op.create_index(
         op.f("ix_leads_search_text"),
         "leads",
         ["search_text"],
@@ -1414,6 +1438,22 @@ def create_tables() -> None:
     )
     op.create_index(op.f("ix_policies_customer_id"), "policies", ["customer_id"], unique=False)
     op.create_index(
+        "ix_policies_insurers",
+        "policies",
+        ["company_id", "insurer"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("deleted_at IS NULL AND true"),
+    )
+    op.create_index(
+        "ix_policies_renewable",
+        "policies",
+        ["company_id", "end_date"],
+        unique=False,
+        postgresql_include=["total_premium"],
+        postgresql_where=sa.text("deleted_at IS NULL AND not_renewing_reason IS NULL AND status <> 'renewed'"),
+    )
+    op.create_index(
         op.f("ix_policies_search_text"),
         "policies",
         ["search_text"],
@@ -1421,6 +1461,14 @@ def create_tables() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_policies_statuses",
+        "policies",
+        ["company_id", "status"],
+        unique=False,
+        postgresql_include=[],
+        postgresql_where=sa.text("deleted_at IS NULL AND true"),
     )
     op.create_index(
         "uq_policies_renewal",
@@ -2053,6 +2101,13 @@ def create_tables() -> None:
         ["customer_id"],
         unique=False,
         postgresql_where=sa.text("customer_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_tasks_follow_ups",
+        "tasks",
+        ["company_id", "assignee_id", "sort_due", "id"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NULL AND is_follow_up"),
     )
     op.create_index(
         op.f("ix_tasks_lead_id"), "tasks", ["lead_id"], unique=False, postgresql_where=sa.text("lead_id IS NOT NULL")

@@ -94,6 +94,12 @@ def build_trash_index() -> Index:
     return Index(None, "company_id", "deleted_at", postgresql_where=text("deleted_at IS NOT NULL"))
 
 
+def build_summary_index(name: str, key_names: list[str], value_names: list[str], condition: str = "true") -> Index:
+    """Return an index from which the undeleted rows can be counted and summed without reading the table."""
+    where = text(f"deleted_at IS NULL AND {condition}")
+    return Index(name, "company_id", *key_names, postgresql_include=value_names, postgresql_where=where)
+
+
 def build_company_foreign_key(column_name: str, table_name: str, ondelete: str | None = None) -> ForeignKeyConstraint:
     """Return a foreign key that includes `company_id`, so that it cannot refer to another company's row."""
     return ForeignKeyConstraint(

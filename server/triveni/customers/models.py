@@ -18,7 +18,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.schema import SchemaItem
 
 from triveni.core.channels import Channel
-from triveni.core.database import Base, build_trash_index
+from triveni.core.database import Base, build_summary_index, build_trash_index
 from triveni.core.text_search import build_compact_name_column, build_search_index
 from triveni.custom_fields.models import CustomizableRecord
 
@@ -87,6 +87,8 @@ class Customer(Contact):
         Index(None, "company_id", "updated_at", "id"),
         Index(None, "company_id", "created_by_id"),
         Index(None, "company_id", "birthday_key", postgresql_where=text("birthday_key IS NOT NULL")),
+        build_summary_index("ix_customers_count", [], []),
+        build_summary_index("ix_customers_tagged", [], [], "cardinality(tags) > 0"),
         Index(None, "tags", postgresql_using="gin"),
     )
 

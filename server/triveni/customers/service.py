@@ -57,7 +57,8 @@ def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[Cus
 
 def list_tags(context: CompanyContext) -> Sequence[str]:
     """Return the tags of the visible customers, most used first."""
-    tag = select_visible_customers(context).with_only_columns(func.unnest(Customer.tags).label("tag")).subquery().c.tag
+    tagged_customers = select_visible_customers(context).where(func.cardinality(Customer.tags) > 0)
+    tag = tagged_customers.with_only_columns(func.unnest(Customer.tags).label("tag")).subquery().c.tag
     return context.session.scalars(
         select(tag).group_by(tag).order_by(func.count().desc(), tag).limit(MAX_LISTED_TAG_COUNT)
     ).all()

@@ -19,7 +19,14 @@ from sqlalchemy import (
 from sqlalchemy.orm import InstrumentedAttribute, Mapped, column_property, mapped_column
 
 from triveni.auth.models import User
-from triveni.core.database import Base, CompanyRecord, DeletableRecord, build_company_foreign_key, build_trash_index
+from triveni.core.database import (
+    Base,
+    CompanyRecord,
+    DeletableRecord,
+    build_company_foreign_key,
+    build_summary_index,
+    build_trash_index,
+)
 from triveni.core.money import ZERO
 from triveni.core.text_search import build_search_index
 from triveni.custom_fields.models import CustomizableRecord
@@ -99,6 +106,14 @@ class Policy(CustomizableRecord):
         Index(None, "company_id", "status", "end_date"),
         Index(None, "company_id", "agent_id", "end_date", "id"),
         Index(None, "company_id", "next_premium_date", "id", postgresql_where=text("next_premium_date IS NOT NULL")),
+        build_summary_index("ix_policies_statuses", ["status"], []),
+        build_summary_index("ix_policies_insurers", ["insurer"], []),
+        build_summary_index(
+            "ix_policies_renewable",
+            ["end_date"],
+            ["total_premium"],
+            "not_renewing_reason IS NULL AND status <> 'renewed'",
+        ),
         Index(None, "company_id", "number_key"),
         Index(None, "company_id", "vehicle_no", postgresql_where=text("vehicle_no IS NOT NULL")),
         Index(None, "customer_id"),

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, func
+from sqlalchemy import and_, func, select
 
 from triveni.companies.context import CompanyContext
 from triveni.insurance.models import LIVE_STATUSES, Policy, PolicyStatus, ReminderKind
@@ -12,15 +12,17 @@ from triveni.insurance.visibility import select_visible_policies
 
 
 def summarize_insurance(context: CompanyContext) -> InsuranceSummary:
-    policy_count, live_count, premium_due_count = context.session.execute(
-        select_visible_policies(context).with_only_columns(
-            func.count(Policy.id),
-            func.count().filter(Policy.status.in_(LIVE_STATUSES)),
-            func.count().filter(match_premium_due(context.today)),
+    policies = select_visible_policies(context)
+    policy_count = policies.with_only_columns(func.count())
+    has_policies, live_count, premium_due_count = context.session.execute(
+        select(
+            policies.with_only_columns(Policy.id).exists(),
+            policy_count.where(Policy.status.in_(LIVE_STATUSES)).scalar_subquery(),
+            policy_count.where(match_premium_due(context.today)).scalar_subquery(),
         )
     ).one()
     return InsuranceSummary(
-        has_policies=policy_count > 0,
+        has_policies=has_policies,
         live_policy_count=live_count,
         renewals=summarize_renewals(context, PolicyFilter()),
         premium_due_count=premium_due_count,

@@ -7,7 +7,7 @@ from sqlalchemy import Computed, ForeignKeyConstraint, Index, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from triveni.auth.models import User
-from triveni.core.database import build_company_foreign_key
+from triveni.core.database import build_company_foreign_key, build_summary_index
 from triveni.core.text_search import build_compact_name_column
 from triveni.customers.models import CONTACT_SEARCH_SQL, Contact, build_contact_constraints
 
@@ -44,6 +44,7 @@ class Lead(Contact):
         Index(None, "company_id", "sort_value", "id"),
         Index(None, "company_id", "sort_follow_up", "id"),
         Index(None, "customer_id"),
+        build_summary_index("ix_leads_pipeline", ["stage"], ["value"]),
         Index(None, "pending_reminder_at", postgresql_where=text("pending_reminder_at IS NOT NULL")),
     )
 

@@ -51,6 +51,14 @@ class Task(DeletableRecord):
         CheckConstraint("(record_type IS NULL) = (record_id IS NULL)", name="link"),
         Index(None, "company_id", "sort_due", "id", postgresql_where=text("completed_at IS NULL")),
         Index(None, "company_id", "assignee_id", "sort_due", "id", postgresql_where=text("completed_at IS NULL")),
+        Index(
+            "ix_tasks_follow_ups",
+            "company_id",
+            "assignee_id",
+            "sort_due",
+            "id",
+            postgresql_where=text("completed_at IS NULL AND is_follow_up"),
+        ),
         Index(None, "company_id", "completed_at", "id", postgresql_where=text("completed_at IS NOT NULL")),
         *(
             Index(None, name, postgresql_where=text(f"{name} IS NOT NULL"))
