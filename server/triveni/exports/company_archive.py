@@ -1,0 +1,65 @@
+"""Writes all of a company's data as a zip of `tables/<name>.xlsx`, `files/<attachment id>/<name>` and the logo."""
+
+import re
+import shutil
+import tempfile
+from contextlib import suppress
+from typing import IO
+from zipfile import ZipFile
+
+from sqlalchemy import Table, select
+from sqlalchemy.orm import Session
+
+from triveni.attachments.models import Attachment
+from triveni.companies.context import CompanyContext
+from triveni.companies.models import Company
+from triveni.core.database import create_database_engine
+from triveni.exports.company_tables import list_exported_tables, select_table_rows
+from triveni.exports.workbook import write_workbook
+from triveni.gateways.protocols import FileStorage
+
+FETCH_BATCH_SIZE = 2000
+# What a file name cannot hold on Windows, and the dots that would name a parent directory.
+UNSAFE_NAME_PATTERN = re.compile(r'[\x00-\x1f/\\:*?"<>|]|^\.+')
+
+
+def add_table(archive: ZipFile, context: CompanyContext, snapshot: Session, table: Table) -> int:
+    rows = snapshot.execute(select_table_rows(context, table).execution_options(yield_per=FETCH_BATCH_SIZE))
+    # The workbook is itself a zip, whose headers need a seekable file.
+    with tempfile.NamedTemporaryFile() as workbook_file:
+        row_count = write_workbook(workbook_file, list(rows.keys()), rows)
+        workbook_file.flush()
+        archive.write(workbook_file.name, f"tables/{table.name}.xlsx")
+    return row_count
+
+
+def add_files(archive: ZipFile, context: CompanyContext, snapshot: Session, storage: FileStorage) -> None:
+    if logo := snapshot.scalar(select(Company.logo_png).filter_by(id=context.company.id)):
+        archive.writestr("logo.png", logo)
+    attachments = select(Attachment).filter_by(company_id=context.company.id)
+    for attachment in snapshot.scalars(attachments.execution_options(yield_per=FETCH_BATCH_SIZE)):
+        path = f"files/{attachment.id}/{UNSAFE_NAME_PATTERN.sub('_', attachment.file_name)}"
+        # A deleted file can be purged while the export runs.
+        with (
+            suppress(FileNotFoundError),
+            storage.open_file(attachment.storage_key, "rb") as source,
+            archive.open(path, "w") as target,
+        ):
+            shutil.copyfileobj(source, target)
+
+
+def write_company_archive(context: CompanyContext, storage: FileStorage, file: IO[bytes]) -> int:
+    """Return the row count. Every table is read from one snapshot, so that invoices, payments and the ledger agree."""
+    settings = context.settings
+    engine = create_database_engine(
+        settings.database_url, statement_timeout_seconds=settings.job_statement_timeout_seconds
+    )
+    try:
+        with (
+            Session(engine.execution_options(isolation_level="REPEATABLE READ")) as snapshot,
+            ZipFile(file, "w") as archive,
+        ):
+            add_files(archive, context, snapshot, storage)
+            return sum(add_table(archive, context, snapshot, table) for table in list_exported_tables())
+    finally:
+        engine.dispose()
