@@ -33,7 +33,7 @@ def test_step_is_completed_by_its_records(admin, perform_step, expected_step):
 
 
 def test_revoked_invitation_does_not_count(admin):
-    admin.delete(f"invitations/{read_json(admin.post('invitations', role='agent'))['id']}")
+    admin.post(f"invitations/{read_json(admin.post('invitations', role='agent'))['id']}/revoke")
 
     assert list_completed_steps(admin) == []
 

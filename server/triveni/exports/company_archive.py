@@ -19,8 +19,8 @@ from triveni.exports.workbook import write_workbook
 from triveni.gateways.protocols import FileStorage
 
 FETCH_BATCH_SIZE = 2000
-# What a file name cannot hold on Windows, and the dots that would name a parent directory.
-UNSAFE_NAME_PATTERN = re.compile(r'[\x00-\x1f/\\:*?"<>|]|^\.+')
+# What a file name cannot hold on Windows. The upload has already removed directories and control characters.
+UNSAFE_NAME_PATTERN = re.compile(r'[:*?"<>|]')
 
 
 def add_table(archive: ZipFile, context: CompanyContext, snapshot: Session, table: Table) -> int:

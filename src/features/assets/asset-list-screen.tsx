@@ -15,6 +15,8 @@ import { FilterSheet } from '@/ui/sheets/filter-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { CustomInputs } from '../custom-fields/custom-inputs';
 import { useCustomFilterQuery, type CustomValues } from '../custom-fields/values';
+import { ListExportButton } from '../exports/list-export-button';
+import { useImportAction } from '../help/import-action';
 import { AssetCard } from './asset-card';
 import { BUILT_IN_ASSET_CATEGORIES, listAssetCategoryOptions } from './categories';
 import { useAssetCounts, useAssetList } from './queries';
@@ -35,18 +37,20 @@ export function AssetListScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ status?: string }>();
   const search = useSearch();
+  const importAction = useImportAction('assets');
   const counts = useAssetCounts();
   const [status, setStatus] = useState<AssetStatus | 'all'>(
     Object.values(AssetStatus).find((value) => value === params.status) ?? 'all',
   );
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [openSheet, setOpenSheet] = useState<'filter' | 'scanner' | null>(null);
-  const assets = useAssetList({
+  const query = {
     q: search.query,
     status: status === 'all' ? undefined : [status],
     category: filters.categories.length > 0 ? filters.categories : undefined,
     custom: useCustomFilterQuery('asset', filters.custom),
-  });
+  };
+  const assets = useAssetList(query);
   const isFiltered = !isSameJson(filters, DEFAULT_FILTERS);
   const addAction = usePermission('rental_write') && {
     label: t('assets.add'),
@@ -72,6 +76,7 @@ export function AssetListScreen() {
       subtitle={counts && t('assets.stockSummary', { rented: counts.rented, available: counts.available })}
       actions={
         <>
+          <ListExportButton kind="assets" query={query} />
           <HeaderButton
             label={t('assets.scanBarcode')}
             icon="barcode-outline"
@@ -99,6 +104,7 @@ export function AssetListScreen() {
           tone="rental"
           message={t('assets.empty')}
           action={addAction && { ...addAction, label: t('assets.addFirst') }}
+          secondaryAction={importAction}
         />
       }
       onClearFilters={(isFiltered || status !== 'all' || Boolean(search.query)) && clearFilters}

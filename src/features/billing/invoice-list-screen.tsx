@@ -12,6 +12,7 @@ import { ListScreen } from '@/ui/screens/list-screen';
 import { SortSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { useDashboard } from '../dashboard/queries';
+import { ListExportButton } from '../exports/list-export-button';
 import { InvoiceCard } from './invoice-card';
 import { UNPAID_STATUSES, useInvoiceList, type InvoiceQuery } from './queries';
 
@@ -39,7 +40,8 @@ function DocumentListScreen({ kind }: { kind: InvoiceKind }) {
   const [view, setView] = useState(useLocalSearchParams<{ view?: View }>().view ?? 'all');
   const [sort, setSort] = useState<InvoiceSort>('newest');
   const [isSorting, setIsSorting] = useState(false);
-  const invoices = useInvoiceList({ ...buildViewQuery(view, today), ...(isQuote && { kind }), q: search.query, sort });
+  const query = { ...buildViewQuery(view, today), ...(isQuote && { kind }), q: search.query, sort };
+  const invoices = useInvoiceList(query);
   const dues = useDashboard().data?.dues;
   const addAction = usePermission('invoice_write') && {
     label: t(`billing.kinds.${kind}.new`),
@@ -55,7 +57,12 @@ function DocumentListScreen({ kind }: { kind: InvoiceKind }) {
     <ListScreen
       title={t(`billing.kinds.${kind}.title`)}
       subtitle={isQuote ? undefined : dues && t('billing.amountToCollect', { amount: formatMoney(dues.amount) })}
-      actions={addAction && <HeaderButton isPrimary icon="add" {...addAction} />}
+      actions={
+        <>
+          <ListExportButton kind={isQuote ? 'quotes' : 'invoices'} query={query} />
+          {addAction && <HeaderButton isPrimary icon="add" {...addAction} />}
+        </>
+      }
       headerContent={
         <>
           <SearchBar

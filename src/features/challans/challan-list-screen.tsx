@@ -7,6 +7,8 @@ import { HeaderPills } from '@/ui/header/header-pills';
 import { SearchBar, useSearch } from '@/ui/header/search-bar';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
+import { ListExportButton } from '../exports/list-export-button';
+import { useImportAction } from '../help/import-action';
 import { ChallanCard } from './challan-card';
 import { OPEN_CHALLANS_QUERY, useChallanList, type ChallanQuery } from './queries';
 
@@ -23,8 +25,10 @@ export function ChallanListScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ view?: string }>();
   const search = useSearch();
+  const importAction = useImportAction('rentals');
   const [view, setView] = useState(VIEWS.find((name) => name === params.view) ?? 'open');
-  const challans = useChallanList({ ...VIEW_QUERIES[view], q: search.query });
+  const query = { ...VIEW_QUERIES[view], q: search.query };
+  const challans = useChallanList(query);
   const addAction = usePermission('rental_write') && {
     label: t('challans.new'),
     onPress: () => router.push('/challans/new'),
@@ -38,7 +42,12 @@ export function ChallanListScreen() {
   return (
     <ListScreen
       title={t('challans.title')}
-      actions={addAction && <HeaderButton isPrimary icon="add" {...addAction} />}
+      actions={
+        <>
+          <ListExportButton kind="challans" query={query} />
+          {addAction && <HeaderButton isPrimary icon="add" {...addAction} />}
+        </>
+      }
       headerContent={
         <>
           <SearchBar search={search} placeholder={t('challans.searchPlaceholder')} />
@@ -51,7 +60,15 @@ export function ChallanListScreen() {
       }
       list={challans}
       renderItem={(challan) => <ChallanCard challan={challan} />}
-      emptyState={<EmptyState icon="document-text" tone="rental" message={t('challans.empty')} action={addAction} />}
+      emptyState={
+        <EmptyState
+          icon="document-text"
+          tone="rental"
+          message={t('challans.empty')}
+          action={addAction}
+          secondaryAction={importAction}
+        />
+      }
       onClearFilters={(view === 'ending' || view === 'closed' || Boolean(search.query)) && clearFilters}
     />
   );

@@ -16,6 +16,8 @@ import { SortSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { SwipeActions } from '@/ui/swipe-actions';
 import { useDashboard } from '../dashboard/queries';
+import { ListExportButton } from '../exports/list-export-button';
+import { useImportAction } from '../help/import-action';
 import { listContactActions } from './contact';
 import { CustomerFilterSheet, NO_CUSTOMER_FILTERS, useCustomerQuery } from './customer-filters';
 import { useCustomerList } from './queries';
@@ -39,10 +41,12 @@ function CustomerCard({ customer }: { customer: Synced<CustomerRead> }) {
 export function CustomerListScreen() {
   const { t } = useTranslation();
   const search = useSearch();
+  const importAction = useImportAction('customers');
   const [sort, setSort] = useState<CustomerSort>('name');
   const [filters, setFilters] = useState(NO_CUSTOMER_FILTERS);
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
-  const customers = useCustomerList({ q: search.query, sort, ...useCustomerQuery(filters) });
+  const query = { q: search.query, sort, ...useCustomerQuery(filters) };
+  const customers = useCustomerList(query);
   const customerCount = useDashboard().data?.customerCount;
   const isFiltered = !isSameJson(filters, NO_CUSTOMER_FILTERS);
   const addAction = { label: t('customers.add'), onPress: () => router.push('/customers/new') };
@@ -57,7 +61,12 @@ export function CustomerListScreen() {
     <ListScreen
       title={t('customers.title')}
       subtitle={customerCount ? t('customers.count', { count: customerCount }) : undefined}
-      actions={<HeaderButton isPrimary icon="add" {...addAction} />}
+      actions={
+        <>
+          <ListExportButton kind="customers" query={query} />
+          <HeaderButton isPrimary icon="add" {...addAction} />
+        </>
+      }
       headerContent={
         <SearchBar
           search={search}
@@ -75,6 +84,7 @@ export function CustomerListScreen() {
           tone="rental"
           message={t('customers.empty')}
           action={{ ...addAction, label: t('customers.addFirst') }}
+          secondaryAction={importAction}
         />
       }
       onClearFilters={(isFiltered || Boolean(search.query)) && clearFilters}

@@ -1,16 +1,23 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import type { Dashboard } from '@/api/generated';
-import { useMode, usePermission } from '@/stores/membership';
+import { useMember, useMode, usePermission } from '@/stores/membership';
+import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Screen, ScrollBody } from '@/ui/screens/screen';
 import { ReadFallback } from '@/ui/states/read-fallback';
 import { ListSkeleton } from '@/ui/states/skeleton';
 import { FigureCardSkeleton } from '../dashboard/figure-card';
-import { useDashboard } from '../dashboard/queries';
+import { isBuiltInCardKey, resolveCards } from '../dashboard/home-layout';
+import { useDashboard, useHomeLayout } from '../dashboard/queries';
 import { InsuranceCards } from '../insurance/home-cards';
 import { RentalHomeCards } from '../rental-billing/rental-home-cards';
+import { isCardPermitted } from './card-options';
 import { CustomersCard, DuesCard, ExpensesCard, OpenLeadsCard } from './figure-cards';
 import { HomeHeader } from './home-header';
+import { PinnedReportCard } from './pinned-report-card';
 import { PipelineCard } from './pipeline-card';
+import { SetupCard } from './setup-card';
 import { OpenTicketsCard, TicketFigureCard } from './ticket-cards';
 import { TodayCard } from './today-card';
 
@@ -26,38 +33,74 @@ function HomeSkeleton() {
   );
 }
 
-function HomeCards({ dashboard }: { dashboard: Dashboard }) {
+function KeyFigures({ dashboard }: { dashboard: Dashboard }) {
   const mode = useMode();
   const canAccessLeads = usePermission('lead_access');
   return (
+    <Row wrap align="stretch">
+      {mode === 'insurance' && dashboard.insurance && <InsuranceCards summary={dashboard.insurance} />}
+      {mode === 'rental' && <RentalHomeCards />}
+      {canAccessLeads ? <OpenLeadsCard dashboard={dashboard} /> : <TicketFigureCard summary={dashboard.tickets} />}
+      <DuesCard dashboard={dashboard} />
+    </Row>
+  );
+}
+
+function LayoutCard({ cardKey, dashboard }: { cardKey: string; dashboard: Dashboard }) {
+  const member = useMember();
+  const mode = useMode();
+  if (!isBuiltInCardKey(cardKey)) return <PinnedReportCard cardKey={cardKey} />;
+  if (!isCardPermitted(member, cardKey)) return null;
+  switch (cardKey) {
+    case 'figures':
+      return <KeyFigures dashboard={dashboard} />;
+    case 'setup':
+      return <SetupCard />;
+    case 'today':
+      return <TodayCard />;
+    case 'pipeline':
+      return mode !== 'rental' && <PipelineCard pipeline={dashboard.pipeline} />;
+    case 'tickets':
+      return <OpenTicketsCard summary={dashboard.tickets} />;
+    case 'totals':
+      return (
+        <Row wrap align="stretch">
+          <CustomersCard dashboard={dashboard} />
+          <ExpensesCard dashboard={dashboard} />
+        </Row>
+      );
+  }
+}
+
+function HomeCards() {
+  const { t } = useTranslation();
+  const dashboard = useDashboard();
+  const layout = useHomeLayout();
+  const figures = dashboard.data;
+  if (!figures) return <ReadFallback state={dashboard} skeleton={<HomeSkeleton />} />;
+  if (!layout.data && layout.status === 'loading') return <HomeSkeleton />;
+  // A layout that cannot be loaded gives way to the default one.
+  const visibleCards = resolveCards(layout.data?.cards ?? []).filter((card) => card.isVisible);
+  return (
     <>
-      <Row wrap align="stretch">
-        {mode === 'insurance' && dashboard.insurance && <InsuranceCards summary={dashboard.insurance} />}
-        {mode === 'rental' && <RentalHomeCards />}
-        {canAccessLeads ? <OpenLeadsCard dashboard={dashboard} /> : <TicketFigureCard summary={dashboard.tickets} />}
-        <DuesCard dashboard={dashboard} />
-      </Row>
-      <TodayCard />
-      {mode !== 'rental' && <PipelineCard pipeline={dashboard.pipeline} />}
-      {canAccessLeads && <OpenTicketsCard summary={dashboard.tickets} />}
-      <Row wrap align="stretch">
-        <CustomersCard dashboard={dashboard} />
-        <ExpensesCard dashboard={dashboard} />
-      </Row>
+      {visibleCards.map(({ key }) => (
+        <LayoutCard key={key} cardKey={key} dashboard={figures} />
+      ))}
+      <Button
+        variant="tinted"
+        icon="options-outline"
+        label={t('home.layout.title')}
+        onPress={() => router.push('/home-layout')}
+      />
     </>
   );
 }
 
 export function HomeScreen() {
-  const dashboard = useDashboard();
   return (
     <Screen header={<HomeHeader />}>
       <ScrollBody>
-        {dashboard.data ? (
-          <HomeCards dashboard={dashboard.data} />
-        ) : (
-          <ReadFallback state={dashboard} skeleton={<HomeSkeleton />} />
-        )}
+        <HomeCards />
       </ScrollBody>
     </Screen>
   );

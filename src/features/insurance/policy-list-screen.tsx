@@ -12,6 +12,8 @@ import { SortSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { useCustomFilterQuery } from '../custom-fields/values';
 import { useDashboard } from '../dashboard/queries';
+import { ListExportButton } from '../exports/list-export-button';
+import { useImportAction } from '../help/import-action';
 import { countRenewalsDue } from './home-cards';
 import { PolicyCard } from './policy-card';
 import { NO_POLICY_FILTERS, PolicyFilterSheet, toFilterQuery } from './policy-filters';
@@ -22,6 +24,7 @@ const VIEWS = ['current', 'due', 'expired', 'lapsed', 'renewed'] as const;
 export function PolicyListScreen() {
   const { t } = useTranslation();
   const search = useSearch();
+  const importAction = useImportAction('policies');
   const canWrite = usePermission('policy_write');
   const summary = useDashboard().data?.insurance;
   const [view, setView] = useState<(typeof VIEWS)[number]>('current');
@@ -30,13 +33,14 @@ export function PolicyListScreen() {
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
   // A search of the current policies also finds renewed and lapsed ones.
   const currentStatuses = search.query ? undefined : CURRENT_STATUSES;
-  const policies = usePolicyList({
+  const query = {
     ...toFilterQuery(filters),
     q: search.query,
     custom: useCustomFilterQuery('policy', filters.custom),
     status: view === 'current' ? currentStatuses : [view],
     sort,
-  });
+  };
+  const policies = usePolicyList(query);
   const isFiltered = !isSameJson(filters, NO_POLICY_FILTERS);
   const scanAction = { label: t('insurance.scan'), onPress: () => router.push('/policies/scan') };
   const closeSheet = () => setOpenSheet(null);
@@ -56,17 +60,20 @@ export function PolicyListScreen() {
           : undefined
       }
       actions={
-        canWrite && (
-          <>
-            <HeaderButton icon="scan" {...scanAction} />
-            <HeaderButton
-              isPrimary
-              icon="add"
-              label={t('insurance.add')}
-              onPress={() => router.push('/policies/new')}
-            />
-          </>
-        )
+        <>
+          <ListExportButton kind="policies" query={query} />
+          {canWrite && (
+            <>
+              <HeaderButton icon="scan" {...scanAction} />
+              <HeaderButton
+                isPrimary
+                icon="add"
+                label={t('insurance.add')}
+                onPress={() => router.push('/policies/new')}
+              />
+            </>
+          )}
+        </>
       }
       headerContent={
         <>
@@ -92,6 +99,7 @@ export function PolicyListScreen() {
           tone="insurance"
           message={t('insurance.empty')}
           action={canWrite && scanAction}
+          secondaryAction={importAction}
         />
       }
       onClearFilters={(isFiltered || view !== 'current' || Boolean(search.query)) && clearFilters}

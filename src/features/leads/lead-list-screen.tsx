@@ -14,6 +14,8 @@ import { ListScreen } from '@/ui/screens/list-screen';
 import { SortSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { useDashboard } from '../dashboard/queries';
+import { ListExportButton } from '../exports/list-export-button';
+import { useImportAction } from '../help/import-action';
 import { SelectableCard, SelectionButton, useRowSelection } from '../insurance/selection';
 import { AssignBar } from './assign-bar';
 import { LeadCard } from './lead-card';
@@ -25,10 +27,12 @@ export function LeadListScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ stage?: LeadStage; sort?: LeadSort }>();
   const search = useSearch();
+  const importAction = useImportAction('leads');
   const [sort, setSort] = useState(params.sort ?? 'newest');
   const [filters, setFilters] = useState<LeadFilters>({ ...NO_LEAD_FILTERS, stage: params.stage });
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
-  const leads = useLeadList({ ...useLeadQuery(filters, search.query), sort });
+  const query = { ...useLeadQuery(filters, search.query), sort };
+  const leads = useLeadList(query);
   const selection = useRowSelection(leads.data ?? []);
   const canAssign = usePermission('lead_access_all');
   const pipeline = useDashboard().data?.pipeline;
@@ -75,6 +79,7 @@ export function LeadListScreen() {
       }
       actions={
         <>
+          <ListExportButton kind="leads" query={query} />
           {canAssign && <SelectionButton selection={selection} />}
           <HeaderButton isPrimary icon="add" {...addAction} />
         </>
@@ -95,7 +100,12 @@ export function LeadListScreen() {
       renderItem={renderLead}
       footer={selection.isActive && <AssignBar selection={selection} />}
       emptyState={
-        <EmptyState icon="funnel" message={t('leads.empty')} action={{ ...addAction, label: t('leads.new') }} />
+        <EmptyState
+          icon="funnel"
+          message={t('leads.empty')}
+          action={{ ...addAction, label: t('leads.new') }}
+          secondaryAction={importAction}
+        />
       }
       onClearFilters={(isFiltered || Boolean(search.query)) && clearFilters}
     >

@@ -9,6 +9,7 @@ import { HeaderPills } from '@/ui/header/header-pills';
 import { SearchBar, useSearch } from '@/ui/header/search-bar';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
+import { ListExportButton } from '../exports/list-export-button';
 import { getPeriod } from '../today/periods';
 import { useTaskList } from './queries';
 import { TaskRow } from './task-row';
@@ -21,11 +22,12 @@ export function TaskListScreen() {
   const today = useToday();
   const search = useSearch();
   const [view, setView] = useState<(typeof VIEWS)[number]>('mine');
-  const tasks = useTaskList({
+  const query = {
     q: search.query,
     done: view === 'done',
     assigneeId: view === 'mine' ? userId : undefined,
-  });
+  };
+  const tasks = useTaskList(query);
   const addAction = { label: t('tasks.add'), onPress: () => router.push('/tasks/new') };
 
   function getSectionTitle({ completedAt, dueAt }: TaskRead) {
@@ -38,6 +40,7 @@ export function TaskListScreen() {
       title={t('tasks.title')}
       actions={
         <>
+          <ListExportButton kind="tasks" query={query} />
           <HeaderButton
             label={t('projects.title')}
             icon="folder-open-outline"

@@ -11,6 +11,7 @@ import { ListScreen } from '@/ui/screens/list-screen';
 import { SortSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { useDashboard } from '../dashboard/queries';
+import { ListExportButton } from '../exports/list-export-button';
 import { useTicketList } from './queries';
 import { UNRESOLVED_STATUSES } from './status';
 import { TicketCard } from './ticket-card';
@@ -35,13 +36,14 @@ export function TicketListScreen() {
   const [sort, setSort] = useState<TicketSort>('newest');
   const [filters, setFilters] = useState(NO_TICKET_FILTERS);
   const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
-  const tickets = useTicketList({
+  const query = {
     ...useTicketQuery(filters),
     q: search.query,
     sort,
     status: VIEW_STATUSES[view],
     assigneeId: view === 'mine' ? userId : undefined,
-  });
+  };
+  const tickets = useTicketList(query);
   const openCount = useDashboard().data?.tickets.openCount;
   const isFiltered = !isSameJson(filters, NO_TICKET_FILTERS);
   const addAction = { label: t('tickets.add'), onPress: () => router.push('/tickets/new') };
@@ -56,7 +58,12 @@ export function TicketListScreen() {
     <ListScreen
       title={t('tickets.title')}
       subtitle={openCount ? t('tickets.openCount', { count: openCount }) : undefined}
-      actions={<HeaderButton isPrimary icon="add" {...addAction} />}
+      actions={
+        <>
+          <ListExportButton kind="tickets" query={query} />
+          <HeaderButton isPrimary icon="add" {...addAction} />
+        </>
+      }
       headerContent={
         <>
           <SearchBar

@@ -7,6 +7,7 @@ import { SearchBar, useSearch } from '@/ui/header/search-bar';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
 import { useDashboard } from '../../dashboard/queries';
+import { ListExportButton } from '../../exports/list-export-button';
 import { usePaymentList } from '../queries';
 import { PaymentRow } from './payment-row';
 
@@ -14,13 +15,15 @@ export function PaymentListScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const search = useSearch();
-  const payments = usePaymentList({ q: search.query });
+  const query = { q: search.query };
+  const payments = usePaymentList(query);
   const receivedThisMonth = useDashboard().data?.receivedThisMonth;
   const unpaidAction = { label: t('billing.viewUnpaid'), onPress: () => router.push('/invoices?view=unpaid') };
   return (
     <ListScreen
       title={t('billing.payments')}
       subtitle={receivedThisMonth && t('billing.receivedThisMonth', { amount: formatMoney(receivedThisMonth) })}
+      actions={<ListExportButton kind="payments" query={query} />}
       headerContent={<SearchBar search={search} placeholder={t('billing.searchPlaceholder')} />}
       list={payments}
       sections={{ getTitle: (payment) => formatRelativeDay(payment.date, today) }}

@@ -9,6 +9,7 @@ import { SearchBar, useSearch } from '@/ui/header/search-bar';
 import { StageArrows } from '@/ui/header/stage-arrows';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
+import { ListExportButton } from '../../exports/list-export-button';
 import { ClaimCard } from './claim-card';
 import { useClaimList } from './queries';
 
@@ -16,7 +17,8 @@ export function ClaimListScreen() {
   const { t } = useTranslation();
   const search = useSearch();
   const [status, setStatus] = useState<ClaimStatus>();
-  const claims = useClaimList({ q: search.query, status: status && [status] });
+  const query = { q: search.query, status: status && [status] };
+  const claims = useClaimList(query);
   const totals = useRead(summarizeClaimsOptions({ path: useCompanyPath() })).data?.items;
   const addAction = usePermission('policy_write') && {
     label: t('claims.add'),
@@ -36,7 +38,12 @@ export function ClaimListScreen() {
   return (
     <ListScreen
       title={t('claims.title')}
-      actions={addAction && <HeaderButton isPrimary icon="add" {...addAction} />}
+      actions={
+        <>
+          <ListExportButton kind="claims" query={query} />
+          {addAction && <HeaderButton isPrimary icon="add" {...addAction} />}
+        </>
+      }
       headerContent={
         <>
           <SearchBar search={search} placeholder={t('claims.searchPlaceholder')} />

@@ -7,6 +7,7 @@ import { usePermission } from '@/stores/membership';
 import { Button } from '@/ui/button';
 import { HeaderButton } from '@/ui/header/header';
 import { ListScreen } from '@/ui/screens/list-screen';
+import { ListExportButton } from '../../exports/list-export-button';
 import { NO_POLICY_FILTERS, PolicyFilterSheet, type PolicyFilters } from '../policy-filters';
 import { SelectionBar, SelectionButton, useRowSelection, type RowSelection } from '../selection';
 import { DuePolicyCard } from './due-policy-card';
@@ -21,6 +22,8 @@ type ListProps = Pick<
 
 interface DueListScreenProps extends ListProps {
   kind: ReminderKind;
+  /** The query of `list`, for its export. */
+  query: Record<string, unknown>;
   filters: PolicyFilters;
   onFilter: (filters: PolicyFilters) => void;
 }
@@ -44,7 +47,7 @@ function BulkReminderBar({ kind, selection }: { kind: ReminderKind; selection: R
 }
 
 /** What Renewals and Premiums due share: filters, and reminders sent singly, in bulk or from the phone. */
-export function DueListScreen({ kind, filters, onFilter, ...listProps }: DueListScreenProps) {
+export function DueListScreen({ kind, query, filters, onFilter, ...listProps }: DueListScreenProps) {
   const { t } = useTranslation();
   const canWrite = usePermission('policy_write');
   const policies = listProps.list.data ?? [];
@@ -66,6 +69,7 @@ export function DueListScreen({ kind, filters, onFilter, ...listProps }: DueList
       {...listProps}
       actions={
         <>
+          <ListExportButton kind={kind === 'expiry' ? 'renewals' : 'premiums_due'} query={query} />
           {canWrite && (policies.length > 0 || selection.isActive) && <SelectionButton selection={selection} />}
           <HeaderButton
             label={t('common.filters')}

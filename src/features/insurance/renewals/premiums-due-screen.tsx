@@ -14,6 +14,7 @@ export function PremiumsDueScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const [filters, setFilters] = useState(NO_POLICY_FILTERS);
+  const query = toFilterQuery(filters);
   const addAction = usePermission('policy_write') && {
     label: t('insurance.add'),
     onPress: () => router.push('/policies/new'),
@@ -29,7 +30,8 @@ export function PremiumsDueScreen() {
       kind="instalment"
       title={t('renewals.premiumsDue')}
       subtitle={t('renewals.toCollect')}
-      list={usePremiumsDue(toFilterQuery(filters))}
+      query={query}
+      list={usePremiumsDue(query)}
       sections={{ hasSeparateCards: true, getTitle: formatGroupTitle }}
       emptyState={
         <EmptyState icon="calendar" tone="insurance" message={t('renewals.noPremiumsDue')} action={addAction} />

@@ -21,7 +21,8 @@ export function RenewalsScreen() {
   const [view, setView] = useState<(typeof VIEWS)[number]>('all');
   const [filters, setFilters] = useState(NO_POLICY_FILTERS);
   const query = toFilterQuery(filters);
-  const renewals = useRenewalList({ ...query, group: view === 'all' ? undefined : [view] });
+  const listQuery = { ...query, group: view === 'all' ? undefined : [view] };
+  const renewals = useRenewalList(listQuery);
   const totals = useRead(summarizeRenewalsOptions({ path: useCompanyPath(), query })).data?.items;
   const shownAmounts = totals
     ?.filter(({ group }) => (view === 'all' ? group !== 'lapsed' : group === view))
@@ -52,6 +53,7 @@ export function RenewalsScreen() {
           onChange={setView}
         />
       }
+      query={listQuery}
       list={renewals}
       sections={{ hasSeparateCards: true, getTitle: formatGroupTitle, getDetail: formatGroupPremium }}
       emptyState={

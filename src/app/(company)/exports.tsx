@@ -1,0 +1,1 @@
+export { ExportListScreen as default } from '@/features/exports/export-list-screen';

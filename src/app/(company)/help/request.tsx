@@ -1,0 +1,1 @@
+export { SupportRequestScreen as default } from '@/features/help/support-request-screen';

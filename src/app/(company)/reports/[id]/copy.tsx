@@ -1,0 +1,1 @@
+export { CopyReportScreen as default } from '@/features/custom-reports/builder/report-form-screen';

@@ -1,0 +1,1 @@
+export { EditReportScreen as default } from '@/features/custom-reports/builder/report-form-screen';

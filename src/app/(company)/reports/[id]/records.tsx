@@ -1,0 +1,1 @@
+export { GroupRecordsScreen as default } from '@/features/custom-reports/group-records-screen';

@@ -1,0 +1,1 @@
+export { NewReportScreen as default } from '@/features/custom-reports/builder/report-form-screen';

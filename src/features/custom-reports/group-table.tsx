@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReportGroup, ReportResult } from '@/api/generated';
+import { joinDetails } from '@/lib/text';
+import { LinkButton } from '@/ui/button';
+import { Card } from '@/ui/layout';
+import { DividedList, ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { SectionLabel } from '@/ui/sections';
+import { formatGroup, formatGrouping, formatValue, getGroupField } from './formatting';
+import type { ReportSpec } from './queries';
+
+const PAGE_SIZE = 25;
+
+interface GroupTableProps {
+  spec: ReportSpec;
+  result: ReportResult;
+  onSelect: (group: ReportGroup) => void;
+}
+
+export function GroupTable({ spec, result, onSelect }: GroupTableProps) {
+  const { t } = useTranslation();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const { aggregate } = spec.definition;
+  const groupField = getGroupField(spec);
+  const hasShares = aggregate !== 'average' && Number(result.value) > 0;
+
+  function describeGroup({ recordCount, value }: ReportGroup) {
+    return joinDetails(
+      aggregate !== 'count' && t('customReports.recordCount', { count: recordCount }),
+      hasShares && t('customReports.share', { percent: Math.round((Number(value) / Number(result.value)) * 100) }),
+    );
+  }
+
+  return (
+    <>
+      <SectionLabel title={formatGrouping(groupField)} detail={t('customReports.tapForRecords')} />
+      <Card>
+        <DividedList>
+          {result.groups.slice(0, rowCount).map((group) => (
+            <ListRow
+              key={group.key}
+              hasChevron
+              title={formatGroup(groupField, group)}
+              subtitle={describeGroup(group)}
+              amount={formatValue(spec, group.value)}
+              onPress={() => onSelect(group)}
+            />
+          ))}
+        </DividedList>
+        {result.groups.length > rowCount && (
+          <LinkButton label={t('common.showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+        )}
+      </Card>
+      {result.groupCount > result.groups.length && (
+        <Notice
+          text={t('customReports.truncated', { shownCount: result.groups.length, groupCount: result.groupCount })}
+        />
+      )}
+    </>
+  );
+}
