@@ -82,7 +82,7 @@ def build_rental_charge_dataset(context: CompanyContext) -> Dataset:
         record_type=RecordType.INVOICE,
         record_id=RentalCharge.invoice_id,
         title=Challan.customer_name,
-        subtitle=Asset.model,
+        subtitle=Asset.serial,
         fields=[
             define_category("category", Asset.category, Vocabulary.ASSET_CATEGORY),
             define_category("model", Asset.model),

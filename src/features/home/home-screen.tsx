@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { Dashboard } from '@/api/generated';
+import type { Dashboard, SetupChecklist } from '@/api/generated';
 import { useMember, useMode, usePermission } from '@/stores/membership';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -9,7 +9,7 @@ import { ReadFallback } from '@/ui/states/read-fallback';
 import { ListSkeleton } from '@/ui/states/skeleton';
 import { FigureCardSkeleton } from '../dashboard/figure-card';
 import { isBuiltInCardKey, resolveCards } from '../dashboard/home-layout';
-import { useDashboard, useHomeLayout } from '../dashboard/queries';
+import { useDashboard, useHomeLayout, useSetupChecklist } from '../dashboard/queries';
 import { InsuranceCards } from '../insurance/home-cards';
 import { RentalHomeCards } from '../rental-billing/rental-home-cards';
 import { isCardPermitted } from './card-options';
@@ -42,11 +42,21 @@ function KeyFigures({ dashboard }: { dashboard: Dashboard }) {
       {mode === 'rental' && <RentalHomeCards />}
       {canAccessLeads ? <OpenLeadsCard dashboard={dashboard} /> : <TicketFigureCard summary={dashboard.tickets} />}
       <DuesCard dashboard={dashboard} />
+      {/* Fills the cell that Premiums due takes once there is a policy. */}
+      {mode === 'insurance' && canAccessLeads && !dashboard.insurance?.hasPolicies && (
+        <TicketFigureCard summary={dashboard.tickets} />
+      )}
     </Row>
   );
 }
 
-function LayoutCard({ cardKey, dashboard }: { cardKey: string; dashboard: Dashboard }) {
+interface LayoutCardProps {
+  cardKey: string;
+  dashboard: Dashboard;
+  checklist: SetupChecklist | undefined;
+}
+
+function LayoutCard({ cardKey, dashboard, checklist }: LayoutCardProps) {
   const member = useMember();
   const mode = useMode();
   if (!isBuiltInCardKey(cardKey)) return <PinnedReportCard cardKey={cardKey} />;
@@ -55,7 +65,7 @@ function LayoutCard({ cardKey, dashboard }: { cardKey: string; dashboard: Dashbo
     case 'figures':
       return <KeyFigures dashboard={dashboard} />;
     case 'setup':
-      return <SetupCard />;
+      return checklist && <SetupCard checklist={checklist} />;
     case 'today':
       return <TodayCard />;
     case 'pipeline':
@@ -76,15 +86,17 @@ function HomeCards() {
   const { t } = useTranslation();
   const dashboard = useDashboard();
   const layout = useHomeLayout();
+  const checklist = useSetupChecklist();
   const figures = dashboard.data;
   if (!figures) return <ReadFallback state={dashboard} skeleton={<HomeSkeleton />} />;
-  if (!layout.data && layout.status === 'loading') return <HomeSkeleton />;
+  // A card that arrived later would move the others under the user's thumb.
+  if ([layout, checklist].some((state) => state?.status === 'loading' && !state.data)) return <HomeSkeleton />;
   // A layout that cannot be loaded gives way to the default one.
   const visibleCards = resolveCards(layout.data?.cards ?? []).filter((card) => card.isVisible);
   return (
     <>
       {visibleCards.map(({ key }) => (
-        <LayoutCard key={key} cardKey={key} dashboard={figures} />
+        <LayoutCard key={key} cardKey={key} dashboard={figures} checklist={checklist?.data} />
       ))}
       <Button
         variant="tinted"

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { getSetupChecklistOptions } from '@/api/generated';
-import { useRead } from '@/offline/read-state';
-import { useCompanyPath } from '@/stores/membership';
+import type { SetupChecklist } from '@/api/generated';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -51,10 +49,8 @@ function StepRow({ step: { name, isDone, path } }: { step: SetupStep }) {
 }
 
 /** It renders nothing once every step is done. */
-export function SetupCard() {
+export function SetupCard({ checklist }: { checklist: SetupChecklist }) {
   const { t } = useTranslation();
-  const checklist = useRead(getSetupChecklistOptions({ path: useCompanyPath() })).data;
-  if (!checklist) return null;
   const steps: SetupStep[] = [
     { name: 'company', isDone: true, path: '/settings/business' },
     { name: 'customers', isDone: checklist.hasCustomers, path: '/imports/new?kind=customers' },

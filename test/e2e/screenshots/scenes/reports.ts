@@ -53,6 +53,7 @@ export const scenes: Scene[] = [
     path: '/',
     mode: 'insurance',
     getUser: () => createCompany({ modes: ['sales', 'insurance', 'rental'] }),
+    prepare: (app) => app.expectText('1 of 4'),
   },
   {
     name: 'home-pinned-report',
