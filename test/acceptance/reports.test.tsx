@@ -41,6 +41,7 @@ test('a built report is saved with its measure, grouping and filter', async () =
   await pressControl(/^Group by/);
   await pressControl('Source', 'radio');
   await pressControl('Add filter');
+  await expectText('Filter by');
   await pressControl('Stage', 'radio');
   await pressControl('New', 'checkbox');
   await pressControl('Apply');

@@ -26,7 +26,9 @@ def test_text_is_never_a_formula_or_a_number(text):
 
 @pytest.mark.parametrize("text", ["</t> & <b>", " आशा 🙂 ", "a\r\nb\tc", "a\x07b", "_x0041_"])
 def test_text_survives_a_round_trip(text):
-    assert CalamineWorkbook.from_filelike(build_file([[text]]), load_merged_cells=False).get_sheet_by_index(0).to_python()[1] == [text]
+    sheet = CalamineWorkbook.from_filelike(build_file([[text]])).get_sheet_by_index(0, load_merged_cells=False)
+
+    assert sheet.to_python()[1] == [text]
 
 
 @pytest.mark.parametrize(

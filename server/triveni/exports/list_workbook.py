@@ -56,7 +56,9 @@ def write_list_workbook(context: CompanyContext, export: Export, file: IO[bytes]
         ColumnLabels.model_validate(export.labels.get(field.key, {"title": field.label or field.key}))
         for field in fields
     ]
-    columns: list[Expression] = [field.build_display_value(field.value).label(f"column_{index}") for index, field in enumerate(fields)]
+    columns: list[Expression] = [
+        field.build_display_value(field.value).label(f"column_{index}") for index, field in enumerate(fields)
+    ]
     statement = dataset.rows.with_only_columns(*columns, maintain_column_froms=True).order_by(
         *dataset.order.list_clauses()
     )

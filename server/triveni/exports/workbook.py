@@ -1,4 +1,4 @@
-"""Streams one table to an xlsx file in constant memory. openpyxl's write-only mode is several times slower."""
+"""Streams one table to an xlsx file in constant memory. openpyxl's write-only mode is over ten times slower."""
 
 import datetime as dt
 import re
