@@ -1,4 +1,4 @@
-import type { FileService, FileSource, LocalFile } from '@/services/files';
+import { DownloadError, type FileService, type FileSource, type LocalFile } from '@/services/files';
 
 const RETAINED_CACHE_NAME = 'triveni-uploads';
 
@@ -34,5 +34,10 @@ export const browserFiles: FileService = {
   async shareContent({ name, type, content }) {
     const href = URL.createObjectURL(new Blob([new Uint8Array(content)], { type }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
+  },
+  async shareDownload({ name, type, url, headers }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new DownloadError(`Downloading name=${name} answered status=${response.status}`);
+    await browserFiles.shareContent({ name, type, content: new Uint8Array(await response.arrayBuffer()) });
   },
 };

@@ -50,6 +50,7 @@ class DevEnvironment(BaseSettings):
             smtp_username=None,
             smtp_password=None,
             smtp_sender="no-reply@example.com",
+            support_email="support@example.com",
             # The URL marks chat and SMS as connected. The fake messenger makes no request to it.
             messenger_url="fake://dev-inbox",
             messenger_secret=self.load_secret_key(),

@@ -17,11 +17,14 @@ from triveni.core.error_responses import ErrorBody, register_error_handlers
 from triveni.core.request_logging import RequestLoggingMiddleware
 from triveni.core.settings import Settings
 from triveni.custom_fields.router import router as custom_fields_router
+from triveni.custom_reports.router import router as custom_reports_router
 from triveni.customer_overview.router import router as customer_overview_router
 from triveni.customers.router import router as customers_router
 from triveni.dashboard.router import router as dashboard_router
 from triveni.expenses.router import router as expenses_router
+from triveni.exports.router import router as exports_router
 from triveni.gateways.protocols import Gateways
+from triveni.home_layout.router import router as home_layout_router
 from triveni.insurance.router import router as insurance_router
 from triveni.lead_capture.router import router as lead_capture_router
 from triveni.leads.router import router as leads_router
@@ -30,6 +33,7 @@ from triveni.messaging.router import router as messaging_router
 from triveni.notes.router import router as notes_router
 from triveni.notifications.router import router as notifications_router
 from triveni.ocr.router import router as ocr_router
+from triveni.onboarding.router import router as onboarding_router
 from triveni.realtime.hub import EventHub
 from triveni.realtime.router import router as realtime_router
 from triveni.reminders.router import router as reminders_router
@@ -68,6 +72,10 @@ ROUTERS = [
     ledger_router,
     rental_router,
     reports_router,
+    custom_reports_router,
+    exports_router,
+    home_layout_router,
+    onboarding_router,
     ocr_router,
     attachments_router,
     custom_fields_router,

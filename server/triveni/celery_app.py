@@ -10,12 +10,14 @@ from triveni.attachments import jobs as attachments_jobs
 from triveni.auth import jobs as auth_jobs
 from triveni.backups import jobs as backups_jobs
 from triveni.core.settings import Settings
+from triveni.exports import jobs as exports_jobs
 from triveni.gateways.protocols import Gateways
 from triveni.insurance import jobs as insurance_jobs
 from triveni.lead_capture import jobs as lead_capture_jobs
 from triveni.ledger import jobs as ledger_jobs
 from triveni.messaging import jobs as messaging_jobs
 from triveni.notifications import jobs as notifications_jobs
+from triveni.onboarding import jobs as onboarding_jobs
 from triveni.reminders import jobs as reminders_jobs
 from triveni.rental import jobs as rental_jobs
 from triveni.runtime.broker import RUN_JOB_TASK
@@ -40,6 +42,8 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     **lead_capture_jobs.JOB_HANDLERS,
     **messaging_jobs.JOB_HANDLERS,
     **notifications_jobs.JOB_HANDLERS,
+    **exports_jobs.JOB_HANDLERS,
+    **onboarding_jobs.JOB_HANDLERS,
     **rental_jobs.JOB_HANDLERS,
     **team_jobs.JOB_HANDLERS,
 }
@@ -52,6 +56,7 @@ SCHEDULED_JOBS = {
     "send_due_reminders": ScheduledJob(reminders_jobs.send_due_reminders, dt.timedelta(seconds=30)),
     "sweep_outbox": ScheduledJob(sweep_outbox, dt.timedelta(seconds=15)),
     "purge_expired_credentials": ScheduledJob(auth_jobs.purge_expired_credentials, dt.timedelta(hours=1)),
+    "purge_expired_exports": ScheduledJob(exports_jobs.purge_expired_exports, dt.timedelta(hours=1)),
     "purge_deleted_records": ScheduledJob(soft_deletion_jobs.purge_deleted_records, dt.timedelta(hours=6)),
 }
 

@@ -9,6 +9,8 @@ export type FileSource = 'camera' | 'gallery' | 'document';
 
 export class PermissionDeniedError extends Error {}
 
+export class DownloadError extends Error {}
+
 export interface FileService {
   /** Resolves to null if the user cancels. Throws `PermissionDeniedError` if the camera is not allowed. */
   pickFile(source: FileSource): Promise<LocalFile | null>;
@@ -21,4 +23,6 @@ export interface FileService {
   buildFormData(file: LocalFile, fields?: Record<string, string>): Promise<FormData>;
   /** Opens the system's share sheet, from which the user can view, send or save the content. */
   shareContent(file: { name: string; type: string; content: Uint8Array }): Promise<void>;
+  /** Streams `url` to disk, without holding it in memory, and shares it. Throws `DownloadError` if the transfer fails. */
+  shareDownload(file: { name: string; type: string; url: string; headers: Record<string, string> }): Promise<void>;
 }

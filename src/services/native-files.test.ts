@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
-import { PermissionDeniedError } from './files';
+import { DownloadError, PermissionDeniedError } from './files';
 import { nativeFiles } from './native-files';
 
 jest.mock('expo-document-picker');
@@ -60,4 +60,29 @@ test('a shared document has no slashes in its name', async () => {
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/INV-26-27-0001\.pdf$/), {
     mimeType: 'application/pdf',
   });
+});
+
+const DOWNLOAD = {
+  name: 'all.zip',
+  type: 'application/zip',
+  url: 'https://example.com/all',
+  headers: { Authorization: 'Bearer a' },
+};
+
+test('a download goes to disk with its headers and is shared from there', async () => {
+  const downloadFile = jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => file as File);
+
+  await nativeFiles.shareDownload(DOWNLOAD);
+
+  expect(downloadFile).toHaveBeenCalledWith(DOWNLOAD.url, expect.any(File), {
+    headers: DOWNLOAD.headers,
+    idempotent: true,
+  });
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/all\.zip$/), { mimeType: 'application/zip' });
+});
+
+test('a failed download is reported as such', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('status 404'));
+
+  await expect(nativeFiles.shareDownload(DOWNLOAD)).rejects.toThrow(DownloadError);
 });

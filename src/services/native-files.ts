@@ -8,7 +8,7 @@ import {
   type ImagePickerOptions,
 } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
-import { PermissionDeniedError, type FileService, type LocalFile } from './files';
+import { DownloadError, PermissionDeniedError, type FileService, type LocalFile } from './files';
 
 const IMAGE_OPTIONS: ImagePickerOptions = {
   mediaTypes: 'images',
@@ -45,6 +45,11 @@ function getRetainedFile(key: string): File {
   return new File(openDirectory(Paths.document, 'uploads'), key);
 }
 
+function getSharedFile(name: string): File {
+  // A document number has slashes, which a file name cannot.
+  return new File(openDirectory(Paths.cache, 'sharing'), name.replace(/[/\\:*?"<>|%#]/g, '-'));
+}
+
 export const nativeFiles: FileService = {
   pickFile: (source) => (source === 'document' ? pickDocument() : pickImage(source)),
   retainFile: (key, { uri }) => new File(uri).copy(getRetainedFile(key)),
@@ -64,10 +69,16 @@ export const nativeFiles: FileService = {
     return formData;
   },
   async shareContent({ name, type, content }) {
-    // A document number has slashes, which a file name cannot.
-    const file = new File(openDirectory(Paths.cache, 'sharing'), name.replace(/[/\\:*?"<>|%#]/g, '-'));
+    const file = getSharedFile(name);
     file.create({ overwrite: true });
     file.write(content);
+    await shareAsync(file.uri, { mimeType: type });
+  },
+  async shareDownload({ name, type, url, headers }) {
+    const file = getSharedFile(name);
+    await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch((cause: unknown) => {
+      throw new DownloadError(`Downloading name=${name} failed`, { cause });
+    });
     await shareAsync(file.uri, { mimeType: type });
   },
 };

@@ -12,6 +12,7 @@ export function createFakeFiles() {
   const files = {
     pickFile: jest.fn(),
     shareContent: jest.fn(),
+    shareDownload: jest.fn(),
     retainFile: async (key, { uri }) => void retainedUris.set(key, uri),
     findRetainedUri: async (key) => retainedUris.get(key) ?? null,
     releaseFile: async (key) => void retainedUris.delete(key),

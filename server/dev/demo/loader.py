@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from dev.demo.billing import load_billing
+from dev.demo.custom_reports import load_custom_reports
 from dev.demo.customers import load_customers
 from dev.demo.expenses import load_expenses
 from dev.demo.insurance import load_insurance
@@ -35,6 +36,7 @@ LOADERS = [
     load_notes,
     load_tasks,
     load_tickets,
+    load_custom_reports,
     load_trash,
 ]
 

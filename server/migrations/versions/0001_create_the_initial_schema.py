@@ -54,7 +54,11 @@ def create_tables() -> None:
         "outbox_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
-        sa.Column("queue", sa.Enum("default", "bulk", name="jobqueue", native_enum=False, length=40), nullable=False),
+        sa.Column(
+            "queue",
+            sa.Enum("default", "bulk", "exports", name="jobqueue", native_enum=False, length=40),
+            nullable=False,
+        ),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -162,6 +166,7 @@ def create_tables() -> None:
                 "reopened",
                 "resolved",
                 "restored",
+                "exported",
                 "returned",
                 "reversed",
                 "undone",
@@ -647,6 +652,71 @@ def create_tables() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "leads",
+                "customers",
+                "policies",
+                "renewals",
+                "premiums_due",
+                "claims",
+                "assets",
+                "challans",
+                "invoices",
+                "quotes",
+                "payments",
+                "expenses",
+                "tasks",
+                "tickets",
+                "report_records",
+                "company",
+                name="exportkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "manager", "agent", "accountant", "support", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("query", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("labels", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "ready", "failed", name="exportstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("row_count", sa.Integer(), nullable=True),
+        sa.Column("byte_count", sa.BigInteger(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_exports_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_exports_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
+    )
+    op.create_index(
+        op.f("ix_exports_company_id_created_by_id_created_at"),
+        "exports",
+        ["company_id", "created_by_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "home_layouts",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("cards", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_home_layouts_company_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_home_layouts_user_id")),
+        sa.PrimaryKeyConstraint("company_id", "user_id", name=op.f("pk_home_layouts")),
+    )
+    op.create_table(
         "insurance_settings",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("sends_renewal_reminders", sa.Boolean(), nullable=False),
@@ -1044,6 +1114,20 @@ def create_tables() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
+    op.create_table(
+        "saved_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("definition", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_shared", sa.Boolean(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_saved_reports_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_saved_reports_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_reports")),
+    )
+    op.create_index(op.f("ix_saved_reports_company_id"), "saved_reports", ["company_id"], unique=False)
     op.create_table(
         "ticket_counters",
         sa.Column("company_id", sa.Uuid(), nullable=False),

@@ -33,6 +33,7 @@ class Action(StrEnum):
     REOPENED = auto()
     RESOLVED = auto()
     RESTORED = auto()
+    EXPORTED = auto()
     RETURNED = auto()
     REVERSED = auto()
     UNDONE = auto()

@@ -12,6 +12,7 @@ from sqlalchemy import inspect
 
 from triveni.backups.postgres_tools import run_postgres_tool
 from triveni.core.database import create_database_engine
+from triveni.exports.models import EXPORT_KEY_PREFIX
 from triveni.gateways.protocols import FileStorage
 
 DUMP_NAME = "database.dump"
@@ -24,6 +25,8 @@ class RestoreError(Exception):
 
 def add_stored_files(archive: tarfile.TarFile, storage: FileStorage) -> None:
     for key in storage.list_keys():
+        if key.startswith(EXPORT_KEY_PREFIX):
+            continue
         # A file can be purged while the backup runs.
         with suppress(FileNotFoundError):
             content = storage.read_file(key)

@@ -52,7 +52,7 @@ def match_invoice_search(
     return match_search_results(context.session, invoice_id, matching_ids)
 
 
-def list_invoices(context: CompanyContext, query: InvoiceQuery) -> RowPage[Invoice]:
+def select_listed_invoices(context: CompanyContext, query: InvoiceQuery) -> Select[Invoice]:
     invoices = select_invoices_with_lines(context).where(Invoice.kind == query.kind)
     if query.lead_id:
         invoices = invoices.where(Invoice.lead_id == query.lead_id)
@@ -64,14 +64,18 @@ def list_invoices(context: CompanyContext, query: InvoiceQuery) -> RowPage[Invoi
         invoices = invoices.where(Invoice.customer_id == query.customer_id)
     if query.due_by:
         invoices = invoices.where(Invoice.status.in_(UNPAID_STATUSES), Invoice.due_date <= query.due_by)
-    return fetch_page(context.session, invoices, INVOICE_SORT_ORDERS[query.sort], query)
+    return invoices
+
+
+def list_invoices(context: CompanyContext, query: InvoiceQuery) -> RowPage[Invoice]:
+    return fetch_page(context.session, select_listed_invoices(context, query), INVOICE_SORT_ORDERS[query.sort], query)
 
 
 def get_payment(context: CompanyContext, payment_id: UUID) -> Payment:
     return get_record(context, select_visible_payments(context), payment_id)
 
 
-def list_payments(context: CompanyContext, query: PaymentQuery) -> RowPage[Payment]:
+def select_listed_payments(context: CompanyContext, query: PaymentQuery) -> Select[Payment]:
     payments = select_visible_payments(context)
     if query.q:
         payments = payments.where(match_invoice_search(context, Payment.invoice_id, query.q))
@@ -83,7 +87,11 @@ def list_payments(context: CompanyContext, query: PaymentQuery) -> RowPage[Payme
         payments = payments.where(Payment.date >= query.start_date)
     if query.end_date:
         payments = payments.where(Payment.date <= query.end_date)
-    return fetch_page(context.session, payments, PAYMENT_SORT_ORDER, query)
+    return payments
+
+
+def list_payments(context: CompanyContext, query: PaymentQuery) -> RowPage[Payment]:
+    return fetch_page(context.session, select_listed_payments(context, query), PAYMENT_SORT_ORDER, query)
 
 
 def summarize_dues(context: CompanyContext, customer_id: UUID | None = None) -> Dues:

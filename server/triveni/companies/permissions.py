@@ -8,6 +8,7 @@ from triveni.companies.models import Role
 class Permission(StrEnum):
     BOOKS_LOCK = auto()
     BOOKS_MANAGE = auto()
+    BULK_EXPORT = auto()
     COMMISSION_MANAGE = auto()
     COMMISSION_READ = auto()
     COMPANY_MANAGE = auto()
@@ -47,6 +48,7 @@ PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
         Permission.PAYMENT_CREATE,
         Permission.BOOKS_LOCK,
         Permission.BOOKS_MANAGE,
+        Permission.BULK_EXPORT,
         Permission.EXPENSE_ACCESS_ALL,
     },
     Role.SUPPORT: {Permission.POLICY_READ_ALL, Permission.TASK_DELETE_OWN},

@@ -60,6 +60,7 @@ class ErrorCode(StrEnum):
     RENTAL_ENDED = auto()
     REPORT_TOO_LARGE = auto()
     SMS_UNAVAILABLE = auto()
+    SUPPORT_UNAVAILABLE = auto()
     TEMPLATE_BUILT_IN = auto()
     TEMPLATE_VALUE_MISSING = auto()
 

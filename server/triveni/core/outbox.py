@@ -19,6 +19,7 @@ class JobQueue(StrEnum):
 
     DEFAULT = auto()
     BULK = auto()
+    EXPORTS = auto()
 
 
 class OutboxJob(Record):

@@ -7,7 +7,7 @@ from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Select, func, select, tuple_
+from sqlalchemy import Select, UnaryExpression, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from triveni.core.errors import FieldErrorCode, InvalidInputError
@@ -47,6 +47,9 @@ class SortOrder:
         cursor_type: Any = tuple.__class_getitem__(tuple(column.type.python_type for column in columns))
         self.cursor_adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
 
+    def list_clauses(self) -> list[UnaryExpression[Any]]:
+        return [column.desc() if self.descending else column.asc() for column in self.columns]
+
     def encode_cursor(self, row: object) -> str:
         values = tuple(getattr(row, column.key) for column in self.columns)
         return base64.urlsafe_b64encode(self.cursor_adapter.dump_json(values)).decode()
@@ -67,8 +70,7 @@ def select_page(statement: Select[ItemT], order: SortOrder, query: PageQuery) ->
     if query.cursor:
         sort_key, last_values = tuple_(*order.columns), order.decode_cursor(query.cursor)
         statement = statement.where(sort_key < last_values if order.descending else sort_key > last_values)
-    ordering = [column.desc() if order.descending else column.asc() for column in order.columns]
-    return statement.order_by(*ordering).limit(query.limit + 1)
+    return statement.order_by(*order.list_clauses()).limit(query.limit + 1)
 
 
 def build_page(rows: Sequence[ItemT], order: SortOrder, query: PageQuery) -> RowPage[ItemT]:

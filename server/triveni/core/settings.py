@@ -1,6 +1,6 @@
 from typing import Literal, Self
 
-from pydantic import Field, SecretStr, model_validator
+from pydantic import EmailStr, Field, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -26,6 +26,8 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_sender: str
+    # Receives training and support requests. Without it the app does not offer the form.
+    support_email: EmailStr | None = None
 
     messenger_url: str | None = None
     messenger_secret: SecretStr | None = Field(default=None, min_length=32)
@@ -45,6 +47,9 @@ class Settings(BaseSettings):
     invitation_limit_per_user: str = "50/day"
     test_message_limit_per_user: str = "20/hour"
     ocr_limit_per_user: str = "300/hour"
+    export_limit_per_user: str = "30/hour"
+    full_export_limit_per_company: str = "3/day"
+    support_limit_per_user: str = "5/hour"
     enquiry_limit_per_address: str = "20/10 minutes"
 
     def build_public_url(self, path: str) -> str:

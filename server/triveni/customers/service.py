@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
@@ -40,7 +40,7 @@ def resolve_state_code(payload: CustomerFields, default_state_code: str) -> str:
     return payload.state_code or (payload.gstin[:2] if payload.gstin else default_state_code)
 
 
-def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[CustomerRead]:
+def select_listed_customers(context: CompanyContext, query: CustomerQuery) -> Select[Customer]:
     customers = select_visible_customers(context).where(
         *match_custom_filters(context, CustomEntity.CUSTOMER, Customer, query.custom)
     )
@@ -52,7 +52,13 @@ def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[Cus
         customers = customers.where(Customer.tags.contains([query.tag]))
     if query.has_gstin is not None:
         customers = customers.where(Customer.gstin.is_not(None) if query.has_gstin else Customer.gstin.is_(None))
-    return fetch_schema_page(context.session, customers, SORT_ORDERS[query.sort], query, CustomerRead)
+    return customers
+
+
+def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[CustomerRead]:
+    return fetch_schema_page(
+        context.session, select_listed_customers(context, query), SORT_ORDERS[query.sort], query, CustomerRead
+    )
 
 
 def list_tags(context: CompanyContext) -> Sequence[str]:

@@ -1,4 +1,5 @@
 import posixpath
+from typing import IO, Literal
 
 import fsspec
 
@@ -18,6 +19,12 @@ class UrlFileStorage:
 
     def read_file(self, key: str) -> bytes:
         return bytes(self.file_system.cat_file(self.get_path(key)))
+
+    def open_file(self, key: str, mode: Literal["rb", "wb"]) -> IO[bytes]:
+        if mode == "wb":
+            self.file_system.makedirs(posixpath.dirname(self.get_path(key)), exist_ok=True)
+        file: IO[bytes] = self.file_system.open(self.get_path(key), mode)
+        return file
 
     def delete_file(self, key: str) -> None:
         if self.file_system.exists(self.get_path(key)):

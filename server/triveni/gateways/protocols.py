@@ -2,7 +2,7 @@
 
 import datetime as dt
 from dataclasses import dataclass
-from typing import Literal, Protocol
+from typing import IO, Literal, Protocol
 from uuid import UUID
 
 from pydantic import ConfigDict
@@ -93,6 +93,7 @@ class PushGateway(Protocol):
 class FileStorage(Protocol):
     def write_file(self, key: str, content: bytes) -> None: ...
     def read_file(self, key: str) -> bytes: ...
+    def open_file(self, key: str, mode: Literal["rb", "wb"]) -> IO[bytes]: ...
     def delete_file(self, key: str) -> None: ...
     def list_keys(self) -> list[str]: ...
 

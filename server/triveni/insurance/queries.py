@@ -65,7 +65,7 @@ def select_filtered_policies(
     return policies
 
 
-def list_policies(context: CompanyContext, query: PolicyQuery) -> RowPage[Policy]:
+def select_listed_policies(context: CompanyContext, query: PolicyQuery) -> Select[Policy]:
     policies = select_filtered_policies(context, query, query.q).where(
         *match_custom_filters(context, CustomEntity.POLICY, Policy, query.custom)
     )
@@ -73,7 +73,11 @@ def list_policies(context: CompanyContext, query: PolicyQuery) -> RowPage[Policy
         policies = policies.where(Policy.status.in_(query.status))
     if query.customer_id:
         policies = policies.where(Policy.customer_id == query.customer_id)
-    return fetch_page(context.session, policies, SORT_ORDERS[query.sort], query)
+    return policies
+
+
+def list_policies(context: CompanyContext, query: PolicyQuery) -> RowPage[Policy]:
+    return fetch_page(context.session, select_listed_policies(context, query), SORT_ORDERS[query.sort], query)
 
 
 def list_renewal_chain(context: CompanyContext, policy_id: UUID) -> Sequence[Policy]:

@@ -98,7 +98,7 @@ def fetch_due_page(
     return page
 
 
-def list_renewals(context: CompanyContext, query: RenewalQuery) -> Page[PolicyRead]:
+def select_listed_renewals(context: CompanyContext, query: RenewalQuery) -> Select[Policy]:
     groups = query.group or DEFAULT_GROUPS
     policies = select_filtered_policies(context, query, query.q).where(
         match_remindable(ReminderKind.EXPIRY), or_(*(match_group(group, context.today) for group in groups))
@@ -106,7 +106,11 @@ def list_renewals(context: CompanyContext, query: RenewalQuery) -> Page[PolicyRe
     if RenewalGroup.LAPSED not in groups:
         # Gives the index scan a lower bound, which an OR of ranges does not.
         policies = policies.where(~match_group(RenewalGroup.LAPSED, context.today))
-    return fetch_due_page(context, policies, ReminderKind.EXPIRY, query)
+    return policies
+
+
+def list_renewals(context: CompanyContext, query: RenewalQuery) -> Page[PolicyRead]:
+    return fetch_due_page(context, select_listed_renewals(context, query), ReminderKind.EXPIRY, query)
 
 
 def summarize_renewals(context: CompanyContext, filters: PolicyFilter) -> list[RenewalTotal]:
@@ -131,6 +135,9 @@ def match_premium_due(today: dt.date) -> ColumnElement[bool]:
     )
 
 
+def select_listed_premiums_due(context: CompanyContext, query: DuePolicyQuery) -> Select[Policy]:
+    return select_filtered_policies(context, query, query.q).where(match_premium_due(context.today))
+
+
 def list_premiums_due(context: CompanyContext, query: DuePolicyQuery) -> Page[PolicyRead]:
-    policies = select_filtered_policies(context, query, query.q).where(match_premium_due(context.today))
-    return fetch_due_page(context, policies, ReminderKind.INSTALMENT, query)
+    return fetch_due_page(context, select_listed_premiums_due(context, query), ReminderKind.INSTALMENT, query)

@@ -39,7 +39,7 @@ def list_customer_lead_ids(context: CompanyContext, customer_id: UUID) -> Sequen
     return context.session.scalars(leads.with_only_columns(Lead.id)).all()
 
 
-def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[LeadRead]:
+def select_listed_leads(context: CompanyContext, query: LeadQuery) -> Select[Lead]:
     context.require_permission(Permission.LEAD_ACCESS)
     leads = select_visible_leads(context).where(*match_custom_filters(context, CustomEntity.LEAD, Lead, query.custom))
     if query.q:
@@ -57,7 +57,13 @@ def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[LeadRead]:
     if query.follow_up_due:
         end_of_today = dt.datetime.combine(context.today, dt.time.max, context.time_zone)
         leads = leads.where(Lead.stage.in_(OPEN_STAGES), Lead.sort_follow_up <= end_of_today)
-    return fetch_schema_page(context.session, leads, SORT_ORDERS[query.sort], query, LeadRead)
+    return leads
+
+
+def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[LeadRead]:
+    return fetch_schema_page(
+        context.session, select_listed_leads(context, query), SORT_ORDERS[query.sort], query, LeadRead
+    )
 
 
 def summarize_pipeline(context: CompanyContext) -> Pipeline:

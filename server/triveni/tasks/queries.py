@@ -27,7 +27,7 @@ def match_customer_tasks(context: CompanyContext, customer_id: UUID) -> ColumnEl
     return or_(Task.customer_id == customer_id, Task.lead_id.in_(list_customer_lead_ids(context, customer_id)))
 
 
-def list_tasks(context: CompanyContext, query: TaskQuery) -> RowPage[Task]:
+def select_listed_tasks(context: CompanyContext, query: TaskQuery) -> Select[Task]:
     tasks = select_visible_tasks(context).filter_by(
         **query.model_dump(include={"assignee_id", "project_id", "record_id"}, exclude_none=True)
     )
@@ -37,6 +37,12 @@ def list_tasks(context: CompanyContext, query: TaskQuery) -> RowPage[Task]:
         tasks = tasks.where(Task.priority.in_(query.priority))
     if query.customer_id:
         tasks = tasks.where(match_customer_tasks(context, query.customer_id))
-    if query.done:
-        return fetch_page(context.session, tasks.where(Task.completed_at.is_not(None)), LATEST_COMPLETED_FIRST, query)
-    return fetch_page(context.session, tasks.where(Task.completed_at.is_(None)), EARLIEST_DUE_FIRST, query)
+    return tasks.where(Task.completed_at.is_not(None) if query.done else Task.completed_at.is_(None))
+
+
+def get_task_order(query: TaskQuery) -> SortOrder:
+    return LATEST_COMPLETED_FIRST if query.done else EARLIEST_DUE_FIRST
+
+
+def list_tasks(context: CompanyContext, query: TaskQuery) -> RowPage[Task]:
+    return fetch_page(context.session, select_listed_tasks(context, query), get_task_order(query), query)

@@ -62,7 +62,7 @@ def select_matching_ticket_ids(context: CompanyContext, search_text: str) -> Com
     )
 
 
-def list_tickets(context: CompanyContext, query: TicketQuery) -> Page[TicketRead]:
+def select_listed_tickets(context: CompanyContext, query: TicketQuery) -> Select[Ticket]:
     tickets = (
         select_visible_tickets(context)
         .filter_by(**query.model_dump(include={"assignee_id", "customer_id"}, exclude_none=True))
@@ -75,7 +75,11 @@ def list_tickets(context: CompanyContext, query: TicketQuery) -> Page[TicketRead
         tickets = tickets.where(Ticket.status.in_(query.status))
     if query.priority:
         tickets = tickets.where(Ticket.priority.in_(query.priority))
-    page = fetch_page(context.session, tickets, SORT_ORDERS[query.sort], query)
+    return tickets
+
+
+def list_tickets(context: CompanyContext, query: TicketQuery) -> Page[TicketRead]:
+    page = fetch_page(context.session, select_listed_tickets(context, query), SORT_ORDERS[query.sort], query)
     return Page(items=read_tickets(context, page.items), next_cursor=page.next_cursor)
 
 

@@ -75,6 +75,15 @@ const MENU_SECTIONS: MenuSection[] = [
       { labelKey: 'sync.title', icon: 'cloud-done', path: '/sync' },
     ],
   },
+  {
+    titleKey: 'more.dataAndHelp',
+    tone: 'warning',
+    entries: [
+      { labelKey: 'customReports.title', icon: 'bar-chart', path: '/reports' },
+      { labelKey: 'dataExports.title', icon: 'download', path: '/exports', permission: 'bulk_export' },
+      { labelKey: 'help.title', icon: 'help-circle', path: '/help' },
+    ],
+  },
 ];
 
 /** The sections and entries that the member's role and the company's modes allow. */

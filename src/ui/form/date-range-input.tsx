@@ -15,11 +15,38 @@ export function formatDateRange(range: DateRange, today: string): string {
     : `${formatShortDate(range.startDate, today)} – ${formatShortDate(range.endDate, today)}`;
 }
 
-/** Presets and two dates. Moving one date past the other moves both. */
-export function DateRangeInput({ range, onChange }: { range: DateRange; onChange: (range: DateRange) => void }) {
+interface DateRangeProps {
+  range: DateRange;
+  onChange: (range: DateRange) => void;
+}
+
+/** Moving one date past the other moves both. */
+export function DatePairInput({ range: { startDate, endDate }, onChange }: DateRangeProps) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Field grow label={t('common.from')}>
+        <DateInput
+          label={t('common.from')}
+          value={startDate}
+          onChange={(date) => onChange({ startDate: date, endDate: date > endDate ? date : endDate })}
+        />
+      </Field>
+      <Field grow label={t('common.to')}>
+        <DateInput
+          label={t('common.to')}
+          value={endDate}
+          onChange={(date) => onChange({ startDate: date < startDate ? date : startDate, endDate: date })}
+        />
+      </Field>
+    </Row>
+  );
+}
+
+/** Presets and two dates. */
+export function DateRangeInput({ range, onChange }: DateRangeProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const { startDate, endDate } = range;
   const presetOptions = RANGE_PRESETS.map((preset) => ({ value: preset, label: t(`common.ranges.${preset}`) }));
   return (
     <>
@@ -30,22 +57,7 @@ export function DateRangeInput({ range, onChange }: { range: DateRange; onChange
           onChange={(preset) => onChange(getPresetRange(preset, today))}
         />
       </Field>
-      <Row>
-        <Field grow label={t('common.from')}>
-          <DateInput
-            label={t('common.from')}
-            value={startDate}
-            onChange={(date) => onChange({ startDate: date, endDate: date > endDate ? date : endDate })}
-          />
-        </Field>
-        <Field grow label={t('common.to')}>
-          <DateInput
-            label={t('common.to')}
-            value={endDate}
-            onChange={(date) => onChange({ startDate: date < startDate ? date : startDate, endDate: date })}
-          />
-        </Field>
-      </Row>
+      <DatePairInput range={range} onChange={onChange} />
     </>
   );
 }

@@ -72,7 +72,7 @@ export function Header({ title, subtitle, actions, children }: HeaderProps & { c
             </Text>
           ) : null}
           {subtitle ? (
-            <Text size={13} color="headerMuted" numberOfLines={1}>
+            <Text size={13} color="headerMuted" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}

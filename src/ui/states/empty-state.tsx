@@ -11,9 +11,10 @@ interface EmptyStateProps {
   tone?: Tone;
   message: string;
   action?: { label: string; onPress: () => void } | false;
+  secondaryAction?: EmptyStateProps['action'];
 }
 
-export function EmptyState({ icon, tone, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, tone, message, action, secondaryAction }: EmptyStateProps) {
   return (
     <Column gap={16} align="center" style={styles.container}>
       <IconTile icon={icon} tone={tone} size={64} />
@@ -21,6 +22,7 @@ export function EmptyState({ icon, tone, message, action }: EmptyStateProps) {
         {message}
       </Text>
       {action && <Button label={action.label} onPress={action.onPress} />}
+      {secondaryAction && <Button variant="outline" {...secondaryAction} />}
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, or_
+from sqlalchemy import Select, func, or_
 
 from triveni.activity.deletion import DeletionPolicy
 from triveni.activity.models import Action
@@ -38,7 +38,7 @@ def get_claim(context: CompanyContext, claim_id: UUID) -> Claim:
     return get_record(context, select_visible_claims(context), claim_id)
 
 
-def list_claims(context: CompanyContext, query: ClaimQuery) -> RowPage[Claim]:
+def select_listed_claims(context: CompanyContext, query: ClaimQuery) -> Select[Claim]:
     claims = select_visible_claims(context)
     if query.q:
         has_matching_policy = Claim.policy_id.in_(select_matching_policy_ids(context, query.q))
@@ -47,7 +47,11 @@ def list_claims(context: CompanyContext, query: ClaimQuery) -> RowPage[Claim]:
         claims = claims.where(Claim.status.in_(query.status))
     if query.policy_id:
         claims = claims.where(Claim.policy_id == query.policy_id)
-    return fetch_page(context.session, claims, LATEST_FIRST, query)
+    return claims
+
+
+def list_claims(context: CompanyContext, query: ClaimQuery) -> RowPage[Claim]:
+    return fetch_page(context.session, select_listed_claims(context, query), LATEST_FIRST, query)
 
 
 def summarize_claims(context: CompanyContext) -> list[ClaimTotal]:

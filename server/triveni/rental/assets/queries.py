@@ -45,7 +45,7 @@ def get_asset(context: CompanyContext, asset_id: UUID) -> Asset:
     return get_record(context, select_visible_assets(context), asset_id)
 
 
-def list_assets(context: CompanyContext, query: AssetQuery) -> Page[AssetRead]:
+def select_listed_assets(context: CompanyContext, query: AssetQuery) -> Select[Asset]:
     assets = select_visible_assets(context).where(
         *match_custom_filters(context, CustomEntity.ASSET, Asset, query.custom)
     )
@@ -57,7 +57,11 @@ def list_assets(context: CompanyContext, query: AssetQuery) -> Page[AssetRead]:
         assets = assets.where(Asset.status.in_(query.status))
     if query.category:
         assets = assets.where(func.lower(Asset.category).in_([name.lower() for name in query.category]))
-    page = fetch_page(context.session, assets, ASSET_SORT_ORDER, query)
+    return assets
+
+
+def list_assets(context: CompanyContext, query: AssetQuery) -> Page[AssetRead]:
+    page = fetch_page(context.session, select_listed_assets(context, query), ASSET_SORT_ORDER, query)
     return Page(items=build_asset_reads(context, page.items), next_cursor=page.next_cursor)
 
 

@@ -57,7 +57,7 @@ def match_ending_contract(context: CompanyContext) -> ColumnElement[bool]:
     return and_(Challan.status == ChallanStatus.OPEN, Challan.contract_end <= context.today + CONTRACT_WARNING_PERIOD)
 
 
-def list_challans(context: CompanyContext, query: ChallanQuery) -> RowPage[Challan]:
+def select_listed_challans(context: CompanyContext, query: ChallanQuery) -> Select[Challan]:
     challans = select_challans_with_lines(context)
     if query.q:
         challans = challans.where(match_challan_search(context, query.q))
@@ -67,4 +67,8 @@ def list_challans(context: CompanyContext, query: ChallanQuery) -> RowPage[Chall
         challans = challans.where(Challan.status.in_(query.status))
     if query.is_ending:
         challans = challans.where(match_ending_contract(context))
-    return fetch_page(context.session, challans, CHALLAN_SORT_ORDER, query)
+    return challans
+
+
+def list_challans(context: CompanyContext, query: ChallanQuery) -> RowPage[Challan]:
+    return fetch_page(context.session, select_listed_challans(context, query), CHALLAN_SORT_ORDER, query)
