@@ -24,7 +24,7 @@ def test_text_is_never_a_formula_or_a_number(text):
     assert (cell.value, cell.data_type, cell.number_format) == (text, "s", "@")
 
 
-@pytest.mark.parametrize("text", ["</t> & <b>", " आशा 🙂 ", "a\r\nb\tc", "a\x07b", "_x0041_"])
+@pytest.mark.parametrize("text", ["</t> & <b>", "<r><f>1+1</f></r>", " आशा 🙂 ", "a\r\nb\tc", "a\x07b", "_x0041_"])
 def test_text_survives_a_round_trip(text):
     sheet = CalamineWorkbook.from_filelike(build_file([[text]])).get_sheet_by_index(0, load_merged_cells=False)
 
