@@ -19,6 +19,7 @@ from triveni.messaging.models import TemplatePurpose
 from triveni.messaging.schemas import MessageCreate
 from triveni.messaging.sending import send_message
 from triveni.messaging.templates import get_built_in_template
+from triveni.messaging.unsubscribing import match_unsubscribed
 
 
 def select_ungreeted_customer_ids(context: CompanyContext) -> Select[UUID]:
@@ -32,6 +33,7 @@ def select_ungreeted_customer_ids(context: CompanyContext) -> Select[UUID]:
             extract("month", Customer.dob) == today.month,
             extract("day", Customer.dob).in_(list_greeted_days(today)),
             or_(*map(match_consent, list_connected_channels(context))),
+            ~match_unsubscribed(Customer),
             ~wishes.exists(),
         )
     )
@@ -46,7 +48,8 @@ def greet_customers(context: CompanyContext, customer_ids: Sequence[UUID]) -> No
     template = get_built_in_template(context, TemplatePurpose.BIRTHDAY)
     for customer_id, states in load_consent_states(context, ungreeted_ids).items():
         if channels := list_reachable_channels(context, states):
-            send_message(context, MessageCreate(customer_id=customer_id, channel=channels[0], template_id=template.id))
+            wish = MessageCreate(customer_id=customer_id, channel=channels[0], template_id=template.id)
+            send_message(context, wish, is_promotional=True)
             context.session.add(
                 BirthdayWish(company_id=context.company.id, customer_id=customer_id, year=context.today.year)
             )

@@ -4,10 +4,11 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from triveni.companies.context import CompanyContext
 from triveni.core.channels import Channel
+from triveni.core.context import Context
 from triveni.core.outbox import JobQueue, enqueue_job
 from triveni.customers.models import Contact
 from triveni.messaging.channels import require_connected_channel
@@ -56,7 +57,11 @@ def build_template_message(
 
 
 def send_template_messages(
-    context: CompanyContext, template: MessageTemplate, channel: Channel, recipients: Sequence[Recipient]
+    context: CompanyContext,
+    template: MessageTemplate,
+    channel: Channel,
+    recipients: Sequence[Recipient],
+    campaign_id: UUID | None = None,
 ) -> list[Message | None]:
     """Return each recipient's message, or None where consent is missing. The caller has checked visibility."""
     require_connected_channel(context, channel)
@@ -68,7 +73,15 @@ def send_template_messages(
         for recipient in recipients
     ]
     messages = [message for message in results if message]
+    for message in messages:
+        message.campaign_id = campaign_id
+        message.is_promotional = campaign_id is not None
     append_messages(context, messages)
     for message in messages:
         enqueue_job(context, DELIVER_MESSAGE_JOB, {"id": str(message.id)}, queue=JobQueue.BULK)
     return results
+
+
+def withdraw_queued_messages(context: Context, campaign_id: UUID) -> None:
+    """Delete the campaign's unsent messages. One that a worker is sending is locked, and so stays."""
+    context.session.execute(delete(Message).filter_by(campaign_id=campaign_id, status=MessageStatus.QUEUED))

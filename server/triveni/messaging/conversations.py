@@ -34,7 +34,7 @@ def select_last_message_id(context: CompanyContext) -> ScalarSelect[UUID]:
     return (
         select_visible_messages(context)
         .with_only_columns(Message.id)
-        .where(Message.conversation_id == Conversation.id)
+        .where(Message.conversation_id == Conversation.id, Message.campaign_id.is_(None))
         .order_by(Message.created_at.desc(), Message.sequence.desc())
         .limit(1)
         .scalar_subquery()
@@ -42,7 +42,9 @@ def select_last_message_id(context: CompanyContext) -> ScalarSelect[UUID]:
 
 
 def select_conversations(context: CompanyContext, query: ConversationQuery) -> Select[Conversation]:
-    company_conversations = select(Conversation).where(Conversation.company_id == context.company.id)
+    company_conversations = select(Conversation).where(
+        Conversation.company_id == context.company.id, Conversation.last_message_at.is_not(None)
+    )
     conversations = company_conversations.where(select_last_message_id(context).is_not(None))
     if query.q:
         conversation_ids = company_conversations.with_only_columns(Conversation.id).correlate(None)

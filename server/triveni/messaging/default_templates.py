@@ -88,4 +88,35 @@ DEFAULT_TEMPLATES: dict[tuple[TemplatePurpose, str], DefaultTemplate] = {
         "जन्मदिन मुबारक, {{name}}",
         "जन्मदिन की हार्दिक शुभकामनाएँ, {{name}}! {{company}} की ओर से आपका साल स्वस्थ और सुखद हो।",
     ),
+    (TemplatePurpose.BIRTHDAY_MONTH, "en"): DefaultTemplate(
+        "Birthday month",
+        "It is your birthday month, {{name}}",
+        "Hello {{name}}, it is your birthday month! Thank you for being with {{company}}. Have a wonderful year.",
+    ),
+    (TemplatePurpose.BIRTHDAY_MONTH, "hi"): DefaultTemplate(
+        "जन्मदिन का महीना",
+        "{{name}}, यह आपके जन्मदिन का महीना है",
+        "नमस्ते {{name}}, यह आपके जन्मदिन का महीना है! {{company}} से जुड़े रहने के लिए धन्यवाद। आपका साल शुभ हो।",
+    ),
+    (TemplatePurpose.CROSS_SELL, "en"): DefaultTemplate(
+        "Health cover offer",
+        "Is your family's health covered, {{name}}?",
+        "Hello {{name}}, one hospital stay can cost years of savings. "
+        "Ask {{company}} for a health insurance quote for your family.",
+    ),
+    (TemplatePurpose.CROSS_SELL, "hi"): DefaultTemplate(
+        "हेल्थ बीमा ऑफ़र",
+        "{{name}}, क्या आपके परिवार का हेल्थ बीमा है?",
+        "नमस्ते {{name}}, अस्पताल का एक बिल बरसों की बचत ले सकता है। परिवार के हेल्थ बीमा के लिए {{company}} से संपर्क करें।",
+    ),
+    (TemplatePurpose.TICKET, "en"): DefaultTemplate(
+        "Request received",
+        "We have your request {{ticket_number}}",
+        "Hello {{name}}, {{company}} has received your request. Its number is {{ticket_number}}. We will reply soon.",
+    ),
+    (TemplatePurpose.TICKET, "hi"): DefaultTemplate(
+        "अनुरोध मिल गया",
+        "आपका अनुरोध {{ticket_number}} हमें मिल गया है",
+        "नमस्ते {{name}}, {{company}} को आपका अनुरोध मिल गया है। इसका नंबर {{ticket_number}} है। हम जल्द जवाब देंगे।",
+    ),
 }

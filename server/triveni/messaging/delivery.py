@@ -10,7 +10,6 @@ from triveni.companies.models import Company
 from triveni.companies.permissions import Permission
 from triveni.core.channels import Channel
 from triveni.core.errors import ConflictError, ErrorCode, NotFoundError
-from triveni.core.outbox import enqueue_job
 from triveni.customers.consent import ConsentState, get_consent_state
 from triveni.gateways.protocols import (
     CompanyEnvelope,
@@ -21,9 +20,11 @@ from triveni.gateways.protocols import (
 )
 from triveni.messaging.channels import require_connected_channel
 from triveni.messaging.models import FailureReason, Message, MessageStatus
-from triveni.messaging.sending import DELIVER_MESSAGE_JOB
+from triveni.messaging.sending import enqueue_delivery
+from triveni.messaging.sending_hours import find_promotion_time
 from triveni.messaging.statuses import parse_failure_reason, set_status
 from triveni.messaging.threads import get_contact
+from triveni.messaging.unsubscribing import append_unsubscribe_link, build_unsubscribe_url, is_unsubscribed
 
 RETRY_DELAYS = [dt.timedelta(seconds=30), dt.timedelta(minutes=2), dt.timedelta(minutes=10), dt.timedelta(minutes=30)]
 TEST_MESSAGE_BODY = "This is a test message from Triveni."
@@ -45,14 +46,20 @@ def build_envelope(gateways: Gateways, company: Company, message: Message) -> Co
         dlt_entity_id=company.dlt_entity_id,
         template=message.registered_template,
         attachment=file,
+        retry_count=message.retry_count or None,
     )
 
 
-def transmit_message(gateways: Gateways, company: Company, message: Message, address: str) -> str | None:
+def transmit_message(context: CompanyContext, gateways: Gateways, message: Message, address: str) -> str | None:
     """Return the provider's id, which email does not have."""
+    company = context.company
     envelope = build_envelope(gateways, company, message)
     if message.channel == Channel.EMAIL:
-        gateways.mailer.send(address, message.subject or company.name, message.body, envelope)
+        body = message.body
+        if message.is_promotional:
+            envelope.unsubscribe_url = build_unsubscribe_url(context, address)
+            body = append_unsubscribe_link(body, envelope.unsubscribe_url, company.message_language)
+        gateways.mailer.send(address, message.subject or company.name, body, envelope)
         return None
     if gateways.messenger is None:
         raise PermanentDeliveryError("MESSENGER_URL is not set", FailureReason.GATEWAY_UNAVAILABLE)
@@ -65,6 +72,8 @@ def find_consented_address(context: CompanyContext, message: Message) -> str | N
         contact = get_contact(context, message)
     except NotFoundError:
         return None
+    if message.is_promotional and is_unsubscribed(context, contact.company_id, contact.email):
+        return None
     is_granted = get_consent_state(context, contact, message.channel) == ConsentState.GRANTED
     return contact.get_address(message.channel) if is_granted else None
 
@@ -76,34 +85,40 @@ def handle_failure(context: CompanyContext, message: Message, error: DeliveryErr
     elif message.attempt_count > len(RETRY_DELAYS):
         set_status(context, message, MessageStatus.FAILED, FailureReason.GATEWAY_UNAVAILABLE)
     else:
-        enqueue_job(context, DELIVER_MESSAGE_JOB, {"id": str(message.id)}, RETRY_DELAYS[message.attempt_count - 1])
+        enqueue_delivery(context, message, RETRY_DELAYS[message.attempt_count - 1])
 
 
 def deliver_message(context: CompanyContext, gateways: Gateways, message: Message) -> None:
+    if message.is_promotional and (delay := find_promotion_time(context, message.channel, context.now) - context.now):
+        enqueue_delivery(context, message, delay)
+        return
     address = find_consented_address(context, message)
     if address is None:
         set_status(context, message, MessageStatus.FAILED, FailureReason.CONSENT_MISSING)
         return
     message.attempt_count += 1
     try:
-        message.provider_id = transmit_message(gateways, context.company, message, address)
+        message.provider_id = transmit_message(context, gateways, message, address)
     except DeliveryError as error:
         handle_failure(context, message, error)
     else:
         set_status(context, message, MessageStatus.SENT)
 
 
-def send_test_message(context: CompanyContext, gateways: Gateways, channel: Channel) -> None:
+def send_to_caller(context: CompanyContext, gateways: Gateways, message: Message) -> None:
     """Send at once, and only to the caller's own address, so that the result is known and no consent is needed."""
-    context.require_permission(Permission.COMPANY_MANAGE)
+    channel = message.channel
     require_connected_channel(context, channel)
     user = context.session.get_one(User, context.user_id)
     address = user.email if channel == Channel.EMAIL else user.phone
     if address is None:
         raise ConflictError(ErrorCode.OWN_ADDRESS_MISSING, f"user id={user.id} has no address for channel={channel}")
     try:
-        transmit_message(
-            gateways, context.company, Message(id=uuid4(), channel=channel, body=TEST_MESSAGE_BODY), address
-        )
+        transmit_message(context, gateways, message, address)
     except DeliveryError as error:
         raise ConflictError(ErrorCode.DELIVERY_FAILED, str(error)) from error
+
+
+def send_test_message(context: CompanyContext, gateways: Gateways, channel: Channel) -> None:
+    context.require_permission(Permission.COMPANY_MANAGE)
+    send_to_caller(context, gateways, Message(id=uuid4(), channel=channel, body=TEST_MESSAGE_BODY))

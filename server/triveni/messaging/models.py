@@ -3,13 +3,13 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Identity, Index, UniqueConstraint, func, select, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, func, select, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from triveni.attachments.models import Attachment
 from triveni.core.channels import Channel
-from triveni.core.database import CompanyRecord, DeletableRecord, build_company_foreign_key
+from triveni.core.database import Base, CompanyRecord, DeletableRecord, Record, build_company_foreign_key
 from triveni.customers.models import Customer
 from triveni.leads.models import Lead
 from triveni.records.models import RecordType
@@ -46,6 +46,9 @@ class TemplatePurpose(StrEnum):
     RENEWAL = auto()
     PREMIUM = auto()
     BIRTHDAY = auto()
+    BIRTHDAY_MONTH = auto()
+    CROSS_SELL = auto()
+    TICKET = auto()
 
 
 class MessageTemplate(DeletableRecord):
@@ -82,7 +85,8 @@ class Conversation(CompanyRecord):
 
     lead_id: Mapped[UUID | None] = mapped_column(unique=True)
     customer_id: Mapped[UUID | None] = mapped_column(unique=True)
-    last_message_at: Mapped[dt.datetime]
+    # Campaign messages do not count, so that they do not bury the inbox. None while there is no other message.
+    last_message_at: Mapped[dt.datetime | None]
 
     contact_name: Mapped[str] = column_property(
         func.coalesce(
@@ -99,6 +103,8 @@ class Message(CompanyRecord):
         build_company_foreign_key("conversation_id", "conversations", ondelete="CASCADE"),
         build_company_foreign_key("template_id", "message_templates"),
         build_company_foreign_key("attachment_id", "attachments", ondelete="SET NULL (attachment_id)"),
+        build_company_foreign_key("campaign_id", "campaigns"),
+        Index(None, "campaign_id", "status", postgresql_where=text("campaign_id IS NOT NULL")),
         Index(None, "conversation_id", "created_at", "sequence"),
         Index(None, "company_id", "created_at", "sequence"),
         Index(None, "company_id", "updated_at"),
@@ -134,10 +140,15 @@ class Message(CompanyRecord):
     registered_template: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     attachment_id: Mapped[UUID | None]
     is_automatic: Mapped[bool]
+    campaign_id: Mapped[UUID | None]
+    # An unsubscription stops a promotional message. As an SMS, it waits for the permitted hours.
+    is_promotional: Mapped[bool] = mapped_column(default=False)
 
     status: Mapped[MessageStatus]
     failure_reason: Mapped[FailureReason | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # How often a user has sent the message again after it failed.
+    retry_count: Mapped[int] = mapped_column(default=0)
     provider_id: Mapped[str | None]
 
     attachment: Mapped[Attachment | None] = relationship(lazy="raise", viewonly=True)
@@ -145,3 +156,23 @@ class Message(CompanyRecord):
     @property
     def at(self) -> dt.datetime:
         return self.created_at
+
+
+class CampaignStatusChange(Record):
+    """Marks a campaign's counts as stale. Rows are only appended, so concurrent deliveries share no lock."""
+
+    __tablename__ = "campaign_status_changes"
+    __table_args__ = (build_company_foreign_key("campaign_id", "campaigns"),)
+
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    campaign_id: Mapped[UUID] = mapped_column(index=True)
+
+
+class Unsubscription(Base):
+    """Stops promotional messages, on every channel, to each lead and customer with this email address."""
+
+    __tablename__ = "unsubscriptions"
+
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), primary_key=True)
+    email: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[dt.datetime]

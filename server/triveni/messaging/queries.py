@@ -32,6 +32,9 @@ def list_messages(context: CompanyContext, query: MessageQuery) -> RowPage[Messa
     messages = select_messages_with_attachment(context)
     if query.customer_id or query.lead_id:
         messages = messages.where(Message.conversation_id.in_(list_thread_conversation_ids(context, query)))
+    elif query.since:
+        # This is a socket's catch-up, and sockets get no campaign messages.
+        messages = messages.where(Message.campaign_id.is_(None))
     if query.since:
         messages = messages.where(Message.updated_at >= query.since)
     return fetch_page(context.session, messages, NEWEST_FIRST, query)

@@ -5,7 +5,16 @@ from fastapi import APIRouter, Header, Query, Response
 from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep, RecordId
 from triveni.core.pagination import Page, PageQuery
 from triveni.gateways.signed_http import SIGNATURE_HEADER
-from triveni.messaging import callbacks, channels, conversations, delivery, queries, sending, templates
+from triveni.messaging import (
+    callbacks,
+    channels,
+    conversations,
+    delivery,
+    queries,
+    sending,
+    templates,
+    unsubscribe_routes,
+)
 from triveni.messaging.schemas import (
     CallbackReceipt,
     ChannelState,
@@ -29,6 +38,7 @@ from triveni.notifications.schemas import UnreadCount
 from triveni.runtime.dependencies import RawBodyDep, ReservedRuntimeDep, RuntimeDep
 
 router = APIRouter(tags=["messaging"])
+router.include_router(unsubscribe_routes.router)
 
 
 @router.get(f"{COMPANY_PATH}/messages")

@@ -1,5 +1,6 @@
 """Queues one outbound message. `bulk_sending` queues many."""
 
+import datetime as dt
 from collections.abc import Mapping
 from dataclasses import replace
 from uuid import UUID
@@ -10,7 +11,7 @@ from triveni.attachments.service import get_attachment
 from triveni.companies.context import CompanyContext
 from triveni.core.channels import Channel
 from triveni.core.errors import FieldErrorCode, InvalidInputError
-from triveni.core.outbox import enqueue_job
+from triveni.core.outbox import JobQueue, enqueue_job
 from triveni.core.records import Change, CreateResult, find_replay, lock_record
 from triveni.customers.models import Contact
 from triveni.gateways.protocols import RegisteredTemplate
@@ -26,6 +27,11 @@ from triveni.messaging.variables import load_values
 from triveni.records.visibility import require_visible_record
 
 DELIVER_MESSAGE_JOB = "messaging.deliver_message"
+
+
+def enqueue_delivery(context: CompanyContext, message: Message, delay: dt.timedelta | None = None) -> None:
+    queue = JobQueue.BULK if message.is_automatic else JobQueue.DEFAULT
+    enqueue_job(context, DELIVER_MESSAGE_JOB, {"id": str(message.id)}, delay, queue)
 
 
 def check_subject_record(context: CompanyContext, target: MessageTarget) -> None:
@@ -70,7 +76,11 @@ def preview_message(context: CompanyContext, payload: MessageCreate) -> MessageC
 
 
 def send_message(
-    context: CompanyContext, payload: MessageCreate, extra_values: Mapping[str, str] | None = None
+    context: CompanyContext,
+    payload: MessageCreate,
+    extra_values: Mapping[str, str] | None = None,
+    *,
+    is_promotional: bool = False,
 ) -> CreateResult[Message]:
     """`extra_values` adds to or overrides the template variables that the contact and the record provide."""
     if replay := find_replay(context, select_messages_with_attachment(context), payload.id):
@@ -79,9 +89,18 @@ def send_message(
     require_consent(context, contact, payload.channel)
     require_connected_channel(context, payload.channel)
     message = build_message(context, contact, payload, extra_values or {})
+    message.is_promotional = is_promotional
     append_message(context, contact, message)
-    enqueue_job(context, DELIVER_MESSAGE_JOB, {"id": str(message.id)})
+    enqueue_delivery(context, message)
     return CreateResult(message)
+
+
+def requeue_message(context: CompanyContext, message: Message) -> None:
+    message.retry_count += 1
+    message.attempt_count = 0
+    message.provider_id = None
+    set_status(context, message, MessageStatus.QUEUED)
+    enqueue_delivery(context, message)
 
 
 def retry_message(context: CompanyContext, message_id: UUID) -> Message:
@@ -90,10 +109,7 @@ def retry_message(context: CompanyContext, message_id: UUID) -> Message:
     if message.status == MessageStatus.FAILED:
         require_consent(context, get_contact(context, message), message.channel)
         require_connected_channel(context, message.channel)
-        message.attempt_count = 0
-        message.provider_id = None
-        set_status(context, message, MessageStatus.QUEUED)
-        enqueue_job(context, DELIVER_MESSAGE_JOB, {"id": str(message.id)})
+        requeue_message(context, message)
     return message
 
 

@@ -1,6 +1,11 @@
+from uuid import UUID
+
+from sqlalchemy import delete
+
 from triveni.companies.context import CompanyContext
+from triveni.core.context import Context
 from triveni.core.live_events import publish_event
-from triveni.messaging.models import Conversation, FailureReason, Message, MessageStatus
+from triveni.messaging.models import CampaignStatusChange, Conversation, FailureReason, Message, MessageStatus
 from triveni.messaging.schemas import MessageStatusEvent
 from triveni.messaging.threads import list_message_records
 from triveni.notifications.models import NotificationKind
@@ -26,6 +31,11 @@ def set_status(
     message.status = status
     message.failure_reason = failure_reason if status == MessageStatus.FAILED else None
     message.updated_at = context.now
+    if message.campaign_id:
+        context.session.add(
+            CampaignStatusChange(company_id=message.company_id, campaign_id=message.campaign_id, created_at=context.now)
+        )
+        return
     records = list_message_records(message)
     event = MessageStatusEvent(
         company_id=message.company_id, message_id=message.id, status=status, failure_reason=message.failure_reason
@@ -34,6 +44,11 @@ def set_status(
     if status == MessageStatus.FAILED and not message.is_automatic:
         contact_name = context.session.get_one(Conversation, message.conversation_id).contact_name
         notify_user(context, message.created_by_id, NotificationKind.MESSAGE_FAILED, records[0], contact_name)
+
+
+def clear_status_changes(context: Context, campaign_id: UUID) -> None:
+    """Call this before counting the campaign's messages, so that a later change marks it as stale again."""
+    context.session.execute(delete(CampaignStatusChange).filter_by(campaign_id=campaign_id))
 
 
 def advance_status(

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
@@ -55,6 +56,16 @@ def get_built_in_template(context: CompanyContext, purpose: TemplatePurpose) -> 
 
 def get_template(context: CompanyContext, template_id: UUID) -> MessageTemplate:
     return get_record(context, select_visible_templates(context), template_id)
+
+
+def check_template_purpose(
+    context: CompanyContext, field_name: str, template_id: UUID, purposes: Sequence[TemplatePurpose]
+) -> None:
+    """Refuse the request field `field_name` unless the template exists and has one of `purposes`."""
+    template = context.session.scalar(select_visible_templates(context).filter_by(id=template_id))
+    if template is None or template.purpose not in purposes:
+        message = f"{field_name}={template_id} is not a template for one of {', '.join(purposes)}"
+        raise InvalidInputError({field_name: FieldErrorCode.TEMPLATE_UNSUITABLE}, message)
 
 
 def list_templates(context: CompanyContext, query: PageQuery) -> RowPage[MessageTemplate]:

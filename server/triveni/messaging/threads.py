@@ -1,5 +1,6 @@
 """Finds a message's contact and adds messages to its conversation."""
 
+import datetime as dt
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
@@ -45,13 +46,15 @@ def list_message_records(message: Message) -> list[RecordReference]:
     ]
 
 
-def touch_conversations(context: CompanyContext, contact_column: str, contact_ids: set[UUID]) -> dict[UUID, UUID]:
+def touch_conversations(
+    context: CompanyContext, contact_column: str, contact_ids: set[UUID], last_message_at: dt.datetime | None
+) -> dict[UUID, UUID]:
     """Create or move up each contact's conversation, and map the contact's id to the conversation's."""
     fields = {
         "company_id": context.company.id,
         "created_by_id": context.user_id,
         "created_at": context.now,
-        "last_message_at": context.now,
+        "last_message_at": last_message_at,
     }
     upsert = (
         insert(Conversation)
@@ -59,7 +62,7 @@ def touch_conversations(context: CompanyContext, contact_column: str, contact_id
         .values([fields | {"id": uuid4(), contact_column: contact_id} for contact_id in sorted(contact_ids)])
         .on_conflict_do_update(
             index_elements=[contact_column],
-            set_={"last_message_at": func.greatest(Conversation.last_message_at, context.now)},
+            set_={"last_message_at": func.greatest(Conversation.last_message_at, last_message_at)},
         )
         .returning(getattr(Conversation, contact_column), Conversation.id)
     )
@@ -67,20 +70,22 @@ def touch_conversations(context: CompanyContext, contact_column: str, contact_id
 
 
 def append_messages(context: CompanyContext, messages: Sequence[Message]) -> None:
-    """Each message has a `lead_id` or a `customer_id`."""
+    """Each message has a `lead_id` or a `customer_id`. A campaign's messages are not announced to sockets."""
+    announced_messages = [message for message in messages if message.campaign_id is None]
+    last_message_at = context.now if announced_messages else None
     for contact_column in ("lead_id", "customer_id"):
         contact_ids = {
             message: getattr(message, contact_column) for message in messages if getattr(message, contact_column)
         }
         if contact_ids:
-            conversation_ids = touch_conversations(context, contact_column, set(contact_ids.values()))
+            conversation_ids = touch_conversations(context, contact_column, set(contact_ids.values()), last_message_at)
             for message, contact_id in contact_ids.items():
                 message.conversation_id = conversation_ids[contact_id]
     for message in messages:
         message.updated_at = context.now
         message.is_automatic = context.is_automatic
     context.insert_records(messages)
-    for message in messages:
+    for message in announced_messages:
         event = MessageNewEvent(message=MessageRead.model_validate(message))
         publish_event(context, context.company.id, event, list_message_records(message))
 

@@ -14,9 +14,17 @@ from triveni.messaging.invoice_values import (
 from triveni.messaging.models import TemplatePurpose
 from triveni.messaging.policy_values import load_policy_values
 from triveni.messaging.schemas import MessageTarget, TemplateVariable
+from triveni.messaging.ticket_values import load_ticket_values
 from triveni.records.models import RecordType
 
 ALL_PURPOSES = list(TemplatePurpose)
+# Templates with these purposes need no record besides the contact.
+CONTACT_PURPOSES = [
+    TemplatePurpose.GENERAL,
+    TemplatePurpose.CROSS_SELL,
+    TemplatePurpose.BIRTHDAY,
+    TemplatePurpose.BIRTHDAY_MONTH,
+]
 INVOICE_PURPOSES = [TemplatePurpose.INVOICE, TemplatePurpose.PAYMENT_REMINDER]
 LINK_PURPOSES = [*INVOICE_PURPOSES, TemplatePurpose.DOCUMENT]
 POLICY_PURPOSES = [TemplatePurpose.RENEWAL, TemplatePurpose.PREMIUM]
@@ -34,6 +42,7 @@ VARIABLES = [
     TemplateVariable(name="insurer", example="Go Digit", purposes=POLICY_PURPOSES),
     TemplateVariable(name="expiry_date", example="13 Jan 2027", purposes=POLICY_PURPOSES),
     TemplateVariable(name="premium", example="₹14,220", purposes=POLICY_PURPOSES),
+    TemplateVariable(name="ticket_number", example="TKT-0042", purposes=[TemplatePurpose.TICKET]),
 ]
 
 # Each takes the contact, the record's id and the language, and refuses a record that is not the contact's.
@@ -43,6 +52,7 @@ VALUE_LOADERS: dict[RecordType, Callable[[CompanyContext, Contact, UUID, str], d
     RecordType.PAYMENT: load_receipt_values,
     RecordType.QUOTE: load_quote_values,
     RecordType.POLICY: load_policy_values,
+    RecordType.TICKET: load_ticket_values,
 }
 
 
