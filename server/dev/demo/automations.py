@@ -13,8 +13,8 @@ from triveni.messaging.templates import get_built_in_template
 from triveni.tickets.visibility import select_visible_tickets
 
 
-def add_rule(team: DemoTeam, **fields: Any) -> Automation:
-    return create_automation(team.build_context(Role.ADMIN), AutomationCreate(**fields)).record
+def add_rule(team: DemoTeam, days_ago: float, **fields: Any) -> Automation:
+    return create_automation(team.build_context(Role.ADMIN, days_ago), AutomationCreate(**fields)).record
 
 
 def load_automations(team: DemoTeam) -> None:
@@ -25,6 +25,7 @@ def load_automations(team: DemoTeam) -> None:
     }
     add_rule(
         team,
+        days_ago=0,
         name="Chase overdue invoices",
         recipe_key="chaseInvoice",
         trigger="invoice_overdue",
@@ -32,6 +33,7 @@ def load_automations(team: DemoTeam) -> None:
     )
     escalation = add_rule(
         team,
+        days_ago=10,
         name="Watch urgent tickets",
         trigger="ticket_created",
         conditions=[{"field": "ticket_priority", "operator": "equals", "value": "high"}],

@@ -36,6 +36,7 @@ def list_triggers(context: CompanyContext) -> list[TriggerRead]:
             fields=[ConditionField.model_validate(field) for field in filter_fields(fields, trigger).values()],
             action_types=definition.action_types,
             template_purposes=definition.template_purposes,
+            assignee_permission=definition.assignee_permission,
         )
         for trigger, definition in TRIGGERS.items()
     ]

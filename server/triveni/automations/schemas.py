@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from triveni.automations.models import AutomationTrigger
+from triveni.companies.permissions import Permission
 from triveni.core.channels import Channel
 from triveni.core.schemas import OMITTED, CreateSchema, Label, Name, OptionalShortText, Schema
 from triveni.messaging.models import MessageStatus, TemplatePurpose
@@ -143,6 +144,7 @@ class TriggerRead(Schema):
     fields: list[ConditionField]
     action_types: list[ActionType]
     template_purposes: list[TemplatePurpose]
+    assignee_permission: Permission | None
 
 
 class StepStatus(StrEnum):

@@ -6,7 +6,9 @@ import {
   listMessagesInfiniteOptions,
   listTemplates,
   listTemplatesQueryKey,
+  listTemplateVariablesOptions,
   type MessageRead,
+  type TemplatePurpose,
   type TemplateRead,
 } from '@/api/generated';
 import { findLocalRecord } from '@/offline/cached-records';
@@ -14,7 +16,7 @@ import type { Entity, Synced } from '@/offline/entity';
 import { useRead, type ListState, type ReadState } from '@/offline/read-state';
 import { useRecordList } from '@/offline/use-record-list';
 import { fetchAllPages, prefetchFirstPage, prefetchRead } from '@/offline/working-set';
-import { useCompanyPath, type Member } from '@/stores/membership';
+import { useCompany, useCompanyPath, type Member } from '@/stores/membership';
 import { attachmentEntity } from '../attachments/queries';
 import type { Contact } from '../customers/contact';
 
@@ -80,6 +82,19 @@ function getTemplatesOptions(companyId: string) {
 
 export function useTemplates(): ReadState<TemplateRead[]> {
   return useRead(getTemplatesOptions(useCompanyPath().companyId));
+}
+
+export function useTemplatesFor(purposes: TemplatePurpose[]): ReadState<TemplateRead[]> {
+  const templates = useTemplates();
+  return { ...templates, data: templates.data?.filter(({ purpose }) => purposes.includes(purpose)) };
+}
+
+/** Maps each variable that a template with `purpose` can use to its example value. */
+export function useTemplateVariables(purpose: TemplatePurpose): Map<string, string> {
+  const company = useCompany();
+  const allVariables = useRead(listTemplateVariablesOptions({ path: { companyId: company.id } })).data?.items ?? [];
+  const variables = allVariables.filter((variable) => variable.purposes.includes(purpose));
+  return new Map(variables.map(({ name, example }) => [name, example])).set('company', company.name);
 }
 
 export async function prefetchMessaging({ companyId }: Member): Promise<void> {

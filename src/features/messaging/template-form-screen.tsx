@@ -2,15 +2,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import {
-  createTemplate,
-  listTemplateVariablesOptions,
-  TemplatePurpose,
-  updateTemplate,
-  type TemplateRead,
-} from '@/api/generated';
+import { createTemplate, TemplatePurpose, updateTemplate, type TemplateRead } from '@/api/generated';
 import { invalidateServerData } from '@/api/query-client';
-import { useRead } from '@/offline/read-state';
 import { useCompany } from '@/stores/membership';
 import { ChipGroup } from '@/ui/chips';
 import { ChipField } from '@/ui/form/choice-fields';
@@ -27,7 +20,7 @@ import { FallbackScreen } from '@/ui/screens/screen';
 import { LANGUAGE_OPTIONS } from '../auth/language-chips';
 import { useDeleteAction } from '../trash/deletion';
 import { PreviewBubble } from './message-bubble';
-import { useTemplates } from './queries';
+import { useTemplates, useTemplateVariables } from './queries';
 import { describeSmsLength } from './sms';
 import { TemplateListScreen } from './template-list-screen';
 import { fillTemplate } from './template-text';
@@ -47,12 +40,9 @@ type TemplateForm = AppForm<z.input<typeof templateSchema>, z.output<typeof temp
 /** The text with its variable buttons and a live preview on example values. */
 function BodyCard({ form: { control, setValue } }: { form: TemplateForm }) {
   const { t } = useTranslation();
-  const company = useCompany();
   const [purpose, body] = useWatch({ control, name: ['purpose', 'body'] });
   const [cursorIndex, setCursorIndex] = useState<number>();
-  const allVariables = useRead(listTemplateVariablesOptions({ path: { companyId: company.id } })).data?.items ?? [];
-  const variables = allVariables.filter((variable) => variable.purposes.includes(purpose));
-  const exampleValues = new Map(variables.map(({ name, example }) => [name, example])).set('company', company.name);
+  const exampleValues = useTemplateVariables(purpose);
 
   function insertVariable(name: string) {
     const index = cursorIndex ?? body.length;
@@ -71,7 +61,7 @@ function BodyCard({ form: { control, setValue } }: { form: TemplateForm }) {
       />
       <Field label={t('messaging.insertVariable')}>
         <ChipGroup
-          options={variables.map(({ name }) => ({
+          options={[...exampleValues.keys()].map((name) => ({
             value: name,
             label: t(`messaging.variables.${name}`, { defaultValue: name }),
           }))}

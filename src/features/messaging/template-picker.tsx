@@ -13,8 +13,8 @@ import { UNPAID_STATUSES, useInvoiceList } from '../billing/queries';
 import type { RecordReference } from '../records/record-types';
 import { useTemplates, type Recipient } from './queries';
 import { SendTemplateSheet } from './send-template-sheet';
+import { CONTACT_PURPOSES } from './template-text';
 
-const PLAIN_PURPOSES: TemplatePurpose[] = ['general', 'birthday'];
 const INVOICE_PURPOSES: TemplatePurpose[] = ['invoice', 'payment_reminder'];
 
 interface InvoiceChoiceProps {
@@ -66,7 +66,7 @@ export function TemplatePicker({
   const templates = useTemplates();
   const [template, setTemplate] = useState<TemplateRead | null>(null);
   const [record, setRecord] = useState<RecordReference>();
-  const purposes = recipient.type === 'customer' ? [...PLAIN_PURPOSES, ...INVOICE_PURPOSES] : PLAIN_PURPOSES;
+  const purposes = recipient.type === 'customer' ? [...CONTACT_PURPOSES, ...INVOICE_PURPOSES] : CONTACT_PURPOSES;
 
   if (template && INVOICE_PURPOSES.includes(template.purpose) && !record) {
     return (

@@ -1,4 +1,17 @@
-import type { Channel } from '@/api/generated';
+import type { Channel, TemplatePurpose, TemplateRead } from '@/api/generated';
+
+/** Templates with these purposes need no record besides the contact. */
+export const CONTACT_PURPOSES: TemplatePurpose[] = ['general', 'cross_sell', 'birthday', 'birthday_month'];
+
+export function findBuiltInTemplate(
+  templates: TemplateRead[],
+  purpose: TemplatePurpose,
+  language: string,
+): TemplateRead | undefined {
+  return templates.find(
+    (template) => template.isBuiltIn && template.purpose === purpose && template.language === language,
+  );
+}
 
 /** Previews a template as the server will render it. A variable without a value stays as it is written. */
 export function fillTemplate(text: string, values: Map<string, string>, channel: Channel): string {

@@ -1,0 +1,1 @@
+export { EditAutomationScreen as default } from '@/features/automations/form/automation-form-screen';

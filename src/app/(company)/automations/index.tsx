@@ -1,0 +1,1 @@
+export { AutomationListScreen as default } from '@/features/automations/automation-list-screen';

@@ -1,0 +1,1 @@
+export { AutomationFormScreen as default } from '@/features/automations/form/automation-form-screen';

@@ -1,0 +1,1 @@
+export { DuplicateCampaignScreen as default } from '@/features/campaigns/form/screens';

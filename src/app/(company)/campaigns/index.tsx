@@ -1,0 +1,1 @@
+export { CampaignListScreen as default } from '@/features/campaigns/campaign-list-screen';
