@@ -38,7 +38,7 @@ test('a rule built in the form reads as a sentence in the list', async () => {
 
   await expectNoText('Save and turn on');
   await expectText(
-    'When a lead is created, if deal value is more than ₹50,000, create the task “Visit” for the person in charge 2 days later.',
+    'When a lead is created, if deal value is more than ₹50,000, after 2 days create the task “Visit” for the person in charge.',
   );
 });
 

@@ -52,16 +52,10 @@ def load_campaigns(team: DemoTeam) -> None:
     )
 
     context = team.build_context(Role.ADMIN, days_ago=1)
-    next_month = (context.today + dt.timedelta(days=33)).replace(day=1)
-    birthdays = add_draft(
-        context,
-        "Next month's birthdays",
-        Channel.SMS,
-        TemplatePurpose.BIRTHDAY_MONTH,
-        SegmentWrite(birthday_month=next_month.month),
-    )
-    start_time = dt.datetime.combine(next_month, dt.time(11), context.time_zone)
-    schedule_campaign(context, birthdays.id, CampaignSchedule(scheduled_at=start_time))
+    motorists = SegmentWrite(held_policy_types=["motor"], missing_policy_types=["health"])
+    cross_sell = add_draft(context, "Offer for car owners", Channel.SMS, TemplatePurpose.CROSS_SELL, motorists)
+    start_time = dt.datetime.combine(context.today + dt.timedelta(days=4), dt.time(11), context.time_zone)
+    schedule_campaign(context, cross_sell.id, CampaignSchedule(scheduled_at=start_time))
 
     new_leads = SegmentWrite(contact_type="lead", lead_stages=["new"])
     add_draft(

@@ -8,6 +8,7 @@ import { IconTile } from '@/ui/icon';
 import { Card } from '@/ui/layout';
 import { DividedList, ListRow } from '@/ui/list-row';
 import { SectionLabel } from '@/ui/sections';
+import { ReadFallback } from '@/ui/states/read-fallback';
 import { useCommand } from '@/ui/use-command';
 import { useTemplates } from '../messaging/queries';
 import { findBuiltInTemplate } from '../messaging/template-text';
@@ -45,8 +46,9 @@ function RecipeRow({ recipe: { key, rule } }: { recipe: Recipe }) {
 export function RecipeList({ rules }: { rules: AutomationRead[] }) {
   const { t } = useTranslation();
   const company = useCompany();
-  const templates = useTemplates().data;
-  if (!templates) return null;
+  const templateState = useTemplates();
+  const templates = templateState.data;
+  if (!templates) return <ReadFallback state={templateState} />;
   const recipes = listRecipes((purpose) => findBuiltInTemplate(templates, purpose, company.messageLanguage)?.id ?? '')
     .filter(({ modes }) => modes.some((mode) => company.modes.includes(mode)))
     .filter(({ key }) => rules.every(({ recipeKey }) => recipeKey !== key));

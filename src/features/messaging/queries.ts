@@ -90,11 +90,12 @@ export function useTemplatesFor(purposes: TemplatePurpose[]): ReadState<Template
 }
 
 /** Maps each variable that a template with `purpose` can use to its example value. */
-export function useTemplateVariables(purpose: TemplatePurpose): Map<string, string> {
+export function useTemplateVariables(purpose: TemplatePurpose): ReadState<Map<string, string>> {
   const company = useCompany();
-  const allVariables = useRead(listTemplateVariablesOptions({ path: { companyId: company.id } })).data?.items ?? [];
-  const variables = allVariables.filter((variable) => variable.purposes.includes(purpose));
-  return new Map(variables.map(({ name, example }) => [name, example])).set('company', company.name);
+  const state = useRead(listTemplateVariablesOptions({ path: { companyId: company.id } }));
+  const variables = state.data?.items.filter((variable) => variable.purposes.includes(purpose));
+  const examples = variables && new Map(variables.map(({ name, example }) => [name, example]));
+  return { ...state, data: examples?.set('company', company.name) };
 }
 
 export async function prefetchMessaging({ companyId }: Member): Promise<void> {

@@ -42,7 +42,7 @@ function BodyCard({ form: { control, setValue } }: { form: TemplateForm }) {
   const { t } = useTranslation();
   const [purpose, body] = useWatch({ control, name: ['purpose', 'body'] });
   const [cursorIndex, setCursorIndex] = useState<number>();
-  const exampleValues = useTemplateVariables(purpose);
+  const exampleValues = useTemplateVariables(purpose).data ?? new Map<string, string>();
 
   function insertVariable(name: string) {
     const index = cursorIndex ?? body.length;

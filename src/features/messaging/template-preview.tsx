@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { Channel, TemplateRead } from '@/api/generated';
 import { Field } from '@/ui/form/field';
 import { Notice } from '@/ui/notice';
+import { ReadFallback } from '@/ui/states/read-fallback';
+import { ListSkeleton } from '@/ui/states/skeleton';
 import { PreviewBubble } from './message-bubble';
 import { useTemplateVariables } from './queries';
 import { describeSmsLength } from './sms';
@@ -15,7 +17,9 @@ interface TemplatePreviewProps {
 /** A saved template on example values. */
 export function TemplatePreview({ template, channel }: TemplatePreviewProps) {
   const { t } = useTranslation();
-  const exampleValues = useTemplateVariables(template.purpose);
+  const variables = useTemplateVariables(template.purpose);
+  const exampleValues = variables.data;
+  if (!exampleValues) return <ReadFallback state={variables} skeleton={<ListSkeleton rowCount={1} />} />;
   const body = fillTemplate(template.body, exampleValues, channel);
   const subject = channel === 'email' ? fillTemplate(template.subject ?? '', exampleValues, channel) : null;
   return (

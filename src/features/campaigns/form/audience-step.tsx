@@ -1,8 +1,11 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContactType, LeadStage, listChannelsOptions, PolicyType, type AudienceRequest } from '@/api/generated';
 import { useRead } from '@/offline/read-state';
 import { useCompany, useCompanyPath } from '@/stores/membership';
+import { MultiChipGroup } from '@/ui/chips';
 import { ChipField, MultiChipField, SelectField } from '@/ui/form/choice-fields';
+import { Field } from '@/ui/form/field';
 import { Card, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { listChannelOptions } from '../../customers/contact';
@@ -17,33 +20,52 @@ const MONTH_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
   label: formatMonthName(index + 1),
 }));
 
+/** A type cannot be both held and missing, so choosing it in one row clears it in the other. */
+function PolicyTypeFields({ control }: Pick<CampaignForm, 'control'>) {
+  const { t } = useTranslation();
+  const { value: heldTypes, onChange: setHeldTypes } = useController({
+    control,
+    name: 'segment.heldPolicyTypes',
+  }).field;
+  const { value: missingTypes, onChange: setMissingTypes } = useController({
+    control,
+    name: 'segment.missingPolicyTypes',
+  }).field;
+  const options = Object.values(PolicyType).map((value) => ({ value, label: t(`insurance.types.${value}`) }));
+
+  function chooseHeldTypes(types: PolicyType[]) {
+    setHeldTypes(types);
+    setMissingTypes(missingTypes.filter((type) => !types.includes(type)));
+  }
+
+  function chooseMissingTypes(types: PolicyType[]) {
+    setMissingTypes(types);
+    setHeldTypes(heldTypes.filter((type) => !types.includes(type)));
+  }
+
+  return (
+    <>
+      <Field label={t('campaigns.hasPolicy')}>
+        <MultiChipGroup isCompact options={options} values={heldTypes} onChange={chooseHeldTypes} />
+      </Field>
+      <Field label={t('campaigns.lacksPolicy')}>
+        <MultiChipGroup isCompact options={options} values={missingTypes} onChange={chooseMissingTypes} />
+      </Field>
+    </>
+  );
+}
+
 function CustomerFilters({ control }: Pick<CampaignForm, 'control'>) {
   const { t } = useTranslation();
   const hasInsurance = useCompany().modes.includes('insurance');
   const anyOption = { value: '', label: t('common.any') };
-  const typeOptions = Object.values(PolicyType).map((value) => ({ value, label: t(`insurance.types.${value}`) }));
   const renewalOptions = RENEWAL_DAY_COUNTS.map((count) => ({
     value: String(count),
     label: t('automations.durations.days', { count }),
   }));
   return (
     <>
-      {hasInsurance && (
-        <>
-          <MultiChipField
-            control={control}
-            name="segment.heldPolicyTypes"
-            label={t('campaigns.hasPolicy')}
-            options={typeOptions}
-          />
-          <MultiChipField
-            control={control}
-            name="segment.missingPolicyTypes"
-            label={t('campaigns.lacksPolicy')}
-            options={typeOptions}
-          />
-        </>
-      )}
+      {hasInsurance && <PolicyTypeFields control={control} />}
       <TagsField control={control} />
       <Row align="flex-end">
         <SelectField
