@@ -15,10 +15,7 @@ import type { CampaignForm } from './schema';
 import { TagsField } from './tags-field';
 
 const RENEWAL_DAY_COUNTS = [7, 15, 30, 45, 60, 90];
-const MONTH_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
-  value: String(index + 1),
-  label: formatMonthName(index + 1),
-}));
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 /** A type cannot be both held and missing, so choosing it in one row clears it in the other. */
 function PolicyTypeFields({ control }: Pick<CampaignForm, 'control'>) {
@@ -59,6 +56,7 @@ function CustomerFilters({ control }: Pick<CampaignForm, 'control'>) {
   const { t } = useTranslation();
   const hasInsurance = useCompany().modes.includes('insurance');
   const anyOption = { value: '', label: t('common.any') };
+  const monthOptions = MONTHS.map((month) => ({ value: String(month), label: formatMonthName(month) }));
   const renewalOptions = RENEWAL_DAY_COUNTS.map((count) => ({
     value: String(count),
     label: t('automations.durations.days', { count }),
@@ -73,7 +71,7 @@ function CustomerFilters({ control }: Pick<CampaignForm, 'control'>) {
           control={control}
           name="segment.birthdayMonth"
           label={t('campaigns.birthdayMonth')}
-          options={[anyOption, ...MONTH_OPTIONS]}
+          options={[anyOption, ...monthOptions]}
         />
         {hasInsurance && (
           <SelectField
