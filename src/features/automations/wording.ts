@@ -73,7 +73,7 @@ function formatConditionValue(field: ConditionField, value: string, lookup: Rule
   return field.type === 'number' ? value : `“${value}”`;
 }
 
-export function describeTrigger(trigger: AutomationTrigger, daysBeforeExpiry: number): string {
+function describeTrigger(trigger: AutomationTrigger, daysBeforeExpiry: number): string {
   return i18n.t(`automations.triggerClauses.${trigger}`, { duration: formatMinutes(daysBeforeExpiry * DAY_MINUTES) });
 }
 
