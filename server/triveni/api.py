@@ -9,8 +9,10 @@ from fastapi import FastAPI
 from triveni.activity.router import router as activity_router
 from triveni.attachments.router import router as attachments_router
 from triveni.auth.router import router as auth_router
+from triveni.automations.router import router as automations_router
 from triveni.backups.router import router as backups_router
 from triveni.billing.router import router as billing_router
+from triveni.campaigns.router import router as campaigns_router
 from triveni.companies.router import router as companies_router
 from triveni.core.body_limit import BodyLimitMiddleware
 from triveni.core.error_responses import ErrorBody, register_error_handlers
@@ -54,7 +56,9 @@ ROUTERS = [
     backups_router,
     activity_router,
     auth_router,
+    automations_router,
     billing_router,
+    campaigns_router,
     companies_router,
     customer_overview_router,
     customers_router,

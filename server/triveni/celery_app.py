@@ -8,7 +8,9 @@ from celery import Celery
 
 from triveni.attachments import jobs as attachments_jobs
 from triveni.auth import jobs as auth_jobs
+from triveni.automations import jobs as automations_jobs
 from triveni.backups import jobs as backups_jobs
+from triveni.campaigns import jobs as campaigns_jobs
 from triveni.core.settings import Settings
 from triveni.exports import jobs as exports_jobs
 from triveni.gateways.protocols import Gateways
@@ -39,6 +41,8 @@ class ScheduledJob(NamedTuple):
 JOB_HANDLERS: dict[str, JobHandler] = {
     **attachments_jobs.JOB_HANDLERS,
     **auth_jobs.JOB_HANDLERS,
+    **automations_jobs.JOB_HANDLERS,
+    **campaigns_jobs.JOB_HANDLERS,
     **lead_capture_jobs.JOB_HANDLERS,
     **messaging_jobs.JOB_HANDLERS,
     **notifications_jobs.JOB_HANDLERS,
@@ -54,6 +58,9 @@ SCHEDULED_JOBS = {
     "process_policies": ScheduledJob(insurance_jobs.process_policies, dt.timedelta(minutes=5)),
     "send_birthday_wishes": ScheduledJob(insurance_jobs.send_birthday_wishes, dt.timedelta(minutes=5)),
     "send_due_reminders": ScheduledJob(reminders_jobs.send_due_reminders, dt.timedelta(seconds=30)),
+    "start_dated_runs": ScheduledJob(automations_jobs.start_dated_runs, dt.timedelta(minutes=5)),
+    "dispatch_due_runs": ScheduledJob(automations_jobs.dispatch_due_runs, dt.timedelta(seconds=30)),
+    "advance_campaigns": ScheduledJob(campaigns_jobs.advance_campaigns, dt.timedelta(seconds=3)),
     "sweep_outbox": ScheduledJob(sweep_outbox, dt.timedelta(seconds=15)),
     "purge_expired_credentials": ScheduledJob(auth_jobs.purge_expired_credentials, dt.timedelta(hours=1)),
     "purge_expired_exports": ScheduledJob(exports_jobs.purge_expired_exports, dt.timedelta(hours=1)),

@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 30_000;
 
@@ -33,8 +33,8 @@ export async function invalidateServerData(): Promise<void> {
 }
 
 /** The same for someone else's write. It lets requests in flight finish, so frequent events cannot starve a slow one. */
-export async function refreshServerData(): Promise<void> {
-  const fetchingQueries = queryClient.getQueryCache().findAll({ ...BROWSED_QUERIES, fetchStatus: 'fetching' });
+export async function refreshServerData(filters: QueryFilters = BROWSED_QUERIES): Promise<void> {
+  const fetchingQueries = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
   await Promise.allSettled(fetchingQueries.map((query) => query.promise));
-  await queryClient.invalidateQueries(BROWSED_QUERIES, { cancelRefetch: false });
+  await queryClient.invalidateQueries(filters, { cancelRefetch: false });
 }

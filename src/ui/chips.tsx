@@ -23,13 +23,14 @@ interface ChipProps {
   option: Option<string>;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  hasCheckmark?: boolean;
   onPress: () => void;
 }
 
-function Chip({ option, role, isSelected, onPress }: ChipProps) {
+function Chip({ option, role, isSelected, hasCheckmark, onPress }: ChipProps) {
   const { colors, tints } = useTheme();
   const color = isSelected ? 'info' : 'muted';
-  const icon = role === 'checkbox' && isSelected ? 'checkmark' : option.icon;
+  const icon = hasCheckmark && isSelected ? 'checkmark' : option.icon;
   function handlePress() {
     playSelectionHaptic();
     onPress();
@@ -75,10 +76,17 @@ export function ChipGroup<Value extends string>({ options, value, onChange }: Si
 interface MultiChipGroupProps<Value> {
   options: readonly Option<Value>[];
   values: readonly Value[];
+  /** Leaves out the checkmarks, so that a full row does not wrap when a chip is chosen. */
+  isCompact?: boolean;
   onChange: (values: Value[]) => void;
 }
 
-export function MultiChipGroup<Value extends string>({ options, values, onChange }: MultiChipGroupProps<Value>) {
+export function MultiChipGroup<Value extends string>({
+  options,
+  values,
+  isCompact,
+  onChange,
+}: MultiChipGroupProps<Value>) {
   return (
     <Row wrap gap={8} rowGap={0} style={styles.group}>
       {options.map((option) => (
@@ -87,6 +95,7 @@ export function MultiChipGroup<Value extends string>({ options, values, onChange
           role="checkbox"
           option={option}
           isSelected={values.includes(option.value)}
+          hasCheckmark={!isCompact}
           onPress={() => onChange(toggleItem(values, option.value))}
         />
       ))}

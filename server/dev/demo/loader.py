@@ -2,7 +2,9 @@
 
 from sqlalchemy import select
 
+from dev.demo.automations import load_automations
 from dev.demo.billing import load_billing
+from dev.demo.campaigns import load_campaigns
 from dev.demo.custom_reports import load_custom_reports
 from dev.demo.customers import load_customers
 from dev.demo.expenses import load_expenses
@@ -38,6 +40,9 @@ LOADERS = [
     load_tickets,
     load_custom_reports,
     load_trash,
+    load_campaigns,
+    # Last, so that the rules do not fire for the records above.
+    load_automations,
 ]
 
 

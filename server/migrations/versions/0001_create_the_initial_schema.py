@@ -184,6 +184,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -222,6 +224,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -357,6 +361,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -407,6 +413,47 @@ def create_tables() -> None:
     op.create_index(
         op.f("ix_attachments_record_id_created_at_id"), "attachments", ["record_id", "created_at", "id"], unique=False
     )
+    op.create_table(
+        "automations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "trigger",
+            sa.Enum(
+                "lead_created",
+                "policy_due",
+                "birthday",
+                "invoice_overdue",
+                "ticket_created",
+                name="automationtrigger",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("days_before_expiry", sa.Integer(), nullable=False),
+        sa.Column("conditions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("actions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("enabled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recipe_key", sa.Text(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_automations_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_automations_created_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_automations")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_automations_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_automations_company_id_deleted_at"),
+        "automations",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_automations_company_id_trigger"), "automations", ["company_id", "trigger"], unique=False)
     op.create_table(
         "billing_runs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -856,6 +903,9 @@ def create_tables() -> None:
                 "renewal",
                 "premium",
                 "birthday",
+                "birthday_month",
+                "cross_sell",
+                "ticket",
                 name="templatepurpose",
                 native_enum=False,
                 length=40,
@@ -893,6 +943,7 @@ def create_tables() -> None:
         sa.Column(
             "kind",
             sa.Enum(
+                "automation_alert",
                 "follow_up_due",
                 "lead_assigned",
                 "message_failed",
@@ -922,6 +973,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -985,6 +1038,7 @@ def create_tables() -> None:
         sa.Column(
             "kind",
             sa.Enum(
+                "automation_alert",
                 "follow_up_due",
                 "lead_assigned",
                 "message_failed",
@@ -1006,6 +1060,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -1136,6 +1192,14 @@ def create_tables() -> None:
         sa.PrimaryKeyConstraint("company_id", name=op.f("pk_ticket_counters")),
     )
     op.create_table(
+        "unsubscriptions",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_unsubscriptions_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "email", name=op.f("pk_unsubscriptions")),
+    )
+    op.create_table(
         "birthday_wishes",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -1148,6 +1212,67 @@ def create_tables() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("customer_id", "year", name=op.f("pk_birthday_wishes")),
+    )
+    op.create_table(
+        "campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "channel", sa.Enum("chat", "email", "sms", name="channel", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("segment", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "scheduled", "running", "done", name="campaignstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "stop_reason",
+            sa.Enum(
+                "cancelled",
+                "channel_not_connected",
+                "owner_inactive",
+                "template_deleted",
+                name="stopreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_batch_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("counts", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_campaigns_company_id")),
+        sa.ForeignKeyConstraint(["created_by_id"], ["users.id"], name=op.f("fk_campaigns_created_by_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id", "company_id"],
+            ["message_templates.id", "message_templates.company_id"],
+            name=op.f("fk_campaigns_template_id_company_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
+        sa.UniqueConstraint("id", "company_id", name=op.f("uq_campaigns_id_company_id")),
+    )
+    op.create_index(
+        op.f("ix_campaigns_company_id_created_at_id"), "campaigns", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_campaigns_company_id_deleted_at"),
+        "campaigns",
+        ["company_id", "deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_campaigns_next_batch_at"),
+        "campaigns",
+        ["next_batch_at"],
+        unique=False,
+        postgresql_where=sa.text("next_batch_at IS NOT NULL"),
     )
     op.create_table(
         "commission_shares",
@@ -1343,6 +1468,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -1586,6 +1713,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -1679,6 +1808,126 @@ def create_tables() -> None:
         postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
+        "automation_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("automation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "advance",
+                "asset",
+                "attachment",
+                "automation",
+                "campaign",
+                "claim",
+                "commission",
+                "challan",
+                "company",
+                "credit_note",
+                "customer",
+                "custom_field",
+                "expense",
+                "invitation",
+                "invoice",
+                "journal",
+                "lead",
+                "lead_source",
+                "member",
+                "payment",
+                "policy",
+                "premium_payment",
+                "project",
+                "quote",
+                "task",
+                "template",
+                "ticket",
+                name="recordtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("record_title", sa.Text(), nullable=False),
+        sa.Column("event_date", sa.Date(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("next_step_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["automation_id", "company_id"],
+            ["automations.id", "automations.company_id"],
+            name=op.f("fk_automation_runs_automation_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_automation_runs_company_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_automation_runs_customer_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id", "company_id"],
+            ["leads.id", "leads.company_id"],
+            name=op.f("fk_automation_runs_lead_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_automation_runs")),
+        sa.UniqueConstraint(
+            "automation_id",
+            "record_id",
+            "event_date",
+            name=op.f("uq_automation_runs_automation_id_record_id_event_date"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_automation_runs_automation_id_created_at_id"),
+        "automation_runs",
+        ["automation_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_automation_runs_customer_id"),
+        "automation_runs",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text("customer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_automation_runs_lead_id"),
+        "automation_runs",
+        ["lead_id"],
+        unique=False,
+        postgresql_where=sa.text("lead_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_automation_runs_next_step_at"),
+        "automation_runs",
+        ["next_step_at"],
+        unique=False,
+        postgresql_where=sa.text("next_step_at IS NOT NULL"),
+    )
+    op.create_table(
+        "campaign_status_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["campaign_id", "company_id"],
+            ["campaigns.id", "campaigns.company_id"],
+            name=op.f("fk_campaign_status_changes_campaign_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_campaign_status_changes_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaign_status_changes")),
+    )
+    op.create_index(
+        op.f("ix_campaign_status_changes_campaign_id"), "campaign_status_changes", ["campaign_id"], unique=False
+    )
+    op.create_table(
         "claims",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1730,7 +1979,7 @@ def create_tables() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("lead_id", sa.Uuid(), nullable=True),
         sa.Column("customer_id", sa.Uuid(), nullable=True),
-        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("num_nonnulls(lead_id, customer_id) = 1", name=op.f("ck_conversations_one_contact")),
@@ -2073,6 +2322,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -2450,6 +2701,8 @@ def create_tables() -> None:
                 "advance",
                 "asset",
                 "attachment",
+                "automation",
+                "campaign",
                 "claim",
                 "commission",
                 "challan",
@@ -2489,6 +2742,8 @@ def create_tables() -> None:
         sa.Column("registered_template", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.Column("attachment_id", sa.Uuid(), nullable=True),
         sa.Column("is_automatic", sa.Boolean(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=True),
+        sa.Column("is_promotional", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -2511,6 +2766,7 @@ def create_tables() -> None:
             nullable=True,
         ),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("retry_count", sa.Integer(), nullable=False),
         sa.Column("provider_id", sa.Text(), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -2519,6 +2775,11 @@ def create_tables() -> None:
             ["attachments.id", "attachments.company_id"],
             name=op.f("fk_messages_attachment_id_company_id"),
             ondelete="SET NULL (attachment_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["campaign_id", "company_id"],
+            ["campaigns.id", "campaigns.company_id"],
+            name=op.f("fk_messages_campaign_id_company_id"),
         ),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")),
         sa.ForeignKeyConstraint(
@@ -2542,6 +2803,13 @@ def create_tables() -> None:
         ["attachment_id"],
         unique=False,
         postgresql_where=sa.text("attachment_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_campaign_id_status"),
+        "messages",
+        ["campaign_id", "status"],
+        unique=False,
+        postgresql_where=sa.text("campaign_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_messages_company_id_created_at_sequence"),
@@ -2662,6 +2930,86 @@ def create_tables() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_advances_customer_id"), "advances", ["customer_id"], unique=False)
+    op.create_table(
+        "campaign_recipients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "messaged",
+                "no_address",
+                "no_consent",
+                "unsubscribed",
+                "unmatched",
+                "cancelled",
+                name="recipientstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("num_nonnulls(lead_id, customer_id) = 1", name=op.f("ck_campaign_recipients_one_contact")),
+        sa.ForeignKeyConstraint(
+            ["campaign_id", "company_id"],
+            ["campaigns.id", "campaigns.company_id"],
+            name=op.f("fk_campaign_recipients_campaign_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_campaign_recipients_company_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "company_id"],
+            ["customers.id", "customers.company_id"],
+            name=op.f("fk_campaign_recipients_customer_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lead_id", "company_id"],
+            ["leads.id", "leads.company_id"],
+            name=op.f("fk_campaign_recipients_lead_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id", "company_id"],
+            ["messages.id", "messages.company_id"],
+            name=op.f("fk_campaign_recipients_message_id_company_id"),
+            ondelete="SET NULL (message_id)",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaign_recipients")),
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_campaign_id_state_name_id"),
+        "campaign_recipients",
+        ["campaign_id", "state", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_customer_id_campaign_id"),
+        "campaign_recipients",
+        ["customer_id", "campaign_id"],
+        unique=True,
+        postgresql_where=sa.text("customer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_lead_id_campaign_id"),
+        "campaign_recipients",
+        ["lead_id", "campaign_id"],
+        unique=True,
+        postgresql_where=sa.text("lead_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_message_id"),
+        "campaign_recipients",
+        ["message_id"],
+        unique=False,
+        postgresql_where=sa.text("message_id IS NOT NULL"),
+    )
     op.create_table(
         "credit_note_lines",
         sa.Column("credit_note_id", sa.Uuid(), nullable=False),

@@ -9,6 +9,8 @@ class Permission(StrEnum):
     BOOKS_LOCK = auto()
     BOOKS_MANAGE = auto()
     BULK_EXPORT = auto()
+    CAMPAIGN_ACCESS = auto()
+    CAMPAIGN_ACCESS_ALL = auto()
     COMMISSION_MANAGE = auto()
     COMMISSION_READ = auto()
     COMPANY_MANAGE = auto()
@@ -31,6 +33,7 @@ PERMISSIONS_BY_ROLE: dict[Role, set[Permission]] = {
     Role.ADMIN: set(Permission),
     Role.MANAGER: set(Permission) - {Permission.COMPANY_MANAGE, Permission.BOOKS_LOCK},
     Role.AGENT: {
+        Permission.CAMPAIGN_ACCESS,
         Permission.COMMISSION_READ,
         Permission.POLICY_WRITE,
         Permission.LEAD_ACCESS,

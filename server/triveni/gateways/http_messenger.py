@@ -13,7 +13,9 @@ class HttpMessenger:
 
     def send(self, channel: Channel, to: str, body: str, envelope: CompanyEnvelope | None = None) -> str:
         details = envelope.model_dump(mode="json", by_alias=True, exclude_none=True) if envelope else {}
-        idempotency_key = envelope.message_id if envelope else uuid4()
+        idempotency_key = str(envelope.message_id if envelope else uuid4())
+        if envelope and envelope.retry_count:
+            idempotency_key += f":{envelope.retry_count}"
         reply = self.client.post_json({"channel": channel, "to": to, "body": body} | details, idempotency_key)
         if not reply.provider_id:
             raise PermanentDeliveryError("gateway response has no providerId")

@@ -54,6 +54,9 @@ class CompanyEnvelope(Schema):
     dlt_entity_id: str | None = None
     template: RegisteredTemplate | None = None
     attachment: OutgoingFile | None = None
+    unsubscribe_url: str | None = None
+    # Set when a user has retried the failed message, which the gateway must not take for a repeated request.
+    retry_count: int | None = None
 
 
 class PushToken(Schema):

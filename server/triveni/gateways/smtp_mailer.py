@@ -1,6 +1,7 @@
 import asyncio
 from email.headerregistry import Address
 from email.message import EmailMessage
+from email.policy import Policy
 from email.utils import formatdate
 from uuid import uuid4
 
@@ -13,6 +14,15 @@ from triveni.gateways.protocols import CompanyEnvelope, PermanentDeliveryError, 
 def sanitize_header(text: str) -> str:
     """Keep users' text on one line. `=?` would start an encoded word, which can also hold a line break."""
     return " ".join(text.split()).replace("=?", "= ?")
+
+
+class UnsubscribeHeader(str):
+    """Stays on one line. The default folding turns a long URL into encoded words, which mail apps ignore."""
+
+    name = "List-Unsubscribe"
+
+    def fold(self, *, policy: Policy) -> str:
+        return f"{self.name}: {self}{policy.linesep}"
 
 
 class SmtpMailer:
@@ -33,6 +43,9 @@ class SmtpMailer:
         message["Message-ID"] = f"<{envelope.message_id if envelope else uuid4()}@{sender.domain}>"
         if envelope and envelope.reply_email:
             message["Reply-To"] = envelope.reply_email
+        if envelope and envelope.unsubscribe_url:
+            message["List-Unsubscribe"] = UnsubscribeHeader(f"<{envelope.unsubscribe_url}>")
+            message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
         message.set_content(body)
         if envelope and (file := envelope.attachment):
             main_type, _, subtype = file.content_type.partition("/")

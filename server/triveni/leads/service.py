@@ -4,6 +4,7 @@ from uuid import UUID
 from triveni.activity.deletion import DeletionPolicy, OwnerRule
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
+from triveni.automations.models import AutomationTrigger
 from triveni.companies.context import CompanyContext
 from triveni.companies.memberships import require_permitted_member
 from triveni.companies.permissions import Permission
@@ -17,6 +18,7 @@ from triveni.leads.models import OPEN_STAGES, Lead, LeadStage
 from triveni.leads.schemas import LeadAssignment, LeadCreate, LeadUpdate
 from triveni.leads.visibility import select_visible_leads
 from triveni.notifications.reminder_times import get_pending_reminder_time
+from triveni.records.automation_events import trigger_automations
 from triveni.records.models import RecordType
 from triveni.records.task_transfer import transfer_open_tasks
 from triveni.tasks.models import Task
@@ -45,6 +47,7 @@ def insert_lead(context: CompanyContext, lead: Lead) -> None:
         lead.lost_reason = None
     context.insert_record(lead)
     log_activity(context, Action.CREATED, describe_lead(lead))
+    trigger_automations(context, AutomationTrigger.LEAD_CREATED, lead.id)
     announce_assignment(context, lead)
 
 

@@ -2,6 +2,7 @@ from triveni.notifications.models import NotificationKind
 
 # The title of a push, which the phone shows without running the app.
 HEADLINES: dict[NotificationKind, dict[str, str]] = {
+    NotificationKind.AUTOMATION_ALERT: {"en": "Automation alert", "hi": "ऑटोमेशन की सूचना"},
     NotificationKind.FOLLOW_UP_DUE: {"en": "Time to follow up", "hi": "फ़ॉलो-अप का समय"},
     NotificationKind.TASK_ASSIGNED: {"en": "New task for you", "hi": "आपके लिए नया काम"},
     NotificationKind.TASK_DUE: {"en": "Task reminder", "hi": "काम का रिमाइंडर"},

@@ -10,6 +10,7 @@ from triveni.records.models import RecordType
 
 
 class NotificationKind(StrEnum):
+    AUTOMATION_ALERT = auto()
     FOLLOW_UP_DUE = auto()
     LEAD_ASSIGNED = auto()
     MESSAGE_FAILED = auto()

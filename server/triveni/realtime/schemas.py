@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from triveni.campaigns.schemas import CampaignStatsEvent
 from triveni.core.channels import Channel
 from triveni.core.error_responses import ErrorBody
 from triveni.core.schemas import EventSchema, Schema
@@ -42,7 +43,13 @@ class ReadyEvent(EventSchema):
 
 
 ServerEvent = Annotated[
-    LeadAssignedEvent | MessageAckEvent | MessageNewEvent | MessageStatusEvent | NotificationNewEvent | ReadyEvent,
+    CampaignStatsEvent
+    | LeadAssignedEvent
+    | MessageAckEvent
+    | MessageNewEvent
+    | MessageStatusEvent
+    | NotificationNewEvent
+    | ReadyEvent,
     Field(discriminator="type"),
 ]
 

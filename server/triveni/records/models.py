@@ -7,6 +7,8 @@ class RecordType(StrEnum):
     ADVANCE = auto()
     ASSET = auto()
     ATTACHMENT = auto()
+    AUTOMATION = auto()
+    CAMPAIGN = auto()
     CLAIM = auto()
     COMMISSION = auto()
     CHALLAN = auto()

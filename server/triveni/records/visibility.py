@@ -13,6 +13,7 @@ from triveni.billing.visibility import (
     select_visible_payments,
     select_visible_quotes,
 )
+from triveni.campaigns.visibility import select_visible_campaigns
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.errors import NotFoundError
@@ -44,6 +45,7 @@ VISIBLE_ROW_SELECTORS: dict[RecordType, Callable[[CompanyContext], Select[Any]]]
     RecordType.PROJECT: select_visible_projects,
     RecordType.TASK: select_visible_tasks,
     RecordType.TICKET: select_visible_tickets,
+    RecordType.CAMPAIGN: select_visible_campaigns,
 }
 
 

@@ -3,7 +3,9 @@ from typing import Any
 
 from triveni.activity.deletion import DeletionPolicy
 from triveni.attachments.service import ATTACHMENT_DELETION
+from triveni.automations.service import AUTOMATION_DELETION
 from triveni.billing.drafts import DRAFT_DELETION
+from triveni.campaigns.service import CAMPAIGN_DELETION
 from triveni.custom_fields.definitions import CUSTOM_FIELD_DELETION
 from triveni.customers.deletion import CUSTOMER_DELETION
 from triveni.expenses.service import EXPENSE_DELETION
@@ -24,6 +26,8 @@ class Collection(StrEnum):
 
     ASSETS = "assets"
     ATTACHMENTS = "attachments"
+    AUTOMATIONS = "automations"
+    CAMPAIGNS = "campaigns"
     CUSTOM_FIELDS = "custom-fields"
     CUSTOMERS = "customers"
     EXPENSES = "expenses"
@@ -42,6 +46,8 @@ class Collection(StrEnum):
 # In purge order: a record comes before those that it refers to.
 DELETION_POLICIES: dict[Collection, DeletionPolicy[Any]] = {
     Collection.ATTACHMENTS: ATTACHMENT_DELETION,
+    Collection.AUTOMATIONS: AUTOMATION_DELETION,
+    Collection.CAMPAIGNS: CAMPAIGN_DELETION,
     Collection.CUSTOM_FIELDS: CUSTOM_FIELD_DELETION,
     Collection.ASSETS: ASSET_DELETION,
     Collection.EXPENSES: EXPENSE_DELETION,

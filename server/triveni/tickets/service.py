@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from triveni.activity.deletion import DeletionPolicy
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
+from triveni.automations.models import AutomationTrigger
 from triveni.companies.context import CompanyContext
 from triveni.core.errors import FieldErrorCode, InvalidInputError
 from triveni.core.live_events import RecordReference
@@ -14,6 +15,7 @@ from triveni.custom_fields.values import build_custom_values, update_custom_valu
 from triveni.customers.service import retain_customer
 from triveni.notifications.models import NotificationKind
 from triveni.notifications.service import notify_user
+from triveni.records.automation_events import trigger_automations
 from triveni.records.links import check_assignee_access, get_assignee_context, get_link
 from triveni.records.models import RecordType
 from triveni.tickets.models import UNRESOLVED_STATUSES, Ticket, TicketCounter
@@ -84,6 +86,7 @@ def create_ticket(context: CompanyContext, payload: TicketCreate) -> CreateResul
     ticket.number = allocate_ticket_number(context)
     context.insert_record(ticket)
     log_activity(context, Action.CREATED, describe_ticket(ticket))
+    trigger_automations(context, AutomationTrigger.TICKET_CREATED, ticket.id)
     notify_assignee(context, ticket)
     return CreateResult(ticket)
 

@@ -72,6 +72,8 @@ const MENU_SECTIONS: MenuSection[] = [
       { labelKey: 'tasks.title', icon: 'checkbox', path: '/tasks' },
       { labelKey: 'projects.title', icon: 'folder-open', path: '/projects' },
       { labelKey: 'tickets.title', icon: 'help-buoy', path: '/tickets' },
+      { labelKey: 'campaigns.title', icon: 'megaphone', path: '/campaigns', permission: 'campaign_access' },
+      { labelKey: 'automations.title', icon: 'flash', path: '/automations', permission: 'company_manage' },
       { labelKey: 'sync.title', icon: 'cloud-done', path: '/sync' },
     ],
   },

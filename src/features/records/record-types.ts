@@ -24,6 +24,8 @@ export const RECORD_TYPES: Record<RecordType, RecordTypeInfo> = {
   asset: { icon: 'laptop', tone: 'rental', basePath: '/equipment' },
   challan: { icon: 'document-text', tone: 'rental', basePath: '/challans' },
   attachment: { icon: 'attach', tone: 'info' },
+  automation: { icon: 'flash', tone: 'warning', basePath: '/automations' },
+  campaign: { icon: 'megaphone', tone: 'info', basePath: '/campaigns' },
   company: { icon: 'business', tone: 'info' },
   custom_field: { icon: 'options', tone: 'insurance' },
   customer: { icon: 'person', tone: 'rental', basePath: '/customers' },

@@ -7,6 +7,7 @@ import { i18n } from '@/i18n';
 import { useServices } from '@/services/device-services';
 import { selectIsOnline, useConnectionStore } from '@/stores/connection';
 import { useMember } from '@/stores/membership';
+import { applyCampaignStats } from '../campaigns/live-stats';
 import { applyMessageStatus, applyNewMessage, catchUpMessages } from '../messaging/live-messages';
 
 // A burst of events causes one refetch of the screen per interval.
@@ -20,6 +21,7 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     function handleEvent(event: ServerEvent) {
+      if (event.type === 'campaign.stats') return applyCampaignStats(event);
       if (event.type === 'message.new') applyNewMessage(event.message);
       if (event.type === 'message.status') applyMessageStatus(event);
       if (event.type === 'notification.new') {
