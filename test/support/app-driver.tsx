@@ -13,6 +13,12 @@ import { createFakeServices } from './fake-services';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+const ROUTE_LOAD_TIMEOUT_MS = 600_000;
+const routeContext = getMockContext('./src/app');
+
+// With an empty Babel cache, loading the screens takes longer than a test may.
+beforeAll(() => routeContext.keys().forEach((routePath) => routeContext(routePath)), ROUTE_LOAD_TIMEOUT_MS);
+
 beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
 
 const postSpy = jest.spyOn(client, 'post');
@@ -42,7 +48,7 @@ export async function launchApp({
   // expo-router's renderRouter is not used, because it forces fake timers.
   render(
     <AppProviders apiUrl={apiUrl ?? process.env.REAL_API_URL!} services={services}>
-      <ExpoRoot context={getMockContext('./src/app')} location={path} />
+      <ExpoRoot context={routeContext} location={path} />
     </AppProviders>,
   );
   await screen.findAllByRole('button');

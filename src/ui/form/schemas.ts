@@ -7,7 +7,7 @@ import { normalizePhone } from '@/lib/phone';
 type TextSchema<Output> = z.ZodType<Output, string>;
 
 /** `parseText` returns the request value, or null if the text is not valid. */
-export function createTextSchema(parseText: (text: string) => string | null, errorCode: string): TextSchema<string> {
+function createTextSchema(parseText: (text: string) => string | null, errorCode: string): TextSchema<string> {
   return z
     .string()
     .trim()
@@ -44,7 +44,7 @@ export function createDecimalSchema(
   }, errorCode);
 }
 
-export function normalizeEmail(text: string): string | null {
+function normalizeEmail(text: string): string | null {
   return z
     .email({ pattern: z.regexes.unicodeEmail })
     .regex(/@.+\..+/)
