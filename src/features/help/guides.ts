@@ -20,7 +20,7 @@ export const STEP_KEYS = ['step1', 'step2', 'step3'] as const;
 
 const MODE_TONES: Record<Mode, Tone> = { sales: 'info', insurance: 'insurance', rental: 'rental' };
 
-export const GUIDES: Guide[] = [
+const GUIDES: Guide[] = [
   { id: 'lead', mode: 'sales', icon: 'funnel', path: '/leads', permission: 'lead_access' },
   { id: 'followUp', mode: 'sales', icon: 'call', path: '/today' },
   { id: 'quote', mode: 'sales', icon: 'document-text', path: '/quotes', permission: 'invoice_write' },
