@@ -1,11 +1,10 @@
 """Unpaid invoices from before Triveni. They credit opening equity, and count in neither income nor GST reports."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, any_, literal, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, or_, select
 
 from triveni.activity.models import Action
 from triveni.activity.service import log_activity
@@ -18,7 +17,7 @@ from triveni.billing.queries import select_invoices_with_lines
 from triveni.billing.schemas import InvoiceLineWrite, OpeningInvoiceCreate, Party
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.core.bulk_sql import match_ids
+from triveni.core.bulk_sql import match_ids, match_texts
 from triveni.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
 from triveni.core.money import ZERO
 from triveni.core.records import CreateResult, find_replay
@@ -29,19 +28,20 @@ from triveni.ledger.service import Transaction, post_transactions
 from triveni.records.models import RecordType
 
 
-def find_used_numbers(context: CompanyContext, numbers: Sequence[str]) -> set[str | None]:
+def select_numbered_invoices(context: CompanyContext, numbers: Iterable[str]) -> Select[Invoice]:
     """A cancelled opening invoice frees its number, so that a mistaken one can be entered again."""
-    used_numbers = select(Invoice.number).where(
+    return select(Invoice).where(
         Invoice.company_id == context.company.id,
         Invoice.kind == InvoiceKind.INVOICE,
-        Invoice.number == any_(literal(numbers, ARRAY(Text))),
+        match_texts(Invoice.number, numbers),
         or_(~Invoice.is_opening, Invoice.status != InvoiceStatus.CANCELLED),
     )
-    return set(context.session.scalars(used_numbers))
 
 
 def check_unused_numbers(context: CompanyContext, numbers: Sequence[str]) -> None:
-    used_numbers = find_used_numbers(context, numbers)
+    used_numbers = set(
+        context.session.scalars(select_numbered_invoices(context, numbers).with_only_columns(Invoice.number))
+    )
     for number in numbers:
         if number in used_numbers:
             raise InvalidInputError({"number": FieldErrorCode.DUPLICATE}, f"number={number} is already in use")

@@ -38,16 +38,21 @@ def lock_assets(context: CompanyContext, claims: Sequence[AssetClaim]) -> dict[U
     return assets
 
 
-def list_overlapping_claims(context: CompanyContext, claims: Sequence[AssetClaim]) -> list[AssetClaim]:
+def load_free_dates(context: CompanyContext, asset_ids: Iterable[UUID]) -> dict[UUID, dt.date]:
+    """Return the first day on which each asset that has been rented can go out again."""
     rows = context.session.execute(
         select(ChallanLine.asset_id, func.max(func.coalesce(ChallanLine.end_date, dt.date.max)))
         .where(
-            match_ids(ChallanLine.asset_id, (claim.asset_id for claim in claims)),
+            match_ids(ChallanLine.asset_id, asset_ids),
             ChallanLine.end_date.is_distinct_from(ChallanLine.start_date),
         )
         .group_by(ChallanLine.asset_id)
     )
-    free_dates = {asset_id: free_date or dt.date.max for asset_id, free_date in rows}
+    return {asset_id: free_date or dt.date.max for asset_id, free_date in rows}
+
+
+def list_overlapping_claims(context: CompanyContext, claims: Sequence[AssetClaim]) -> list[AssetClaim]:
+    free_dates = load_free_dates(context, (claim.asset_id for claim in claims))
     overlapping_claims = []
     for claim in claims:
         if claim.start_date < free_dates.get(claim.asset_id, dt.date.min):

@@ -1,0 +1,57 @@
+"""Creates many policies at once. Their reminders stay paused until `resume_reminders`."""
+
+import datetime as dt
+from collections.abc import Sequence
+from uuid import uuid4
+
+from sqlalchemy import Select, update
+
+from triveni.activity.bulk_logging import copy_logged_records
+from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.core.bulk_copy import copy_records
+from triveni.insurance.commissions.earning import calculate_first_commission
+from triveni.insurance.models import Commission, Policy
+from triveni.insurance.policies import check_agent, check_terms, describe_policy, initialize_schedule
+from triveni.insurance.schemas import PolicyCreate
+
+
+def build_policy(context: CompanyContext, payload: PolicyCreate, custom_values: dict[str, str]) -> Policy:
+    values = payload.model_dump(exclude_none=True) | {"id": uuid4(), "custom": custom_values, "reminders_paused": True}
+    policy = Policy(**values)
+    check_terms(policy)
+    initialize_schedule(policy, context.today)
+    return policy
+
+
+def build_commission(policy: Policy, received_through: dt.date | None) -> Commission:
+    """A commission that was received before Triveni posts nothing to the ledger."""
+    commission = Commission(
+        company_id=policy.company_id,
+        created_by_id=policy.created_by_id,
+        created_at=policy.created_at,
+        policy_id=policy.id,
+        agent_id=policy.agent_id,
+        date=policy.start_date,
+        premium=policy.premium,
+        amount=calculate_first_commission(policy),
+    )
+    if received_through and policy.start_date <= received_through:
+        commission.received_date, commission.received_amount = policy.start_date, commission.amount
+    return commission
+
+
+def insert_policies(context: CompanyContext, policies: Sequence[Policy], settled_up_to: dt.date | None) -> None:
+    """Commissions through `settled_up_to` are marked as received, if the member may record receipts."""
+    context.require_permission(Permission.POLICY_WRITE)
+    for agent_id in {policy.agent_id for policy in policies}:
+        check_agent(context, agent_id)
+    received_through = settled_up_to if context.has_permission(Permission.COMMISSION_MANAGE) else None
+    copy_logged_records(context, policies, describe_policy)
+    copy_records(context.session, [build_commission(policy, received_through) for policy in policies])
+
+
+def resume_reminders(context: CompanyContext, policies: Select[Policy]) -> None:
+    policy_ids = policies.with_only_columns(Policy.id).correlate(None)
+    statement = update(Policy).where(Policy.id.in_(policy_ids)).values(reminders_paused=False)
+    context.session.execute(statement.execution_options(synchronize_session=False))
