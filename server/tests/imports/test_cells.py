@@ -83,9 +83,14 @@ def test_spellings_of_one_amount(text):
     assert parse_money(text) == Decimal("125000.00")
 
 
-@pytest.mark.parametrize("text", ["12,50", "1.250,50", "-500", "(500)", "500+GST", "$500", "15%", "9" * 14])
+@pytest.mark.parametrize("text", ["-500", "(500)", "500+GST", "$500", "15%", "9" * 14])
 def test_unclear_amount_is_refused(text):
     assert read_cell(parse_money, text) == "amount_invalid"
+
+
+@pytest.mark.parametrize("text", ["125.000", "12,50", "1.250,50"])
+def test_european_separators_are_refused_as_ambiguous(text):
+    assert read_cell(parse_money, text) == "amount_ambiguous"
 
 
 def test_credit_balance_is_not_read_as_crores():

@@ -73,7 +73,8 @@ def test_unusable_mapping_is_refused(admin, mapping, expected):
 def test_preview_shows_the_outcome_and_creates_nothing(admin):
     record = upload_file(admin, "policies", [POLICY_ROW, POLICY_ROW, POLICY_ROW | {"Premium": "ten"}])
 
-    preview = read_json(admin.post(f"imports/{record['id']}/preview", options={"commissionPct": "12.5"}))
+    read_json(admin.patch(f"imports/{record['id']}", options={"commissionPct": "12.5"}))
+    preview = admin.get_json(f"imports/{record['id']}/preview")
 
     assert [row["outcome"] for row in preview["rows"]] == ["created", "skipped", "refused"]
     assert preview["rows"][0]["values"]["commissionPct"] == "12.50"

@@ -1,43 +1,41 @@
-"""Inserts many rows with COPY, which is several times faster than batched INSERT statements."""
+"""Inserts many rows with COPY, which is faster than batched INSERT statements."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any, cast
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import Column, ColumnDefault, Table
+from sqlalchemy import Column, ColumnDefault, Dialect, Table
 from sqlalchemy.orm import Session
 
 from triveni.core.database import Base
 
 
-def get_column_value(record: Base, column: Column[Any]) -> Any:
-    value = vars(record).get(column.name)
-    if value is None and isinstance(column.default, ColumnDefault):
-        return column.default.arg(None) if column.default.is_callable else column.default.arg
-    return value
+def list_column_values(column: Column[Any], rows: Sequence[Mapping[str, Any]], dialect: Dialect) -> list[Any]:
+    """Apply the column's default and type conversion, as an INSERT through SQLAlchemy would."""
+    values = [row.get(column.name) for row in rows]
+    if isinstance(default := column.default, ColumnDefault):
+        get_default = default.arg if default.is_callable else lambda _: default.arg
+        values = [get_default(None) if value is None else value for value in values]
+    if convert_value := column.type.dialect_impl(dialect).bind_processor(dialect):
+        values = [None if value is None else convert_value(value) for value in values]
+    return values
 
 
-def copy_records(session: Session, records: Sequence[Base]) -> None:
-    """Insert `records`, which are of one model and stay outside the session."""
-    if not records:
+def copy_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
+    """Each row maps column names to values."""
+    if not rows:
         return
     session.flush()
     connection = session.connection()
-    table = cast(Table, records[0].__table__)
-    assigned_names = {name for record in records for name in vars(record)}
-    columns = [column for column in table.c if column.name in assigned_names or column.default is not None]
-    processors = [column.type.dialect_impl(connection.dialect).bind_processor(connection.dialect) for column in columns]
+    table = cast(Table, model.__table__)
+    given_names = set().union(*rows)
+    columns = [column for column in table.c if column.name in given_names or column.default is not None]
+    values_by_column = [list_column_values(column, rows, connection.dialect) for column in columns]
     statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
         sql.Identifier(table.name), sql.SQL(", ").join(sql.Identifier(column.name) for column in columns)
     )
     driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
     with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for record in records:
-            values = (get_column_value(record, column) for column in columns)
-            copy.write_row(
-                [
-                    processor(value) if processor and value is not None else value
-                    for processor, value in zip(processors, values, strict=True)
-                ]
-            )
+        for values in zip(*values_by_column, strict=True):
+            copy.write_row(values)

@@ -30,6 +30,10 @@ class ImportField:
     def label(self) -> str | None:
         return self.custom_field.label if self.custom_field else None
 
+    @property
+    def choice_names(self) -> list[str]:
+        return list(dict.fromkeys((self.choices or {}).values()))
+
 
 NAME_HEADERS = (
     "customer name, client name, party name, name, full name, customer, client, party, नाम, ग्राहक, ग्राहक का नाम"

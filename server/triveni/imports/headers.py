@@ -7,7 +7,7 @@ from typing import NamedTuple
 from rapidfuzz import fuzz, process
 
 from triveni.imports.cells.choices import find_choice
-from triveni.imports.cells.numbers import parse_percentage
+from triveni.imports.cells.numbers import parse_money
 from triveni.imports.cells.text import split_words
 from triveni.imports.fields import ImportField
 from triveni.imports.problems import CellError
@@ -56,12 +56,11 @@ def build_header_keys(header: str) -> set[str]:
     return {"".join(words), "".join(sorted(words))} - {""}
 
 
-def is_percentage(text: str, column: ImportColumn) -> bool:
+def exceeds_percentage(text: str) -> bool:
     try:
-        parse_percentage(text, column, reads_fractions=False)
+        return parse_money(text) > 100
     except CellError:
         return False
-    return True
 
 
 def is_plausible(field: ImportField, column: ImportColumn) -> bool:
@@ -71,7 +70,7 @@ def is_plausible(field: ImportField, column: ImportColumn) -> bool:
     if field.key in ("serial", "number") and column.is_row_counter:
         return bool({"invoice", "inv", "bill"}.intersection(split_words(column.header)))
     if field.kind == CellKind.PERCENTAGE and "%" not in column.header:
-        return all(is_percentage(sample, column) for sample in column.samples)
+        return not any(map(exceeds_percentage, column.samples))
     if field.kind == CellKind.MONEY:
         return "%" not in column.header + column.samples[0]
     if field.kind == CellKind.PHONE:

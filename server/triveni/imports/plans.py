@@ -53,7 +53,7 @@ def check_options(context: CompanyContext, plan: ImportPlan) -> None:
         )
 
 
-def build_plan(context: CompanyContext, record: Import, settings: ImportSettings) -> ImportPlan:
+def apply_settings(context: CompanyContext, record: Import, settings: ImportSettings) -> ImportPlan:
     plan = load_plan(context, record)
     if settings.mapping is not None:
         plan = replace(plan, mapping=settings.mapping)
@@ -61,4 +61,5 @@ def build_plan(context: CompanyContext, record: Import, settings: ImportSettings
         plan = replace(plan, options=plan.options.model_copy(update=settings.options.model_dump(exclude_unset=True)))
     check_mapping(plan)
     check_options(context, plan)
+    record.mapping, record.options = plan.mapping, plan.options.model_dump(mode="json")
     return plan

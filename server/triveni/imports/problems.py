@@ -12,6 +12,7 @@ class RowReason(StrEnum):
 
     ALREADY_EXISTS = auto()
     ALREADY_RETURNED = auto()
+    AMOUNT_AMBIGUOUS = auto()
     BOOKS_LOCKED = auto()
     CELL_ERROR = auto()
     CHOICE_UNKNOWN = auto()

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from triveni.companies.context import CompanyContext, build_member_context
 from triveni.companies.memberships import find_membership
-from triveni.core.bulk_copy import copy_records
+from triveni.core.bulk_copy import copy_rows
 from triveni.core.context import Context
 from triveni.core.errors import ApiError, ErrorCode, FieldErrorCode, ForbiddenError, InvalidInputError
 from triveni.core.outbox import enqueue_job
@@ -17,8 +17,9 @@ from triveni.imports.evaluation import RowResult, evaluate_rows
 from triveni.imports.files.sheets import SheetRow
 from triveni.imports.importers.customer_linking import is_linked_by_name
 from triveni.imports.models import Import, ImportBatch, ImportReminderStatus, ImportStatus, RowOutcome, UnimportedRow
-from triveni.imports.plans import build_plan, load_plan, require_import_permission
+from triveni.imports.plans import apply_settings, load_plan, require_import_permission
 from triveni.imports.schemas import ImportSettings
+from triveni.imports.statistics import refresh_statistics
 from triveni.imports.visibility import select_visible_imports
 
 IMPORT_BATCH_JOB = "imports.import_batch"
@@ -32,13 +33,12 @@ def commit_import(context: CompanyContext, import_id: UUID, settings: ImportSett
     """Start a preview, or continue a failed import with its stored settings. A repeated request has no effect."""
     record = lock_record(context, select_visible_imports(context), import_id)
     if record.status == ImportStatus.PREVIEW:
-        plan = build_plan(context, record, settings)
+        plan = apply_settings(context, record, settings)
         if missing_keys := plan.list_missing_keys():
             raise InvalidInputError(
                 {f"mapping.{key}": FieldErrorCode.REQUIRED for key in missing_keys},
                 f"fields={missing_keys} have neither a column nor a default",
             )
-        record.mapping, record.options = plan.mapping, plan.options.model_dump(mode="json")
     if record.status in (ImportStatus.PREVIEW, ImportStatus.FAILED) and not record.is_purged:
         record.status, record.failure_code = ImportStatus.RUNNING, None
         enqueue_next_batch(context, record)
@@ -56,24 +56,25 @@ def store_results(context: Context, record: Import, results: Sequence[RowResult]
     record.skipped_count += counts[RowOutcome.SKIPPED]
     record.refused_count += counts[RowOutcome.REFUSED]
     unimported_rows = [
-        UnimportedRow(
-            import_id=record.id,
-            company_id=record.company_id,
-            outcome=result.outcome,
-            row_number=result.row.number,
-            cells=result.row.cells,
-            problems=[problem.model_dump(mode="json") for problem in result.problems],
-        )
+        {
+            "import_id": record.id,
+            "company_id": record.company_id,
+            "outcome": result.outcome,
+            "row_number": result.row.number,
+            "cells": result.row.cells,
+            "problems": [problem.model_dump(mode="json") for problem in result.problems],
+        }
         for result in results
         if result.outcome != RowOutcome.CREATED
     ]
-    copy_records(context.session, unimported_rows)
+    copy_rows(context.session, UnimportedRow, unimported_rows)
 
 
 def import_batch(context: CompanyContext, record: Import, batch: ImportBatch) -> None:
     require_import_permission(context, record.entity)
     # Without the lock, two imports of one file would each find no existing record and both create it.
     context.acquire_lock(f"imports:{record.company_id}")
+    refresh_statistics(context, record.entity, batch.batch_index)
     plan = load_plan(context, record)
     rows: list[SheetRow] = []
     deferred_rows: list[SheetRow] = []

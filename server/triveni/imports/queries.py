@@ -28,6 +28,10 @@ def list_unimported_rows(context: CompanyContext, record: Import, query: ImportR
 
 
 def describe_import(context: CompanyContext, record: Import) -> ImportRead:
-    errors = list_unimported_rows(context, record, ImportRowQuery()).items
-    summary = ImportSummary.model_validate(record).model_dump()
-    return ImportRead.model_validate(summary | vars(load_plan(context, record)) | {"errors": errors})
+    plan = load_plan(context, record)
+    details = {
+        "missing_fields": plan.list_missing_keys(),
+        "can_open_sheets": record.has_workbook and record.created_by_id == context.user_id,
+        "errors": list_unimported_rows(context, record, ImportRowQuery()).items,
+    }
+    return ImportRead.model_validate(ImportSummary.model_validate(record).model_dump() | vars(plan) | details)

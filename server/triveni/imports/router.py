@@ -44,6 +44,11 @@ def get_import(context: CompanyContextDep, import_id: RecordId) -> ImportRead:
     return queries.describe_import(context, queries.get_import(context, import_id))
 
 
+@router.patch("/{id}")
+def update_import(context: CompanyContextDep, import_id: RecordId, payload: ImportSettings) -> ImportRead:
+    return queries.describe_import(context, uploads.update_import(context, import_id, payload))
+
+
 @router.delete("/{id}", status_code=204)
 def discard_import(context: CompanyContextDep, import_id: RecordId) -> None:
     """Delete an import that has not been committed."""
@@ -55,9 +60,9 @@ def open_import_sheet(context: CompanyContextDep, import_id: RecordId, payload: 
     return queries.describe_import(context, uploads.open_other_sheet(context, import_id, payload.sheet_name))
 
 
-@router.post("/{id}/preview")
-def preview_import(context: CompanyContextDep, import_id: RecordId, payload: ImportSettings) -> ImportPreview:
-    return uploads.preview_import(context, import_id, payload)
+@router.get("/{id}/preview")
+def preview_import(context: CompanyContextDep, import_id: RecordId) -> ImportPreview:
+    return uploads.preview_import(context, import_id)
 
 
 @router.post("/{id}/commit")

@@ -105,15 +105,15 @@ class RowReader:
             if field.key in plan.mapping
         }
 
-    def is_header_or_total(self, row: SheetRow) -> bool:
-        if all(row.get_cell(index) == column.header for index, column in enumerate(self.plan.columns)):
-            return True
-        return build_text_key(next(filter(None, row.cells))) in TOTAL_LABELS
+    def is_repeated_header(self, row: SheetRow) -> bool:
+        return all(row.get_cell(index) == column.header for index, column in enumerate(self.plan.columns))
 
     def read_row(self, row: SheetRow) -> RowValues:
         """Raise a `RowError` that lists every cell that is unreadable or missing."""
         if any(row.cells[len(self.plan.columns) :]):
             raise RefusedRowError(None, RowReason.EXTRA_CELLS)
+        if self.is_repeated_header(row):
+            raise SkippedRowError(RowReason.NOT_A_RECORD)
         values: RowValues = {}
         codes: dict[str, RowReason | FieldErrorCode] = {}
         for key, parser in self.parsers.items():
@@ -124,7 +124,7 @@ class RowReader:
                 codes[key] = error.code
         for key in list_missing_keys(self.plan.entity, {*values, *codes, *self.default_keys}):
             codes[key] = FieldErrorCode.CONTACT_REQUIRED if key == "phone" else FieldErrorCode.REQUIRED
-        if codes and self.is_header_or_total(row):
+        if codes and build_text_key(next(filter(None, row.cells))) in TOTAL_LABELS:
             raise SkippedRowError(RowReason.NOT_A_RECORD)
         if codes:
             raise RowError(RowOutcome.REFUSED, [RowProblem(field=key, code=code) for key, code in codes.items()])

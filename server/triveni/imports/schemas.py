@@ -5,7 +5,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from triveni.core.channels import Channel
 from triveni.core.errors import ErrorCode
@@ -60,6 +60,8 @@ class SheetChoice(Schema):
 class ImportOptions(Schema):
     """An option with the name of a field is its default, for a missing column or a blank cell."""
 
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
     consent_channels: list[Channel] = Field(default_factory=list, description="Recorded on new contacts only.")
     state_code: StateCode | None = None
     agent_id: UUID | None = Field(default=None, description="Defaults to the caller.")
@@ -107,6 +109,7 @@ class ImportFieldRead(Schema):
     key: str
     kind: CellKind
     label: str | None = Field(description="Set for a custom field.")
+    choice_names: list[str]
 
 
 class ImportRowRead(Schema):
@@ -130,7 +133,6 @@ class ImportSummary(Schema):
     file_name: str
     sheet_name: str
     other_sheet_names: list[str]
-    has_workbook: bool = Field(description="Whether `/sheets` can still open the other sheets.")
     row_count: int
     created_count: int
     skipped_count: int
@@ -146,6 +148,8 @@ class ImportRead(ImportSummary):
     fields: list[ImportFieldRead]
     mapping: dict[str, int]
     options: ImportOptions
+    missing_fields: list[str] = Field(description="The required fields that have neither a column nor a default.")
+    can_open_sheets: bool
     errors: list[ImportRowRead] = Field(description="The first 50 refused rows. `/rows` lists them all.")
 
 
@@ -156,7 +160,6 @@ class PreviewRow(ImportRowRead):
 class ImportPreview(Schema):
     """The result that the first `checkedCount` rows would have."""
 
-    missing_fields: list[str]
     checked_count: int
     created_count: int
     skipped_count: int

@@ -4,9 +4,9 @@ from collections import Counter
 from uuid import UUID
 
 from triveni.companies.context import CompanyContext
-from triveni.core.bulk_copy import copy_records
+from triveni.core.bulk_copy import copy_rows
 from triveni.core.errors import ConflictError, ErrorCode, NotFoundError
-from triveni.core.records import lock_record
+from triveni.core.records import get_record, lock_record
 from triveni.core.uploads import Upload
 from triveni.imports.evaluation import RowResult, evaluate_rows
 from triveni.imports.fields import list_fields
@@ -14,7 +14,7 @@ from triveni.imports.files.sheets import SheetRow
 from triveni.imports.files.tables import read_table
 from triveni.imports.headers import suggest_mapping, suggest_options
 from triveni.imports.models import Import, ImportBatch, ImportEntity, ImportStatus, RowOutcome
-from triveni.imports.plans import build_plan, require_import_permission
+from triveni.imports.plans import apply_settings, load_plan, require_import_permission
 from triveni.imports.schemas import ImportPreview, ImportSettings, PreviewRow
 from triveni.imports.visibility import select_visible_imports
 
@@ -43,15 +43,15 @@ def create_import(
     )
     context.insert_record(record)
     batches = [
-        ImportBatch(
-            import_id=record.id,
-            company_id=record.company_id,
-            batch_index=batch_index,
-            pending_rows=table.rows[start_index : start_index + BATCH_ROW_COUNT],
-        )
+        {
+            "import_id": record.id,
+            "company_id": record.company_id,
+            "batch_index": batch_index,
+            "pending_rows": table.rows[start_index : start_index + BATCH_ROW_COUNT],
+        }
         for batch_index, start_index in enumerate(range(0, len(table.rows), BATCH_ROW_COUNT))
     ]
-    copy_records(context.session, batches)
+    copy_rows(context.session, ImportBatch, batches)
     return record
 
 
@@ -67,15 +67,22 @@ def open_other_sheet(context: CompanyContext, import_id: UUID, sheet_name: str) 
     return new_record
 
 
-def lock_preview(context: CompanyContext, import_id: UUID) -> Import:
-    record = lock_record(context, select_visible_imports(context), import_id)
+def require_preview(record: Import) -> None:
     if record.status != ImportStatus.PREVIEW:
-        raise ConflictError(ErrorCode.IMPORT_STARTED, f"Import id={import_id} has status={record.status}")
+        raise ConflictError(ErrorCode.IMPORT_STARTED, f"Import id={record.id} has status={record.status}")
+
+
+def update_import(context: CompanyContext, import_id: UUID, settings: ImportSettings) -> Import:
+    record = lock_record(context, select_visible_imports(context), import_id)
+    require_preview(record)
+    apply_settings(context, record, settings)
     return record
 
 
 def discard_import(context: CompanyContext, import_id: UUID) -> None:
-    context.session.delete(lock_preview(context, import_id))
+    record = lock_record(context, select_visible_imports(context), import_id)
+    require_preview(record)
+    context.session.delete(record)
 
 
 def build_preview_row(result: RowResult) -> PreviewRow:
@@ -89,8 +96,10 @@ def build_preview_row(result: RowResult) -> PreviewRow:
     )
 
 
-def preview_import(context: CompanyContext, import_id: UUID, settings: ImportSettings) -> ImportPreview:
-    plan = build_plan(context, lock_preview(context, import_id), settings)
+def preview_import(context: CompanyContext, import_id: UUID) -> ImportPreview:
+    record = get_record(context, select_visible_imports(context), import_id)
+    require_preview(record)
+    plan = load_plan(context, record)
     first_batch = context.session.get_one(ImportBatch, (import_id, 0))
     results, _ = evaluate_rows(context, plan, [SheetRow(*row) for row in first_batch.pending_rows or []])
     counts: Counter[RowOutcome] = Counter()
@@ -100,7 +109,6 @@ def preview_import(context: CompanyContext, import_id: UUID, settings: ImportSet
         if counts[result.outcome] <= PREVIEW_ROW_COUNT:
             rows.append(build_preview_row(result))
     return ImportPreview(
-        missing_fields=plan.list_missing_keys(),
         checked_count=len(results),
         created_count=counts[RowOutcome.CREATED],
         skipped_count=counts[RowOutcome.SKIPPED],

@@ -9,7 +9,7 @@ from sqlalchemy import Select, update
 from triveni.activity.bulk_logging import copy_logged_records
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.core.bulk_copy import copy_records
+from triveni.core.bulk_copy import copy_rows
 from triveni.insurance.commissions.earning import calculate_first_commission
 from triveni.insurance.models import Commission, Policy
 from triveni.insurance.policies import check_agent, check_terms, describe_policy, initialize_schedule
@@ -24,21 +24,23 @@ def build_policy(context: CompanyContext, payload: PolicyCreate, custom_values: 
     return policy
 
 
-def build_commission(policy: Policy, received_through: dt.date | None) -> Commission:
+def build_commission_row(
+    context: CompanyContext, policy: Policy, received_through: dt.date | None
+) -> dict[str, object]:
     """A commission that was received before Triveni posts nothing to the ledger."""
-    commission = Commission(
-        company_id=policy.company_id,
-        created_by_id=policy.created_by_id,
-        created_at=policy.created_at,
-        policy_id=policy.id,
-        agent_id=policy.agent_id,
-        date=policy.start_date,
-        premium=policy.premium,
-        amount=calculate_first_commission(policy),
-    )
+    row: dict[str, object] = {
+        "company_id": context.company.id,
+        "created_by_id": context.user_id,
+        "created_at": context.now,
+        "policy_id": policy.id,
+        "agent_id": policy.agent_id,
+        "date": policy.start_date,
+        "premium": policy.premium,
+        "amount": calculate_first_commission(policy),
+    }
     if received_through and policy.start_date <= received_through:
-        commission.received_date, commission.received_amount = policy.start_date, commission.amount
-    return commission
+        row |= {"received_date": policy.start_date, "received_amount": row["amount"]}
+    return row
 
 
 def insert_policies(context: CompanyContext, policies: Sequence[Policy], settled_up_to: dt.date | None) -> None:
@@ -48,7 +50,9 @@ def insert_policies(context: CompanyContext, policies: Sequence[Policy], settled
         check_agent(context, agent_id)
     received_through = settled_up_to if context.has_permission(Permission.COMMISSION_MANAGE) else None
     copy_logged_records(context, policies, describe_policy)
-    copy_records(context.session, [build_commission(policy, received_through) for policy in policies])
+    copy_rows(
+        context.session, Commission, [build_commission_row(context, policy, received_through) for policy in policies]
+    )
 
 
 def resume_reminders(context: CompanyContext, policies: Select[Policy]) -> None:

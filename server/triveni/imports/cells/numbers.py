@@ -1,6 +1,7 @@
 """Amounts, percentages, phone numbers and identifiers as they are written in Indian spreadsheets."""
 
 import re
+import unicodedata
 from decimal import Decimal
 
 from triveni.core.addresses import normalize_phone
@@ -23,6 +24,8 @@ MONEY_PATTERN = re.compile(
 )
 # Accounting programs write a credit balance as `5,000.00 Cr`, which does not mean crores.
 CREDIT_BALANCE_PATTERN = re.compile(r"(?:(?<![.\d])\d{2}[\d.]*|\.\d0) ?cr\b", re.IGNORECASE)
+# European settings write 125000 as `125.000`, and 12.50 as `12,50`.
+EUROPEAN_NUMBER_PATTERN = re.compile(r"[1-9]\d{0,2}(?:\.\d{3})+|[\d. ]+,\d{1,2}")
 MIN_PHONE_DIGIT_COUNT = 10
 
 
@@ -48,9 +51,11 @@ def parse_number(text: str, error_code: RowReason | FieldErrorCode = RowReason.N
 def parse_money(text: str) -> Decimal:
     """The result of a formula is rounded to the paisa."""
     check_digits_intact(text)
-    match = MONEY_PATTERN.fullmatch(text.lower())
+    match = MONEY_PATTERN.fullmatch(unicodedata.normalize("NFKC", text).lower())
     if match is None or CREDIT_BALANCE_PATTERN.search(text):
         raise CellError(FieldErrorCode.AMOUNT_INVALID)
+    if EUROPEAN_NUMBER_PATTERN.fullmatch(match["number"]) and not match["unit"]:
+        raise CellError(RowReason.AMOUNT_AMBIGUOUS)
     # Excel's accounting format writes zero as `₹ -`.
     number = parse_number(match["number"].replace("-", "0"), FieldErrorCode.AMOUNT_INVALID)
     amount = number * MULTIPLIERS.get(match["unit"], 1)

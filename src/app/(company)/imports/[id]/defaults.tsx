@@ -1,0 +1,1 @@
+export { DefaultsScreen as default } from '@/features/imports/review/defaults-screen';

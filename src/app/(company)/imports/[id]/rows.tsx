@@ -1,0 +1,1 @@
+export { RowListScreen as default } from '@/features/imports/result/row-list-screen';
