@@ -1,10 +1,10 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { read, utils } from 'xlsx';
 import { ImportEntity } from '@/api/generated';
 import { buildSampleSheet } from '@/features/imports/sample-sheets';
 import { buildWorkbookFile } from '@/lib/spreadsheet';
 import { createCompany, type ApiUser } from '../support/api-user';
-import { expectOnServer, expectText, fillFields, launchApp, pressControl } from '../support/app-driver';
+import { expectOnServer, expectText, launchApp, pressControl } from '../support/app-driver';
 import { createLocalFile } from '../support/fake-files';
 import { POLICY_SHEET, uploadSheet } from '../support/imports';
 
@@ -25,7 +25,8 @@ test('a policy sheet is mapped, completed, imported with consent, and its remind
   await pressControl('Broker · Left out');
   await pressControl('Agent', 'radio');
   await pressControl('Continue');
-  await fillFields({ 'Commission %': '15' });
+  // The commission input is found by its value, because the closing sheet has an option with the same label.
+  fireEvent.changeText(await screen.findByDisplayValue('0'), '15');
   await pressControl('See the preview');
   await expectText('₹12,050', '2 rows need fixing');
   await pressControl('Start the import');

@@ -31,7 +31,7 @@ def build_file_error(code: FieldErrorCode, message: str) -> InvalidInputError:
 
 
 def clean_cell(text: str) -> str:
-    text = " ".join(INVISIBLE_PATTERN.sub("", text).split())
+    text = " ".join((text if text.isprintable() else INVISIBLE_PATTERN.sub("", text)).split())
     if match := TEXT_GUARD_PATTERN.fullmatch(text):
         return match[1] or match[2] or ""
     return text
