@@ -6,7 +6,6 @@ import { queryClient } from '@/api/query-client';
 import { Button } from '@/ui/button';
 import { HeaderAmount, HeaderFigures } from '@/ui/header/header-parts';
 import { IconTile } from '@/ui/icon';
-import { Card } from '@/ui/layout';
 import { ListCard } from '@/ui/list-row';
 import { goBack } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
