@@ -27,6 +27,7 @@ from triveni.expenses.router import router as expenses_router
 from triveni.exports.router import router as exports_router
 from triveni.gateways.protocols import Gateways
 from triveni.home_layout.router import router as home_layout_router
+from triveni.imports.router import router as imports_router
 from triveni.insurance.router import router as insurance_router
 from triveni.lead_capture.router import router as lead_capture_router
 from triveni.leads.router import router as leads_router
@@ -64,6 +65,7 @@ ROUTERS = [
     customers_router,
     dashboard_router,
     expenses_router,
+    imports_router,
     insurance_router,
     lead_capture_router,
     leads_router,

@@ -14,6 +14,7 @@ from triveni.campaigns import jobs as campaigns_jobs
 from triveni.core.settings import Settings
 from triveni.exports import jobs as exports_jobs
 from triveni.gateways.protocols import Gateways
+from triveni.imports import jobs as imports_jobs
 from triveni.insurance import jobs as insurance_jobs
 from triveni.lead_capture import jobs as lead_capture_jobs
 from triveni.ledger import jobs as ledger_jobs
@@ -43,6 +44,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     **auth_jobs.JOB_HANDLERS,
     **automations_jobs.JOB_HANDLERS,
     **campaigns_jobs.JOB_HANDLERS,
+    **imports_jobs.JOB_HANDLERS,
     **lead_capture_jobs.JOB_HANDLERS,
     **messaging_jobs.JOB_HANDLERS,
     **notifications_jobs.JOB_HANDLERS,
@@ -54,6 +56,8 @@ JOB_HANDLERS: dict[str, JobHandler] = {
 
 SCHEDULED_JOBS = {
     "create_nightly_backup": ScheduledJob(backups_jobs.create_nightly_backup, dt.timedelta(minutes=15)),
+    "fail_stalled_imports": ScheduledJob(imports_jobs.fail_stalled_imports, dt.timedelta(minutes=5)),
+    "purge_import_files": ScheduledJob(imports_jobs.purge_import_files, dt.timedelta(hours=1)),
     "merge_daily_totals": ScheduledJob(ledger_jobs.merge_daily_totals, dt.timedelta(minutes=5)),
     "process_policies": ScheduledJob(insurance_jobs.process_policies, dt.timedelta(minutes=5)),
     "send_birthday_wishes": ScheduledJob(insurance_jobs.send_birthday_wishes, dt.timedelta(minutes=5)),

@@ -8,6 +8,7 @@ from dev.demo.campaigns import load_campaigns
 from dev.demo.custom_reports import load_custom_reports
 from dev.demo.customers import load_customers
 from dev.demo.expenses import load_expenses
+from dev.demo.imports import load_imports
 from dev.demo.insurance import load_insurance
 from dev.demo.lead_sources import load_lead_sources
 from dev.demo.leads import load_leads
@@ -39,6 +40,7 @@ LOADERS = [
     load_tasks,
     load_tickets,
     load_custom_reports,
+    load_imports,
     load_trash,
     load_campaigns,
     # Last, so that the rules do not fire for the records above.

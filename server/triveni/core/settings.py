@@ -46,6 +46,7 @@ class Settings(BaseSettings):
     otp_limit_per_identifier: str = "5/hour"
     invitation_limit_per_user: str = "50/day"
     test_message_limit_per_user: str = "20/hour"
+    import_limit_per_user: str = "60/hour"
     ocr_limit_per_user: str = "300/hour"
     export_limit_per_user: str = "30/hour"
     full_export_limit_per_company: str = "3/day"

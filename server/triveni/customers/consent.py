@@ -19,6 +19,7 @@ class ConsentState(StrEnum):
 
 class ConsentSource(StrEnum):
     FORM = auto()
+    IMPORT = auto()
     INBOUND_MESSAGE = auto()
 
 

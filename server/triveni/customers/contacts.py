@@ -16,7 +16,12 @@ def check_reachable(contact: Contact) -> None:
         raise InvalidInputError({"phone": FieldErrorCode.CONTACT_REQUIRED}, "phone or email is required")
 
 
-def initialize_contact(context: CompanyContext, contact: Contact, payload: ContactFields) -> None:
+def initialize_contact(
+    context: CompanyContext,
+    contact: Contact,
+    payload: ContactFields,
+    consent_source: ConsentSource = ConsentSource.FORM,
+) -> None:
     """A new record's consent does not end a STOP: whoever enters or imports it cannot know that there was one."""
     contact.phone = payload.phone
     contact.email = payload.email
@@ -25,7 +30,7 @@ def initialize_contact(context: CompanyContext, contact: Contact, payload: Conta
     contact.consents = {}
     check_reachable(contact)
     for channel in payload.consent_channels:
-        grant_consent(context, contact, channel, ConsentSource.FORM)
+        grant_consent(context, contact, channel, consent_source)
 
 
 def update_consent(context: CompanyContext, contact: Contact, channels: list[Channel]) -> dict[str, Change]:

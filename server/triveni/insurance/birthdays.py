@@ -22,7 +22,7 @@ from triveni.messaging.templates import get_built_in_template
 from triveni.messaging.unsubscribing import match_unsubscribed
 
 
-def select_ungreeted_customer_ids(context: CompanyContext) -> Select[UUID]:
+def select_ungreeted_customer_ids(context: CompanyContext, *, paused: bool = False) -> Select[UUID]:
     """Select the reachable customers whose birthday is today and who have had no wish this year."""
     today = context.today
     wishes = select(BirthdayWish.year).where(BirthdayWish.customer_id == Customer.id, BirthdayWish.year == today.year)
@@ -34,6 +34,7 @@ def select_ungreeted_customer_ids(context: CompanyContext) -> Select[UUID]:
             extract("day", Customer.dob).in_(list_greeted_days(today)),
             or_(*map(match_consent, list_connected_channels(context))),
             ~match_unsubscribed(Customer),
+            Customer.wishes_paused == paused,
             ~wishes.exists(),
         )
     )

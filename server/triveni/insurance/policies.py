@@ -86,14 +86,18 @@ def mark_renewed(context: CompanyContext, old_policy: Policy, start_date: dt.dat
     log_activity(context, Action.RENEWED, describe_policy(old_policy))
 
 
+def initialize_schedule(policy: Policy, today: dt.date) -> None:
+    policy.status = calculate_status(policy.end_date, today)
+    policy.premiums_paid_through = policy.premiums_paid_through or today - dt.timedelta(days=1)
+    policy.next_premium_date = find_next_premium_date(iterate_due_dates(policy), policy.premiums_paid_through)
+
+
 def insert_policy(context: CompanyContext, policy: Policy) -> None:
     check_terms(policy)
     retain_customer(context, policy.customer_id)
     if policy.renewed_from_id:
         mark_renewed(context, lock_policy(context, policy.renewed_from_id), policy.start_date)
-    policy.status = calculate_status(policy.end_date, context.today)
-    policy.premiums_paid_through = policy.premiums_paid_through or context.today - dt.timedelta(days=1)
-    policy.next_premium_date = find_next_premium_date(iterate_due_dates(policy), policy.premiums_paid_through)
+    initialize_schedule(policy, context.today)
     context.insert_record(policy)
     add_first_commission(context, policy)
     log_activity(context, Action.CREATED, describe_policy(policy))

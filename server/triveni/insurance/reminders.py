@@ -51,7 +51,9 @@ def get_due_date(policy: Policy, kind: ReminderKind) -> dt.date:
     return due_date
 
 
-def select_unreminded_policies(context: CompanyContext, kind: ReminderKind, channel: ReminderChannel) -> Select[Policy]:
+def select_unreminded_policies(
+    context: CompanyContext, kind: ReminderKind, channel: ReminderChannel, *, paused: bool = False
+) -> Select[Policy]:
     """Select the policies whose current stage is unsent on `channel` and, for a customer's channel, has consent."""
     due_date = DUE_DATE_COLUMNS[kind]
     last_dates = {stage: context.today + dt.timedelta(days=stage) for stage in REMINDER_STAGES}
@@ -64,7 +66,7 @@ def select_unreminded_policies(context: CompanyContext, kind: ReminderKind, chan
     )
     policies = select_visible_policies(context).where(
         match_remindable(kind),
-        ~Policy.reminders_paused,
+        Policy.reminders_paused == paused,
         due_date.between(context.today, max(last_dates.values())),
         ~reminders.exists(),
     )

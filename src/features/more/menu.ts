@@ -74,6 +74,7 @@ const MENU_SECTIONS: MenuSection[] = [
       { labelKey: 'tickets.title', icon: 'help-buoy', path: '/tickets' },
       { labelKey: 'campaigns.title', icon: 'megaphone', path: '/campaigns', permission: 'campaign_access' },
       { labelKey: 'automations.title', icon: 'flash', path: '/automations', permission: 'company_manage' },
+      { labelKey: 'imports.title', icon: 'cloud-upload', path: '/imports' },
       { labelKey: 'sync.title', icon: 'cloud-done', path: '/sync' },
     ],
   },

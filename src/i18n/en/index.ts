@@ -23,6 +23,7 @@ export { default as fieldErrors } from './field-errors.json';
 export { default as fields } from './fields.json';
 export { default as help } from './help.json';
 export { default as home } from './home.json';
+export { default as imports } from './imports.json';
 export { default as insurance } from './insurance.json';
 export { default as leadSources } from './lead-sources.json';
 export { default as leads } from './leads.json';
