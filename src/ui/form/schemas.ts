@@ -7,7 +7,7 @@ import { normalizePhone } from '@/lib/phone';
 type TextSchema<Output> = z.ZodType<Output, string>;
 
 /** `parseText` returns the request value, or null if the text is not valid. */
-function createTextSchema(parseText: (text: string) => string | null, errorCode: string): TextSchema<string> {
+export function createTextSchema(parseText: (text: string) => string | null, errorCode: string): TextSchema<string> {
   return z
     .string()
     .trim()
