@@ -30,21 +30,22 @@ async function waitUntilLoaded({ page }: AppPage) {
 
 const COMPANY_ROUTES = '**/companies/*/**';
 
-const VARIANTS: Record<string, (app: AppPage, scene: Scene) => Promise<void>> = {
-  light: openScene,
-  async dark(app, scene) {
-    await app.page.emulateMedia({ colorScheme: 'dark' });
-    await openScene(app, scene);
-  },
-  async 'hindi-360x640'(app, scene) {
-    await app.page.setViewportSize({ width: 360, height: 640 });
-    await openScene(app, scene);
-    await waitUntilLoaded(app);
-    await app.page.evaluate("setPreferences({ language: 'hi' })");
-  },
-};
+const PHONE = { colorScheme: 'light', language: 'en', viewport: { width: 390, height: 844 } } as const;
+const APPEARANCES = {
+  light: PHONE,
+  dark: { ...PHONE, colorScheme: 'dark' },
+  'hindi-360x640': { ...PHONE, language: 'hi', viewport: { width: 360, height: 640 } },
+} as const;
 
-const DATA_STATE_VARIANTS: typeof VARIANTS = {
+type Appearance = (typeof APPEARANCES)[keyof typeof APPEARANCES];
+
+async function setAppearance({ page }: AppPage, { colorScheme, language, viewport }: Appearance) {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await page.evaluate(`setPreferences({ language: '${language}' })`);
+}
+
+const DATA_STATES: Record<string, (app: AppPage, scene: Scene) => Promise<void>> = {
   empty: (app, scene) =>
     openScene(app, { ...scene, getUser: () => createCompany({ modes: ['sales', 'insurance', 'rental'] }) }),
   async loading(app, scene) {
@@ -57,30 +58,48 @@ const DATA_STATE_VARIANTS: typeof VARIANTS = {
     );
     await openScene(app, scene);
   },
-  async offline(app, scene) {
-    await openScene(app, scene);
-    await waitUntilLoaded(app);
-    await app.page.context().setOffline(true);
-  },
 };
 
+function recordConsoleProblems({ page }: AppPage): string[] {
+  const problems: string[] = [];
+  page.on('console', (message) => {
+    // Chromium itself logs each request that a scene makes fail on purpose.
+    const isNetworkReport = /^(Failed to load resource|WebSocket connection)/.test(message.text());
+    if (['error', 'warning'].includes(message.type()) && !isNetworkReport) problems.push(message.text());
+  });
+  return problems;
+}
+
+async function captureAndAudit(app: AppPage, scene: Scene, variant: string) {
+  if (variant !== 'loading') await waitUntilLoaded(app);
+  await app.page.waitForTimeout(ANIMATION_DURATION_MS);
+  await app.page.screenshot({ path: `screenshots/${variant}/${scene.name}.png` });
+  expect.soft(await auditPage(app.page), variant).toEqual([]);
+}
+
 for (const scene of scenes) {
-  for (const [variant, openVariant] of Object.entries({
-    ...VARIANTS,
-    ...(scene.hasDataStates && DATA_STATE_VARIANTS),
-  })) {
-    test(`${variant}/${scene.name}`, async ({ app, page }) => {
-      const consoleProblems: string[] = [];
-      page.on('console', (message) => {
-        // Chromium itself logs each request that a scene makes fail on purpose.
-        const isNetworkReport = /^(Failed to load resource|WebSocket connection)/.test(message.text());
-        if (['error', 'warning'].includes(message.type()) && !isNetworkReport) consoleProblems.push(message.text());
-      });
-      await openVariant(app, scene);
-      if (variant !== 'loading') await waitUntilLoaded(app);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: `screenshots/${variant}/${scene.name}.png` });
-      expect([...(await auditPage(page)), ...consoleProblems]).toEqual([]);
+  test(`scene/${scene.name}`, async ({ app }) => {
+    const consoleProblems = recordConsoleProblems(app);
+    await openScene(app, scene);
+    for (const [variant, appearance] of Object.entries(APPEARANCES)) {
+      await waitUntilLoaded(app);
+      await setAppearance(app, appearance);
+      await captureAndAudit(app, scene, variant);
+    }
+    if (scene.hasDataStates) {
+      await setAppearance(app, PHONE);
+      await app.page.context().setOffline(true);
+      await captureAndAudit(app, scene, 'offline');
+    }
+    expect(consoleProblems).toEqual([]);
+  });
+
+  for (const [variant, openState] of scene.hasDataStates ? Object.entries(DATA_STATES) : []) {
+    test(`${variant}/${scene.name}`, async ({ app }) => {
+      const consoleProblems = recordConsoleProblems(app);
+      await openState(app, scene);
+      await captureAndAudit(app, scene, variant);
+      expect(consoleProblems).toEqual([]);
     });
   }
 }
