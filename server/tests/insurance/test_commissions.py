@@ -46,6 +46,48 @@ def test_bulk_receipt_shares_the_shortfall(admin):
     assert sorted(admin.list_values("commissions", "shortfall")) == ["100.00", "200.00"]
 
 
+def test_later_receipt_clears_the_shortfall(admin):
+    create_policy(admin)
+    post_receipt(admin, amount="980", tdsAmount="20")
+
+    post_receipt(admin, previouslyReceived="1000")
+
+    assert admin.list_values("commissions", "shortfall") == ["0.00"]
+
+
+def test_later_receipt_is_posted_on_its_own_date(admin):
+    create_policy(admin)
+    post_receipt(admin, amount="1000", date="2026-05-10")
+
+    post_receipt(admin, previouslyReceived="1000", date="2026-06-15")
+
+    rows = admin.get_json("report-tables/ledger", account="bank")["items"]
+    assert [(row["cells"][0], row["cells"][3]) for row in rows] == [("2026-05-10", "1000.00"), ("2026-06-15", "500.00")]
+
+
+def test_repeated_part_payment_is_refused(admin):
+    create_policy(admin)
+    post_receipt(admin, amount="500")
+
+    assert read_error(post_receipt(admin, amount="500")) == (409, "commission_received")
+
+
+def test_fully_received_commission_takes_no_further_receipt(admin):
+    create_policy(admin)
+    post_receipt(admin)
+
+    assert read_error(post_receipt(admin, amount="1", previouslyReceived="1500")) == (409, "commission_received")
+
+
+def test_ledger_entry_of_a_receipt_links_to_the_policy(admin):
+    policy = create_policy(admin)
+    post_receipt(admin)
+
+    [row] = admin.get_json("report-tables/ledger", account="bank")["items"]
+
+    assert pick_fields(row, "recordType", "recordId") == ("policy", policy["id"])
+
+
 def test_concurrent_receipts_post_once(admin):
     create_policy(admin)
 

@@ -26,6 +26,18 @@ def test_billed_challan_cannot_be_cancelled(admin, challan):
     assert read_error(admin.post(f"challans/{challan['id']}/cancel")) == (409, "rental_billed")
 
 
+def test_billed_challan_is_reported_as_invoiced(admin, challan):
+    generate_invoice(admin, challan)
+
+    assert admin.list_values("challans", "isInvoiced") == [True]
+
+
+def test_challan_of_a_cancelled_invoice_is_not_reported_as_invoiced(admin, challan):
+    read_json(admin.post(f"invoices/{generate_invoice(admin, challan)['id']}/cancel"))
+
+    assert admin.list_values("challans", "isInvoiced") == [False]
+
+
 def test_challan_can_be_cancelled_after_its_invoice(admin, challan):
     admin.post(f"invoices/{generate_invoice(admin, challan)['id']}/cancel")
 

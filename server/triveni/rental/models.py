@@ -186,6 +186,15 @@ class ChallanLine(Base):
             .scalar_subquery(),
         )
     )
+    # Credited days count too, because their invoice still names the line.
+    is_invoiced: Mapped[bool] = column_property(
+        select(RentalCharge.id)
+        .where(RentalCharge.line_id == id, ~IS_INVOICE_CANCELLED)
+        .limit(1)
+        .correlate_except(RentalCharge)
+        .scalar_subquery()
+        .is_not(None)
+    )
 
     def reopen_billing(self, date: dt.date) -> None:
         """Make pending billing check the days from `date` again."""
@@ -256,6 +265,10 @@ class Challan(CompanyRecord):
         """The lines that went out with the challan itself, and not with a later swap."""
         swapped_in_ids = {line.replaced_by_id for line in self.lines}
         return [line for line in self.lines if line.id not in swapped_in_ids]
+
+    @property
+    def is_invoiced(self) -> bool:
+        return any(line.is_invoiced for line in self.lines)
 
     @property
     def declared_value(self) -> Decimal:

@@ -61,6 +61,13 @@ def load_particulars(context: CompanyContext, entries: Sequence[LedgerEntry], in
     return particulars
 
 
+def load_policy_ids(context: CompanyContext, entries: Sequence[LedgerEntry]) -> dict[UUID, UUID]:
+    """Map commission ids to policy ids. A commission has no screen, so its entries link to its policy."""
+    commission_ids = {entry.source_id for entry in entries if entry.source_type == RecordType.COMMISSION}
+    commissions = select(Commission.id, Commission.policy_id).where(Commission.id.in_(commission_ids))
+    return {row.id: row.policy_id for row in context.session.execute(commissions)}
+
+
 def sum_entries(context: CompanyContext, entries: Select[LedgerEntry], account: str) -> Decimal:
     net_debit = func.sum(LedgerEntry.debit) - func.sum(LedgerEntry.credit)
     return convert_to_balance(account, context.session.scalar(entries.with_only_columns(net_debit)) or ZERO)
@@ -91,6 +98,7 @@ def build_entry_table(
         same_day_entries = entries.where(LedgerEntry.date == last_date, LedgerEntry.id <= last_id)
         balance = sum_before(last_date) + sum_entries(context, same_day_entries, account)
     particulars = load_particulars(context, page.items, includes_party=party is None)
+    policy_ids = load_policy_ids(context, page.items)
     rows = []
     for entry in page.items:
         balance += convert_to_balance(account, entry.debit - entry.credit)
@@ -102,7 +110,10 @@ def build_entry_table(
             entry.credit or None,
             balance,
         )
-        rows.append(ReportRow(cells=cells, record_type=entry.source_type, record_id=entry.source_id))
+        if policy_id := policy_ids.get(entry.source_id):
+            rows.append(ReportRow(cells=cells, record_type=RecordType.POLICY, record_id=policy_id))
+        else:
+            rows.append(ReportRow(cells=cells, record_type=entry.source_type, record_id=entry.source_id))
     figures = build_figures({"opening_balance": opening_balance, "closing_balance": closing_balance})
     return ReportTable(party=party, figures=figures, columns=LEDGER_COLUMNS, items=rows, next_cursor=page.next_cursor)
 

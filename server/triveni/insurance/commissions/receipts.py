@@ -1,14 +1,14 @@
 """Records what insurers pay, and posts it to the ledger."""
 
-import datetime as dt
 from collections.abc import Sequence
+from decimal import Decimal
 from uuid import UUID
 
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
+from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError, NotFoundError
 from triveni.core.money import ZERO
 from triveni.core.records import apply_changes
 from triveni.insurance.commissions.earning import require_not_received
@@ -21,8 +21,8 @@ from triveni.ledger.service import Posting, post_transaction, reverse_postings
 from triveni.records.models import RecordType
 
 
-def describe_commission(commission: Commission) -> Subject:
-    return Subject(RecordType.COMMISSION, commission.id, commission.policy_no, commission.received_amount)
+def describe_receipt(commission: Commission, amount: Decimal) -> Subject:
+    return Subject(RecordType.COMMISSION, commission.id, commission.policy_no, amount)
 
 
 def lock_commissions(context: CompanyContext, commission_ids: Sequence[UUID]) -> Sequence[Commission]:
@@ -36,44 +36,58 @@ def lock_commissions(context: CompanyContext, commission_ids: Sequence[UUID]) ->
     return commissions
 
 
-def post_receipt(context: CompanyContext, commission: Commission, date: dt.date) -> None:
-    postings = [
-        Posting(Account.BANK, debit=commission.received_amount),
-        Posting(Account.TDS_RECEIVABLE, debit=commission.tds_amount),
-        Posting(Account.COMMISSION_INCOME, credit=commission.received_amount + commission.tds_amount),
-    ]
-    post_transaction(context, RecordType.COMMISSION, commission.id, date, postings)
+def require_receivable(commissions: Sequence[Commission], previously_received: Decimal) -> None:
+    for commission in commissions:
+        if not commission.shortfall:
+            require_not_received(commission)
+    received_total = sum((commission.received_amount + commission.tds_amount for commission in commissions), ZERO)
+    if received_total != previously_received:
+        raise ConflictError(
+            ErrorCode.COMMISSION_RECEIVED,
+            f"previouslyReceived={previously_received} differs from the recorded total={received_total}",
+        )
+
+
+def add_receipt_share(
+    context: CompanyContext, commission: Commission, receipt: CommissionReceipt, amount: Decimal, tds_amount: Decimal
+) -> None:
+    commission.received_date = max(commission.received_date or receipt.date, receipt.date)
+    commission.received_amount += amount
+    commission.tds_amount += tds_amount
+    commission.is_invoiced = commission.is_invoiced or receipt.is_invoiced
+    log_activity(context, Action.RECEIVED, describe_receipt(commission, amount))
+    if not receipt.is_invoiced:
+        postings = [
+            Posting(Account.BANK, debit=amount),
+            Posting(Account.TDS_RECEIVABLE, debit=tds_amount),
+            Posting(Account.COMMISSION_INCOME, credit=amount + tds_amount),
+        ]
+        post_transaction(context, RecordType.COMMISSION, commission.id, receipt.date, postings)
 
 
 def record_receipt(context: CompanyContext, payload: CommissionReceipt) -> None:
-    """Share the payment and its TDS among the commissions in proportion to their amounts."""
+    """Share the payment and its TDS among the commissions in proportion to their balances."""
     commissions = lock_commissions(context, payload.commission_ids)
-    earned_amounts = [commission.amount for commission in commissions]
-    gross_total = sum(earned_amounts, ZERO) if payload.amount is None else payload.amount + payload.tds_amount
+    require_receivable(commissions, payload.previously_received)
+    balances = [commission.shortfall if commission.received else commission.amount for commission in commissions]
+    gross_total = sum(balances, ZERO) if payload.amount is None else payload.amount + payload.tds_amount
     if payload.tds_amount > gross_total:
         raise InvalidInputError(
             {"tdsAmount": FieldErrorCode.AMOUNT_INVALID},
             f"tdsAmount={payload.tds_amount} exceeds the commissions' total={gross_total}",
         )
     # Sharing the gross amount first leaves no paisa of shortfall on a commission that was paid in full.
-    gross_amounts = allocate_amount(gross_total, earned_amounts)
+    gross_amounts = allocate_amount(gross_total, balances)
     tds_amounts = allocate_amount(payload.tds_amount, gross_amounts)
     for commission, gross_amount, tds_amount in zip(commissions, gross_amounts, tds_amounts, strict=True):
-        require_not_received(commission)
-        commission.received_date = payload.date
-        commission.received_amount = gross_amount - tds_amount
-        commission.tds_amount = tds_amount
-        commission.is_invoiced = payload.is_invoiced
-        log_activity(context, Action.RECEIVED, describe_commission(commission))
-        if not payload.is_invoiced:
-            post_receipt(context, commission, payload.date)
+        add_receipt_share(context, commission, payload, gross_amount - tds_amount, tds_amount)
 
 
 def reverse_receipt(context: CompanyContext, commission_id: UUID) -> None:
-    """Make the commission outstanding again. One that is already outstanding is left as it is."""
+    """Reverse every receipt of the commission. One that is already outstanding is left as it is."""
     [commission] = lock_commissions(context, [commission_id])
     if commission.received:
-        log_activity(context, Action.REVERSED, describe_commission(commission))
+        log_activity(context, Action.REVERSED, describe_receipt(commission, commission.received_amount))
         reverse_postings(context, RecordType.COMMISSION, commission.id)
         apply_changes(
             commission, {"received_date": None, "received_amount": ZERO, "tds_amount": ZERO, "is_invoiced": False}

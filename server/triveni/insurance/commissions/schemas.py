@@ -41,13 +41,17 @@ class CommissionQuery(SearchQuery):
 
 
 class CommissionReceipt(Schema):
-    """One payment from an insurer. `amount` is what reached the bank, by default the commissions less `tdsAmount`."""
+    """One payment from an insurer. `amount` is what reached the bank, by default the balance less `tdsAmount`."""
 
     commission_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_BULK_COUNT)]
     date: Date
     amount: Money | None = None
     tds_amount: Money = ZERO
     is_invoiced: bool = False
+    previously_received: Money = Field(
+        default=ZERO,
+        description="The sum of these commissions' earlier receipts, with TDS. It makes a repeated request fail.",
+    )
 
 
 class ShareUpdate(Schema):

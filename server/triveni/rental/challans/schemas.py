@@ -156,6 +156,7 @@ class ChallanRead(Schema):
     eway_bill_no: str | None
     terms: str | None
     declared_value: Decimal
+    is_invoiced: bool = Field(description="An invoiced challan cannot be cancelled.")
     deposit: DepositRead | None
     lines: list[ChallanLineRead]
     actions: list[ChallanActionRead]
