@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { createCompany } from '../support/api-user';
-import { expectOnServer, expectText, fillFields, launchApp, pressControl } from '../support/app-driver';
+import { expectNoText, expectOnServer, expectText, fillFields, launchApp, pressControl } from '../support/app-driver';
 
 test("a lead's quotation is issued and converted to an invoice", async () => {
   const user = await createCompany();
@@ -39,6 +39,48 @@ test('a duplicate is saved as a new draft', async () => {
 
   await expectText('Draft invoice');
   await expectOnServer(() => user.listItems('invoices'), [{ status: 'draft', total: '1180.00' }, { status: 'issued' }]);
+});
+
+test('the preview shows the unsaved form as a document', async () => {
+  const user = await createCompany();
+  await launchApp({ user, path: `/invoices/${(await user.issueInvoice()).id}/duplicate` });
+
+  await pressControl('Preview');
+
+  await expectText('Draft invoice', 'Kulkarni Associates', 'GSTIN 27AAKFK4821M1ZY');
+});
+
+test('TDS is deducted from the suggested payment', async () => {
+  const user = await createCompany();
+  await launchApp({ user, path: `/payments/new?invoiceId=${(await user.issueInvoice()).id}` });
+
+  await pressControl('Did the customer deduct TDS?');
+  await fillFields({ 'TDS deducted': '100' });
+  await pressControl('Save payment');
+
+  await expectOnServer(() => user.listItems('payments'), [{ amount: '1080.00', tdsAmount: '100.00' }]);
+});
+
+test('a listed payment states its TDS', async () => {
+  const user = await createCompany();
+  const { id, date } = await user.issueInvoice();
+  await user.post('payments', { invoiceId: id, amount: '1080', tdsAmount: '100', date, mode: 'upi' });
+
+  await launchApp({ user, path: '/payments' });
+
+  await expectText(/\+ ₹100 TDS/);
+});
+
+test('an invoice with a payment offers no cancellation', async () => {
+  const user = await createCompany();
+  const { id, date } = await user.issueInvoice();
+  await user.post('payments', { invoiceId: id, amount: '500', date, mode: 'upi' });
+  await launchApp({ user, path: `/invoices/${id}` });
+
+  await pressControl('More actions');
+
+  await expectText('Credit note');
+  await expectNoText('Cancel invoice');
 });
 
 test("PDF prints the server's document", async () => {

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { read } from 'xlsx';
+import { formatDate, getZonedDate } from '@/lib/dates';
 import { createCompany, SERVICE_LINE } from '../support/api-user';
 import { expectText, fillFields, launchApp, pickDate, pressControl } from '../support/app-driver';
 
@@ -64,4 +65,10 @@ test('the lock date is set from the Books screen', async () => {
   await pressControl('Save');
 
   await expectText('Locked through 31 Mar 2025');
+});
+
+test('the balance sheet opens as of today', async () => {
+  await launchApp({ user: await createCompany(), path: '/books/balance-sheet' });
+
+  await expectText(`As of ${formatDate(getZonedDate(new Date(), 'Asia/Kolkata'))}`);
 });

@@ -1,11 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { read, utils } from 'xlsx';
+import { client } from '@/api/generated/client.gen';
 import { createCompany, requestJson, type ApiUser } from '../support/api-user';
 import {
   expectOnServer,
   expectText,
   fillFields,
   launchApp,
+  openPath,
   pickDate,
   pressControl,
   runBesideApp,
@@ -89,6 +92,24 @@ test('a bulk reminder says how many customers need a call instead', async () => 
   await expectText('1 sent. 1 could not be messaged, so please call.', 'Has not agreed to messages. Please call.');
 });
 
+test("without a gateway, Send next opens the phone's messenger and records the reminder", async () => {
+  const { id: policyId, customerName } = await addPolicy(user);
+  const nextReminder = { policyId, customerName, kind: 'expiry', phone: '+919000000005', body: 'Renew now' };
+  await launchApp({ user });
+  // The dev server always has a gateway, so its phone queue is empty.
+  client.getConfig().axios!.interceptors.response.use((response) => {
+    if (response.config.url?.includes('/phone-reminders')) response.data = { count: 1, nextReminder };
+    return response;
+  });
+  openPath('/renewals');
+
+  await pressControl('Send 1 reminder from this phone');
+  await pressControl('Send next');
+
+  await expectText('Opened in messenger today');
+  expect(Linking.openURL).toHaveBeenCalledWith('whatsapp://send?phone=919000000005&text=Renew%20now');
+});
+
 test('Not renewing takes a policy off Renewals', async () => {
   await addPolicy(user);
   await launchApp({ user, path: '/renewals' });
@@ -139,6 +160,45 @@ test('a bulk receipt shows each commission’s shortfall', async () => {
   await pressControl('Save receipt');
 
   await expectText('₹100 short');
+});
+
+describe('a commission that was paid ₹500 short', () => {
+  beforeEach(async () => {
+    await addPolicy(user);
+    const commissionIds = [await user.findId('commissions')];
+    await user.post('commissions/receipts', {
+      commissionIds,
+      date: getRelativeDate(0),
+      amount: '980',
+      tdsAmount: '20',
+    });
+  });
+
+  test('counts in what its insurer owes', async () => {
+    await launchApp({ user, path: '/commissions' });
+
+    await expectText('All months · ₹500');
+  });
+
+  test('takes the rest in a second receipt', async () => {
+    await launchApp({ user, path: '/commissions/list' });
+
+    await pressControl(/^Sunita Deshpande/);
+    await pressControl('Record the rest');
+    await pressControl('Save receipt');
+
+    await expectOnServer(() => user.listItems('commissions'), [{ receivedAmount: '1480.00', shortfall: '0.00' }]);
+  });
+
+  test('is reversed after a confirmation', async () => {
+    await launchApp({ user, path: '/commissions/list' });
+
+    await pressControl(/^Sunita Deshpande/);
+    await pressControl('Reverse receipt');
+    await pressControl('Reverse');
+
+    await expectOnServer(() => user.listItems('commissions'), [{ received: false }]);
+  });
 });
 
 test('the export has the month’s commissions', async () => {

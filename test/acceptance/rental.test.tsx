@@ -1,6 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
+import { client } from '@/api/generated/client.gen';
 import type { ApiUser } from '../support/api-user';
 import {
+  expectNoText,
   expectOnServer,
   expectText,
   fillFields,
@@ -151,6 +153,17 @@ test('a return of many assets records the missing accessory', async () => {
   await expectText('Not returned: Bag', '0 assets');
 });
 
+test('a saved return does not request its bill preview again', async () => {
+  await openLineSheet(await createRentalCompany());
+  await expectText(/less$|^No change$/);
+  const postSpy = jest.spyOn(client, 'post').mockClear();
+
+  await pressControl('Return asset');
+
+  await expectText('0 assets');
+  expect(postSpy.mock.calls.map(([{ url }]) => url)).toEqual([expect.stringMatching(/\/return$/)]);
+});
+
 test('a mistaken return is undone from the history', async () => {
   await openLineSheet(await createRentalCompany());
   await pressControl('Return asset');
@@ -194,7 +207,7 @@ test('a selection of customers is billed as a job', async () => {
   await launchApp({ user });
   await openJuneBilling();
 
-  await pressControl('Select customers');
+  await pressControl('Select several');
   await pressControl(/^Orbit Events/, 'checkbox');
   await pressControl('Bill 1 customer');
   await pressControl('Generate invoices');
@@ -214,4 +227,39 @@ test('an early return is settled with a credit note', async () => {
   await pressControl('Issue credit note');
 
   await expectText(/CN\//);
+});
+
+test('an invoiced challan offers no cancellation', async () => {
+  const user = await createRentalCompany();
+  const { id, customerId } = await rentOut(user);
+  await user.post('pending-billing/invoices', { customerId, periodEnd: '2026-06-30' });
+  await launchApp({ user, path: `/challans/${id}` });
+
+  await pressControl('More actions');
+
+  await expectText('Edit');
+  await expectNoText('Cancel challan');
+});
+
+test('a call from a challan is logged on it', async () => {
+  const user = await createRentalCompany();
+  const { id } = await rentOut(user);
+  await launchApp({ user, path: `/challans/${id}` });
+
+  await pressControl('More actions');
+  await pressControl('Call');
+  await pressControl('Spoke', 'radio');
+  await pressControl('Save call');
+
+  await expectOnServer(() => user.listItems(`notes?recordType=challan&recordId=${id}`), [{ callOutcome: 'spoke' }]);
+});
+
+test("the equipment report goes from one customer's assets back to everyone's", async () => {
+  const user = await createRentalCompany();
+  await rentOut(user);
+  await launchApp({ user, path: `/equipment/report?customerId=${(await addCustomer(user, 'Orbit Events')).id}` });
+
+  await pressControl('Show all customers');
+
+  await expectText(/PF3K92/);
 });

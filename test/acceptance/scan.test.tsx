@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
+import { client } from '@/api/generated/client.gen';
 import type { ApiUser } from '../support/api-user';
-import { expectOnServer, expectText, launchApp, pressControl, runBesideApp } from '../support/app-driver';
+import {
+  expectNoText,
+  expectOnServer,
+  expectText,
+  fillFields,
+  launchApp,
+  pressControl,
+  runBesideApp,
+} from '../support/app-driver';
 import { createLocalFile } from '../support/fake-files';
 import { createFakeServices } from '../support/fake-services';
 import { addPredecessorOfSample, createAgency, getSamplePath } from '../support/insurance';
@@ -35,6 +44,23 @@ test('6. a policy photo fills the form with the number and dates, and is saved o
     async () => user.listItems(`attachments?recordType=policy&recordId=${await user.findId('policies?q=9765773')}`),
     [{ fileName: 'scan.jpg' }],
   );
+});
+
+test('a value read with low confidence is marked until the user edits it', async () => {
+  const scan = { policyNo: 'D1O4582231', lowConfidenceFields: ['policyNo'] };
+  const { files } = await launchApp({ user, path: '/policies/scan' });
+  files.pickFile.mockResolvedValue(createLocalFile('policy.pdf', '%PDF-1.7', 'application/pdf'));
+  client.getConfig().axios!.interceptors.request.use((config) => {
+    if (config.url?.endsWith('/ocr'))
+      config.adapter = async () => ({ config, data: scan, status: 200, statusText: 'OK', headers: {} });
+    return config;
+  });
+  await pressControl('PDF');
+  await expectText('This was hard to read. Please check it.');
+
+  await fillFields({ 'Policy number': 'D104582231' });
+
+  await expectNoText('This was hard to read. Please check it.');
 });
 
 test('an Aadhaar card fills a customer with the masked number, and its photo is deleted', async () => {

@@ -7,8 +7,7 @@ import type { Synced } from '@/offline/entity';
 import { usePermission } from '@/stores/membership';
 import { formatState } from '@/ui/form/state-field';
 import { HeaderAmount } from '@/ui/header/header-parts';
-import { Card, Divider } from '@/ui/layout';
-import { DividedList } from '@/ui/list-row';
+import { Card } from '@/ui/layout';
 import { useRouteId } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -19,13 +18,12 @@ import { Text } from '@/ui/text';
 import { ActivityTimeline } from '../activity/activity-timeline';
 import { AttachmentsCard } from '../attachments/attachments-card';
 import { useInvoiceFooter } from './invoice-actions';
+import { InvoiceAmounts } from './invoice-amounts';
 import { InvoiceMenu } from './invoice-menu';
 import { HeldAdvanceNotice, InvoiceSettlements } from './invoice-settlements';
 import { InvoiceStatusBadge, isIssued, isUnpaid, useDueStatus } from './invoice-status';
-import { LineRow } from './line-row';
 import { useInvoice } from './queries';
 import { ShareCard } from './sharing/share-card';
-import { TaxRows } from './tax-rows';
 
 function InvoiceSummary({ invoice }: { invoice: Synced<InvoiceRead> }) {
   const { t } = useTranslation();
@@ -64,14 +62,7 @@ function InvoiceDetail({ invoice }: { invoice: Synced<InvoiceRead> }) {
       {isUnpaid(invoice) && <HeldAdvanceNotice invoice={invoice} />}
       {invoice.isOpening && <Notice tone="muted" text={t('billing.opening.hint')} />}
       <Card gap={9}>
-        <DividedList>
-          {invoice.lines.map((line, index) => (
-            <LineRow key={index} line={line} />
-          ))}
-        </DividedList>
-        <Divider />
-        <TaxRows totals={invoice} placeOfSupply={invoice.placeOfSupply} />
-        <ValueRow isTotal label={t('billing.total')} value={formatExactMoney(invoice.total)} />
+        <InvoiceAmounts lines={invoice.lines} totals={invoice} placeOfSupply={invoice.placeOfSupply} />
         <ValueRow
           label={t('billing.statuses.credited')}
           value={!isZero(invoice.credited) && formatExactMoney(invoice.credited)}

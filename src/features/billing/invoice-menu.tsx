@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { getErrorBody } from '@/api/errors';
 import { cancelInvoice, type InvoiceRead } from '@/api/generated';
+import { isZero } from '@/lib/money';
 import { showToast, type ToastAction } from '@/lib/toast';
 import type { Synced } from '@/offline/entity';
 import { useCompanyPath, useMember, usePermission } from '@/stores/membership';
-import { startCall } from '../calls/start-call';
-import { useCustomer } from '../customers/queries';
+import { useConfirmation } from '@/ui/sheets/use-confirmation';
+import { useCustomerCallAction } from '../calls/use-customer-call-action';
 import { useDeleteAction } from '../trash/deletion';
 import { isIssued } from './invoice-status';
 import { DocumentMenu } from './sharing/document-menu';
 import { usePdfAction } from './sharing/pdf-action';
-import { useConfirmation } from './use-confirmation';
 
 function useCreditNoteAction(invoiceId: string): ToastAction {
   const { t } = useTranslation();
@@ -44,6 +44,8 @@ export function InvoiceMenu({ invoice }: { invoice: Synced<InvoiceRead> }) {
   const isDraft = invoice.status === 'draft';
   const title = invoice.number ?? t(`billing.kinds.${kind}.draft`);
   const canCorrect = usePermission('books_manage') && !isDraft && invoice.status !== 'cancelled';
+  const canCredit = canCorrect && kind === 'invoice' && invoice.credited !== invoice.total;
+  const canCancel = canCorrect && isZero(invoice.paid) && isZero(invoice.credited);
   const canDuplicate = usePermission('invoice_write') && !invoice.isOpening;
   const deleteAction = useDeleteAction('invoices', invoice, {
     title,
@@ -52,7 +54,7 @@ export function InvoiceMenu({ invoice }: { invoice: Synced<InvoiceRead> }) {
   const pdfAction = usePdfAction({ recordType: kind, recordId: id }, invoice.number);
   const creditNoteAction = useCreditNoteAction(id);
   const cancellation = useCancellation(invoice);
-  const phone = useCustomer(customerId ?? '').data?.phone;
+  const callAction = useCustomerCallAction(customerId ?? '', { recordType: kind, recordId: id });
 
   return (
     <>
@@ -68,22 +70,16 @@ export function InvoiceMenu({ invoice }: { invoice: Synced<InvoiceRead> }) {
             tone: 'rental',
             onPress: () => router.push(customerId ? `/customers/${customerId}` : `/leads/${leadId}`),
           },
-          kind === 'invoice' &&
-            !isDraft &&
-            phone && {
-              label: t('common.call'),
-              icon: 'call',
-              onPress: () => startCall({ recordType: 'invoice', recordId: id, name: invoice.customerName, phone }),
-            },
+          kind === 'invoice' && !isDraft && callAction,
           canDuplicate && {
             label: t('billing.duplicate'),
             icon: 'copy',
             tone: 'insurance',
             onPress: () => router.push(`/invoices/${id}/duplicate`),
           },
-          canCorrect && kind === 'invoice' && { ...creditNoteAction, icon: 'return-down-back', tone: 'warning' },
+          canCredit && { ...creditNoteAction, icon: 'return-down-back', tone: 'warning' },
           isDraft && deleteAction,
-          canCorrect && {
+          canCancel && {
             label: t(`billing.kinds.${kind}.cancel`),
             icon: 'close-circle',
             tone: 'danger',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatExactMoney } from '@/lib/money';
 import { Button } from '@/ui/button';
-import { useConfirmation } from './use-confirmation';
+import { useConfirmation } from '@/ui/sheets/use-confirmation';
 
 interface ReversalProps {
   amount: string;

@@ -10,7 +10,7 @@ import { translateTerm } from '../reports/terms';
 import { listAccountOptions } from './accounts';
 
 export function BalanceSheetScreen() {
-  return <ReportScreen name="balance_sheet" period={useReportPeriod()} />;
+  return <ReportScreen name="balance_sheet" period={useReportPeriod('thisFinancialYear', { endsToday: true })} />;
 }
 
 export function ProfitAndLossScreen() {

@@ -1,16 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportGroup, ReportResult } from '@/api/generated';
 import { joinDetails } from '@/lib/text';
-import { LinkButton } from '@/ui/button';
+import { GrowingList } from '@/ui/growing-list';
 import { Card } from '@/ui/layout';
 import { DividedList, ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { SectionLabel } from '@/ui/sections';
 import { formatGroup, formatGrouping, formatValue, getGroupField } from './formatting';
 import type { ReportSpec } from './queries';
-
-const PAGE_SIZE = 25;
 
 interface GroupTableProps {
   spec: ReportSpec;
@@ -20,7 +17,6 @@ interface GroupTableProps {
 
 export function GroupTable({ spec, result, onSelect }: GroupTableProps) {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const { aggregate } = spec.definition;
   const groupField = getGroupField(spec);
   const hasShares = aggregate !== 'average' && Number(result.value) > 0;
@@ -36,21 +32,22 @@ export function GroupTable({ spec, result, onSelect }: GroupTableProps) {
     <>
       <SectionLabel title={formatGrouping(groupField)} detail={t('customReports.tapForRecords')} />
       <Card>
-        <DividedList>
-          {result.groups.slice(0, rowCount).map((group) => (
-            <ListRow
-              key={group.key}
-              hasChevron
-              title={formatGroup(groupField, group)}
-              subtitle={describeGroup(group)}
-              amount={formatValue(spec, group.value)}
-              onPress={() => onSelect(group)}
-            />
-          ))}
-        </DividedList>
-        {result.groups.length > rowCount && (
-          <LinkButton label={t('common.showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
-        )}
+        <GrowingList items={result.groups}>
+          {(groups) => (
+            <DividedList>
+              {groups.map((group) => (
+                <ListRow
+                  key={group.key}
+                  hasChevron
+                  title={formatGroup(groupField, group)}
+                  subtitle={describeGroup(group)}
+                  amount={formatValue(spec, group.value)}
+                  onPress={() => onSelect(group)}
+                />
+              ))}
+            </DividedList>
+          )}
+        </GrowingList>
       </Card>
       {result.groupCount > result.groups.length && (
         <Notice

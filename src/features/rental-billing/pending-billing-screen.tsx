@@ -1,17 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toggleItem } from '@/lib/collections';
 import { formatDate } from '@/lib/dates';
 import { formatMoney, sumAmounts } from '@/lib/money';
-import type { Identified } from '@/offline/entity';
 import { usePermission, useToday } from '@/stores/membership';
-import { HeaderButton } from '@/ui/header/header';
 import { HeaderAmount } from '@/ui/header/header-parts';
+import { SelectionButton, useRowSelection } from '@/ui/row-selection';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
-import { BillingRunButton, PendingExportButton } from './billing-sheets';
+import { BillingRunButton } from './billing-run-button';
 import { PendingCustomerCard } from './pending-customer-card';
+import { PendingExportButton } from './pending-export-button';
 import { getMonthEnd, PeriodEndButton } from './period-end-button';
 import { usePendingBilling } from './queries';
 
@@ -20,18 +19,14 @@ export function PendingBillingScreen() {
   const today = useToday();
   const { customerId } = useLocalSearchParams<{ customerId?: string }>();
   const [periodEnd, setPeriodEnd] = useState(getMonthEnd(today));
-  // Undefined bills every customer, including those on pages that have not loaded.
-  const [selectedIds, setSelectedIds] = useState<string[]>();
   const { totals, customers } = usePendingBilling({ periodEnd, customerId });
   const customerCount = totals?.customerCount ?? 0;
   const canExport = usePermission('books_manage') && customerCount > 0;
   const canBillMany = usePermission('invoice_write') && customerCount > 1;
-  const activeIds = canBillMany ? selectedIds : undefined;
-  const selectedCustomers = activeIds && customers.data?.filter((customer) => activeIds.includes(customer.id));
-
-  function getSelection({ id }: Identified) {
-    return activeIds && { isChecked: activeIds.includes(id), onPress: () => setSelectedIds(toggleItem(activeIds, id)) };
-  }
+  const selection = useRowSelection(customers.data ?? []);
+  const isSelecting = canBillMany && selection.isActive;
+  // Undefined bills every customer, including those on pages that have not loaded.
+  const selectedCustomers = isSelecting ? selection.items : undefined;
 
   const footer = canBillMany && totals && (
     <BillingRunButton
@@ -49,14 +44,7 @@ export function PendingBillingScreen() {
       subtitle={totals && t('rentalBilling.subtitle', { count: customerCount })}
       actions={
         <>
-          {canBillMany && (
-            <HeaderButton
-              isPrimary={Boolean(activeIds)}
-              label={t(activeIds ? 'assets.clearSelection' : 'rentalBilling.select')}
-              icon="checkbox-outline"
-              onPress={() => setSelectedIds(activeIds ? undefined : [])}
-            />
-          )}
+          {canBillMany && <SelectionButton selection={selection} />}
           {canExport && <PendingExportButton periodEnd={periodEnd} customerId={customerId} />}
         </>
       }
@@ -67,7 +55,11 @@ export function PendingBillingScreen() {
       }
       list={customers}
       renderItem={(customer) => (
-        <PendingCustomerCard customer={customer} periodEnd={periodEnd} selection={getSelection(customer)} />
+        <PendingCustomerCard
+          customer={customer}
+          periodEnd={periodEnd}
+          selection={isSelecting ? selection : undefined}
+        />
       )}
       emptyState={
         <EmptyState

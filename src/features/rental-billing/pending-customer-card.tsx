@@ -5,18 +5,19 @@ import { generateRentalInvoice, type PendingCustomer } from '@/api/generated';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { showToast } from '@/lib/toast';
+import type { Identified } from '@/offline/entity';
 import { playSuccessHaptic } from '@/services/haptics';
 import { useCompanyPath, usePermission, useToday } from '@/stores/membership';
 import { Button } from '@/ui/button';
+import { GrowingList } from '@/ui/growing-list';
 import { Avatar, Icon } from '@/ui/icon';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { SelectableCard, type RowSelection } from '@/ui/row-selection';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 import { useCommand } from '@/ui/use-command';
-import { CheckRow } from '../assets/check-row';
-import { GrowingList } from '../assets/growing-list';
 import { getContractWarning } from '../challans/formatting';
 import { listChargeRows, type ChargeRow } from './charges';
 
@@ -89,10 +90,10 @@ function GenerateButton({
 }
 
 interface PendingCustomerCardProps {
-  customer: PendingCustomer;
+  customer: PendingCustomer & Identified;
   periodEnd: string;
   /** Given while the user chooses whom to bill. */
-  selection?: { isChecked: boolean; onPress: () => void };
+  selection?: RowSelection<PendingCustomer & Identified>;
 }
 
 export function PendingCustomerCard({ customer, periodEnd, selection }: PendingCustomerCardProps) {
@@ -110,12 +111,7 @@ export function PendingCustomerCard({ customer, periodEnd, selection }: PendingC
       : t('rentalBilling.challanCount', { total: challanCount }),
     amount: formatMoney(customer.amount),
   };
-  if (selection)
-    return (
-      <Card>
-        <CheckRow {...heading} {...selection} />
-      </Card>
-    );
+  if (selection) return <SelectableCard {...heading} selection={selection} item={customer} />;
   return (
     <Card>
       <ListRow

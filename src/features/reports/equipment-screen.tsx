@@ -22,7 +22,15 @@ export function EquipmentReportScreen() {
         period={useReportPeriod()}
         filter={{ customerId }}
         actions={
-          <HeaderButton label={t('customers.choose')} icon="person-outline" onPress={() => setIsPicking(true)} />
+          customerId ? (
+            <HeaderButton
+              label={t('reports.allCustomers')}
+              icon="people-outline"
+              onPress={() => router.setParams({ customerId: undefined })}
+            />
+          ) : (
+            <HeaderButton label={t('customers.choose')} icon="person-outline" onPress={() => setIsPicking(true)} />
+          )
         }
       />
       {isPicking && (

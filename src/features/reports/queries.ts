@@ -20,12 +20,14 @@ export interface ReportPeriod {
 }
 
 /** Starts from the route's dates, so that a ledger opened from a report covers the same period. */
-export function useReportPeriod(defaultPreset: RangePreset = 'thisFinancialYear'): ReportPeriod {
+export function useReportPeriod(
+  defaultPreset: RangePreset = 'thisFinancialYear',
+  { endsToday = false } = {},
+): ReportPeriod {
   const { startDate, endDate } = useLocalSearchParams<{ startDate?: string; endDate?: string }>();
   const today = useToday();
-  const [range, setRange] = useState(
-    startDate && endDate ? { startDate, endDate } : getPresetRange(defaultPreset, today),
-  );
+  const defaultRange = { ...getPresetRange(defaultPreset, today), ...(endsToday && { endDate: today }) };
+  const [range, setRange] = useState(startDate && endDate ? { startDate, endDate } : defaultRange);
   return { range, setRange };
 }
 

@@ -56,6 +56,7 @@ function AdvanceMenu({ advance }: { advance: AdvanceRead }) {
   const { id, amount, customerId, creditNoteId } = advance;
   const path = { ...useCompanyPath(), id };
   const canManageBooks = usePermission('books_manage');
+  const isUnused = advance.balance === amount;
   const reversal = useReversal({
     amount,
     message: t('billing.advances.reverseMessage'),
@@ -82,7 +83,7 @@ function AdvanceMenu({ advance }: { advance: AdvanceRead }) {
             },
           canManageBooks &&
             !creditNoteId &&
-            !advance.reversedAt && {
+            isUnused && {
               label: t('billing.reverse'),
               icon: 'arrow-undo',
               tone: 'danger',

@@ -15,11 +15,11 @@ import { useRouteId } from '@/ui/navigation';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { ValueRow } from '@/ui/sections';
+import { useConfirmation } from '@/ui/sheets/use-confirmation';
 import { ActivityTimeline } from '../../activity/activity-timeline';
 import { DocumentMenu } from '../sharing/document-menu';
 import { ShareCard } from '../sharing/share-card';
 import { TaxRows } from '../tax-rows';
-import { useConfirmation } from '../use-confirmation';
 
 function CreditNoteMenu({ note }: { note: CreditNoteRead }) {
   const { t } = useTranslation();

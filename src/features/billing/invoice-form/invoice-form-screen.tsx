@@ -21,6 +21,7 @@ import { issueDraft } from '../issue-draft';
 import { useInvoice } from '../queries';
 import { LinesCard } from './lines-card';
 import { PartyCard } from './party-card';
+import { PreviewButton } from './preview-button';
 import { convertStoredLine, invoiceSchema } from './schema';
 import { TotalsCard } from './totals-card';
 
@@ -83,6 +84,7 @@ function InvoiceFormScreen({ draft, source }: InvoiceFormProps) {
       control={form.control}
       title={t(draft ? 'billing.editDraft' : `billing.kinds.${kind}.new`)}
       subtitle={t('billing.numberedAtIssue')}
+      actions={<PreviewButton form={form} kind={kind} />}
       submitLabel={t(`billing.kinds.${kind}.issue`)}
       onSubmit={submitInvoice}
       secondaryButton={<Button variant="outline" label={t('billing.saveDraft')} onPress={submitDraft} />}

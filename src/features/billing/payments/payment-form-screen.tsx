@@ -20,6 +20,7 @@ import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { useInvoice, usePayment, usePaymentList } from '../queries';
 import { listPaymentModeOptions } from './payment-modes';
+import { useTdsDeduction } from './use-tds-deduction';
 
 function createPaymentSchema(amountDue: string) {
   return z
@@ -47,13 +48,16 @@ function PaymentForm({ invoice, payment }: { invoice: InvoiceRead; payment?: Pay
   const recordId = useRecordId(payment?.id);
   const queuedAmount = useQueuedAmount(invoice.id, recordId);
   const suggestedAmount = payment ? new Big(payment.amount) : new Big(invoice.amountDue).minus(queuedAmount);
-  const { control, createSubmitHandler } = useAppForm(createPaymentSchema(invoice.amountDue), {
+  const { control, setValue, createSubmitHandler } = useAppForm(createPaymentSchema(invoice.amountDue), {
     amount: suggestedAmount.gt(0) ? formatDecimal(suggestedAmount) : '',
     tdsAmount: payment && !isZero(payment.tdsAmount) ? formatDecimal(payment.tdsAmount) : '',
     date: payment?.date ?? today,
     mode: payment?.mode ?? 'upi',
     ref: payment?.ref ?? '',
   });
+  const tdsDeduction = useTdsDeduction(suggestedAmount.plus(payment?.tdsAmount ?? 0), (text) =>
+    setValue('amount', text, { shouldValidate: true }),
+  );
 
   const savePayment = createSubmitHandler(async (values) => {
     const title = joinDetails(formatExactMoney(values.amount), invoice.customerName);
@@ -83,6 +87,7 @@ function PaymentForm({ invoice, payment }: { invoice: InvoiceRead; payment?: Pay
           hint={t('billing.amountToCollect', { amount: formatExactMoney(invoice.amountDue) })}
           kind="money"
           selectTextOnFocus
+          onChangeText={tdsDeduction.onAmountChange}
         />
         <ChipField control={control} name="mode" label={t('fields.mode')} options={listPaymentModeOptions()} />
         <DateField control={control} name="date" label={t('fields.date')} />
@@ -95,6 +100,7 @@ function PaymentForm({ invoice, payment }: { invoice: InvoiceRead; payment?: Pay
           label={t('fields.tdsAmount')}
           hint={t('billing.tdsHint')}
           kind="money"
+          onChangeText={tdsDeduction.onTdsChange}
         />
       </CollapsibleCard>
     </FormScreen>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { PaymentRead } from '@/api/generated';
-import { formatMoney } from '@/lib/money';
+import { formatMoney, isZero } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
 import { Badge, SyncBadge } from '@/ui/badge';
@@ -23,7 +23,11 @@ export function PaymentRow({ payment, title }: { payment: Synced<PaymentRead>; t
     <ListRow
       leading={<IconTile icon="wallet" tone={payment.reversedAt ? 'muted' : 'success'} />}
       title={title}
-      subtitle={joinDetails(t(`billing.modes.${payment.mode}`), payment.ref ?? payment.invoiceNumber)}
+      subtitle={joinDetails(
+        t(`billing.modes.${payment.mode}`),
+        !isZero(payment.tdsAmount) && t('billing.plusTds', { amount: formatMoney(payment.tdsAmount) }),
+        payment.ref ?? payment.invoiceNumber,
+      )}
       amount={formatMoney(payment.amount)}
       trailing={<PaymentBadge payment={payment} />}
       onPress={() => router.push(`/payments/${payment.id}`)}

@@ -10,11 +10,11 @@ import { Button } from '@/ui/button';
 import { HeaderMenu } from '@/ui/header/header-menu';
 import { Column, Inset, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheets/sheet';
+import { useConfirmation } from '@/ui/sheets/use-confirmation';
 import { ReadFallback } from '@/ui/states/read-fallback';
 import { ListSkeleton } from '@/ui/states/skeleton';
 import { Text } from '@/ui/text';
 import { useCommand } from '@/ui/use-command';
-import { useConfirmation } from '../use-confirmation';
 
 function LinkSheet({ recordId, onClose }: { recordId: string; onClose: () => void }) {
   const { t } = useTranslation();

@@ -24,15 +24,18 @@ interface BillEffectProps {
   request: ActionPreviewRequest;
   outgoingName: string;
   incomingName?: string;
+  /** Stops refetching, because the server refuses to preview an action on lines that have ended. */
+  isSubmitted: boolean;
 }
 
-function useActionPreview(challanId: string, body: ActionPreviewRequest): ReadState<ActionPreview> {
+function useActionPreview(challanId: string, body: ActionPreviewRequest, enabled: boolean): ReadState<ActionPreview> {
   const path = { ...useCompanyPath(), id: challanId };
   return useRead(
     queryOptions({
       queryKey: [{ _id: 'previewChallanAction', path, body }],
       queryFn: async ({ signal }) => (await previewChallanAction({ path, body, signal })).data,
       gcTime: 0,
+      enabled,
     }),
   );
 }
@@ -41,7 +44,7 @@ function PreviewRows({
   preview,
   outgoingName,
   incomingName,
-}: Omit<BillEffectProps, 'challan' | 'request'> & { preview: ActionPreview }) {
+}: Pick<BillEffectProps, 'outgoingName' | 'incomingName'> & { preview: ActionPreview }) {
   const { t } = useTranslation();
   const total = sumAmounts([preview.outgoing.amount, preview.incoming.amount]);
   const change = total.minus(preview.amountBefore);
@@ -64,10 +67,10 @@ function PreviewRows({
 }
 
 /** What the action would do to the bill, as the server calculates it. */
-export function BillEffect({ challan, request, ...names }: BillEffectProps) {
+export function BillEffect({ challan, request, isSubmitted, ...names }: BillEffectProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const preview = useActionPreview(challan.id, request);
+  const preview = useActionPreview(challan.id, request, !isSubmitted);
   const isInContract = challan.contractEnd && request.date <= challan.contractEnd;
   return (
     <Card gap={8} aria-live="polite" style={{ backgroundColor: colors.inset }}>

@@ -65,7 +65,7 @@ export function LineActionSheet({ challan, line, onClose }: LineActionSheetProps
     note: '',
   });
   const [date, rateText] = useWatch({ control, name: ['date', 'rate'] });
-  const { errors } = useFormState({ control, name: 'newAssetId' });
+  const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control, name: 'newAssetId' });
   const rate = kind === 'upgrade' ? money.safeParse(rateText).data : line.rate;
 
   function selectKind(selectedKind: Kind) {
@@ -122,6 +122,7 @@ export function LineActionSheet({ challan, line, onClose }: LineActionSheetProps
         <BillEffect
           challan={challan}
           request={{ kind, date, rate, lineIds: [line.id] }}
+          isSubmitted={isSubmitting || isSubmitSuccessful}
           outgoingName={line.asset.serial}
           incomingName={kind === 'return' ? undefined : (newAsset?.serial ?? t('challans.newAsset'))}
         />

@@ -1,4 +1,4 @@
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { returnChallanLines, type ChallanRead } from '@/api/generated';
@@ -41,6 +41,7 @@ function ReturnForm({ challan }: { challan: ChallanRead }) {
     fieldState,
   } = useController({ control, name: 'lines' });
   const date = useWatch({ control, name: 'date' });
+  const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const lineIds = Object.keys(returnedLines);
 
   const submitReturn = createSubmitHandler(async (values) => {
@@ -78,6 +79,7 @@ function ReturnForm({ challan }: { challan: ChallanRead }) {
         <BillEffect
           challan={challan}
           request={{ kind: 'return', date, lineIds }}
+          isSubmitted={isSubmitting || isSubmitSuccessful}
           outgoingName={t('assets.count', { count: lineIds.length })}
         />
       )}

@@ -14,9 +14,11 @@ import { useRouteId } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
+import { useConfirmation } from '@/ui/sheets/use-confirmation';
 import { UnderlineTabs } from '@/ui/underline-tabs';
-import { useConfirmation } from '../../billing/use-confirmation';
-import { ChallanEditSheet, ExtendSheet } from '../actions/challan-sheets';
+import { useCustomerCallAction } from '../../calls/use-customer-call-action';
+import { ChallanEditSheet } from '../actions/challan-edit-sheet';
+import { ExtendSheet } from '../actions/extend-sheet';
 import { ACTION_ICONS, getContractWarning } from '../formatting';
 import { storeChallan, useChallan } from '../queries';
 import { useChallanPdf } from '../use-challan-pdf';
@@ -29,6 +31,7 @@ function ChallanDetail({ challan }: { challan: ChallanRead }) {
   const today = useToday();
   const path = { ...useCompanyPath(), id: challan.id };
   const pdf = useChallanPdf();
+  const callAction = useCustomerCallAction(challan.customerId, { recordType: 'challan', recordId: challan.id });
   const [selectedTab, setSelectedTab] = useState('assets');
   const [openSheet, setOpenSheet] = useState<'extend' | 'edit' | null>(null);
   const canEdit = usePermission('rental_write') && challan.status !== 'cancelled';
@@ -54,8 +57,15 @@ function ChallanDetail({ challan }: { challan: ChallanRead }) {
       tone: 'warning',
       onPress: () => router.push(`/pending-billing?customerId=${challan.customerId}`),
     },
+    callAction,
     canEdit && { label: t('common.edit'), icon: 'create', onPress: () => setOpenSheet('edit') },
-    canEdit && { label: t('challans.cancel'), icon: 'close-circle', tone: 'danger', onPress: cancellation.openSheet },
+    canEdit &&
+      !challan.isInvoiced && {
+        label: t('challans.cancel'),
+        icon: 'close-circle',
+        tone: 'danger',
+        onPress: cancellation.openSheet,
+      },
   ];
   const footer = canEdit && isOpen && (
     <Row align="stretch">

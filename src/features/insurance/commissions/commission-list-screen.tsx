@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listCommissionsInfiniteOptions, type CommissionRead, type ListCommissionsData } from '@/api/generated';
 import { formatDate, formatMonth } from '@/lib/dates';
-import { formatMoney } from '@/lib/money';
+import { formatMoney, isZero } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { usePagedList } from '@/offline/read-state';
 import { useCompanyPath, useMember, usePermission } from '@/stores/membership';
@@ -12,11 +12,12 @@ import { HeaderPills } from '@/ui/header/header-pills';
 import { SearchBar, useSearch } from '@/ui/header/search-bar';
 import { Avatar } from '@/ui/icon';
 import { ListCard } from '@/ui/list-row';
+import { SelectableCard, SelectionBar, SelectionButton, useRowSelection } from '@/ui/row-selection';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
 import { findCachedMemberName } from '../../team/queries';
-import { SelectableCard, SelectionBar, SelectionButton, useRowSelection } from '../selection';
-import { CommissionBadge, CommissionSheet } from './commission-sheet';
+import { CommissionBadge } from './commission-badge';
+import { CommissionSheet } from './commission-sheet';
 import { ReceiptSheet } from './receipt-sheet';
 
 const VIEWS = ['all', 'outstanding', 'received', 'short'] as const;
@@ -28,6 +29,10 @@ const VIEW_QUERIES: Record<CommissionView, ListCommissionsData['query']> = {
   received: { received: true },
   short: { hasShortfall: true },
 };
+
+function isReceivable({ received, shortfall }: CommissionRead): boolean {
+  return !received || !isZero(shortfall);
+}
 
 /** The commissions of one insurer, or of one agent in one month. */
 export function CommissionListScreen() {
@@ -48,8 +53,8 @@ export function CommissionListScreen() {
       query: { insurer, agentId, month, q: search.query, ...VIEW_QUERIES[view] },
     }),
   );
-  const outstandingCommissions = commissions.data?.filter((commission) => !commission.received) ?? [];
-  const selection = useRowSelection(outstandingCommissions);
+  const receivableCommissions = commissions.data?.filter(isReceivable) ?? [];
+  const selection = useRowSelection(receivableCommissions);
   const [openCommission, setOpenCommission] = useState<CommissionRead | null>(null);
   const [isRecording, setIsRecording] = useState(false);
 
@@ -60,7 +65,7 @@ export function CommissionListScreen() {
       amount: formatMoney(commission.amount),
       trailing: <CommissionBadge commission={commission} />,
     };
-    if (selection.isActive && !commission.received)
+    if (selection.isActive && isReceivable(commission))
       return <SelectableCard {...row} selection={selection} item={commission} />;
     return (
       <ListCard
@@ -82,7 +87,7 @@ export function CommissionListScreen() {
       subtitle={month && commissions.data ? formatMonth(month) : undefined}
       actions={
         canManage &&
-        (outstandingCommissions.length > 0 || selection.isActive) && <SelectionButton selection={selection} />
+        (receivableCommissions.length > 0 || selection.isActive) && <SelectionButton selection={selection} />
       }
       headerContent={
         <>

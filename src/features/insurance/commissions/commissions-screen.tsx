@@ -2,7 +2,6 @@ import { addMonths, format, parseISO, startOfMonth } from 'date-fns';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getPerformanceReportOptions, listInsurerBalancesOptions } from '@/api/generated';
 import { formatMonth, toIsoDate } from '@/lib/dates';
 import { formatCompactMoney, formatMoney, isZero, sumAmounts } from '@/lib/money';
@@ -10,9 +9,9 @@ import { joinDetails } from '@/lib/text';
 import { useRead } from '@/offline/read-state';
 import { useCompanyPath, useMember, usePermission, useToday } from '@/stores/membership';
 import { Button } from '@/ui/button';
+import { HeaderDropdown } from '@/ui/header/header-dropdown';
 import { HeaderFigures } from '@/ui/header/header-parts';
-import { Icon } from '@/ui/icon';
-import { Card, Row } from '@/ui/layout';
+import { Card } from '@/ui/layout';
 import { DividedList, ListRow } from '@/ui/list-row';
 import { ScrollScreen } from '@/ui/screens/screen';
 import { SectionLabel } from '@/ui/sections';
@@ -20,9 +19,6 @@ import { OptionSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { ReadFallback } from '@/ui/states/read-fallback';
 import { ListSkeleton } from '@/ui/states/skeleton';
-import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
 import { AgentCard } from './agent-card';
 import { useCommissionExport } from './export';
 import { TrendCard } from './trend-card';
@@ -37,7 +33,6 @@ function getMonthStart(date: string, monthOffset = 0): string {
 
 function MonthButton({ month, onChange }: { month: string; onChange: (month: string) => void }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const months = Array.from({ length: MONTH_OPTION_COUNT }, (_, index) =>
@@ -45,17 +40,11 @@ function MonthButton({ month, onChange }: { month: string; onChange: (month: str
   );
   return (
     <>
-      <Touchable label={joinDetails(t('commissions.month'), formatMonth(month))} onPress={() => setIsOpen(true)}>
-        <Row
-          gap={6}
-          style={[styles.monthPill, { backgroundColor: colors.headerFill, borderColor: colors.headerBorder }]}
-        >
-          <Text size={13} weight="medium" color="onHeader">
-            {format(parseISO(month), 'LLL yyyy')}
-          </Text>
-          <Icon name="chevron-down" color="onHeader" size={15} />
-        </Row>
-      </Touchable>
+      <HeaderDropdown
+        text={format(parseISO(month), 'LLL yyyy')}
+        label={joinDetails(t('commissions.month'), formatMonth(month))}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionSheet
           title={t('commissions.month')}
@@ -82,7 +71,7 @@ function InsurerBalances() {
         title={t('commissions.byInsurer')}
         detail={joinDetails(
           t('commissions.allMonths'),
-          formatMoney(sumAmounts(balances.map((balance) => balance.outstanding))),
+          formatMoney(sumAmounts(balances.flatMap((balance) => [balance.outstanding, balance.shortfall]))),
         )}
       />
       <Card>
@@ -96,7 +85,7 @@ function InsurerBalances() {
                 outstandingCount > 0 && t('commissions.unpaidCount', { outstandingCount }),
                 !isZero(shortfall) && t('commissions.short', { amount: formatMoney(shortfall) }),
               )}
-              amount={formatMoney(outstanding)}
+              amount={formatMoney(sumAmounts([outstanding, shortfall]))}
               onPress={() =>
                 router.push({
                   pathname: '/commissions/list',
@@ -169,7 +158,3 @@ export function CommissionsScreen() {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  monthPill: { minHeight: 36, borderRadius: 18, borderWidth: 1, paddingHorizontal: 14 },
-});

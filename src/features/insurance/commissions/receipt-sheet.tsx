@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,6 +14,7 @@ import { useAppForm } from '@/ui/form/use-app-form';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { FormSheet } from '@/ui/sheets/form-sheet';
+import { useTdsDeduction } from '../../billing/payments/use-tds-deduction';
 
 const receiptSchema = z.object({ amount: money, tdsAmount: moneyOrZero, date: requiredText, isInvoiced: z.boolean() });
 
@@ -28,26 +28,28 @@ interface ReceiptSheetProps {
 export function ReceiptSheet({ commissions, onRecorded, onClose }: ReceiptSheetProps) {
   const { t } = useTranslation();
   const path = useCompanyPath();
-  const earned = sumAmounts(commissions.map((commission) => commission.amount));
+  const previouslyReceived = sumAmounts(
+    commissions.flatMap(({ receivedAmount, tdsAmount }) => [receivedAmount, tdsAmount]),
+  );
+  const balance = sumAmounts(commissions.map((commission) => commission.amount)).minus(previouslyReceived);
   const { control, createSubmitHandler, setValue } = useAppForm(receiptSchema, {
-    amount: formatDecimal(earned),
+    amount: formatDecimal(balance),
     tdsAmount: '',
     date: useToday(),
-    isInvoiced: false,
+    isInvoiced: commissions.every((commission) => commission.isInvoiced),
   });
-  const [isAmountTyped, setIsAmountTyped] = useState(false);
+  const tdsDeduction = useTdsDeduction(balance, (text) => setValue('amount', text));
   const typedAmounts = useWatch({ control, name: ['amount', 'tdsAmount'] });
-  const shortfall = earned.minus(sumAmounts(typedAmounts.map((text) => parseDecimal(text, 2) ?? 0)));
-
-  function deductTds(text: string) {
-    const remainder = earned.minus(parseDecimal(text, 2) ?? 0);
-    if (!isAmountTyped && remainder.gte(0)) setValue('amount', formatDecimal(remainder));
-  }
+  const shortfall = balance.minus(sumAmounts(typedAmounts.map((text) => parseDecimal(text, 2) ?? 0)));
 
   const saveReceipt = createSubmitHandler(async (values) => {
     await recordCommissionReceipt({
       path,
-      body: { ...values, commissionIds: commissions.map((commission) => commission.id) },
+      body: {
+        ...values,
+        commissionIds: commissions.map((commission) => commission.id),
+        previouslyReceived: previouslyReceived.toFixed(2),
+      },
     });
     void invalidateServerData();
     showToast('success', t('commissions.receiptRecorded'));
@@ -59,7 +61,7 @@ export function ReceiptSheet({ commissions, onRecorded, onClose }: ReceiptSheetP
       needsConnection
       control={control}
       title={t('commissions.recordReceipt')}
-      subtitle={t('commissions.receiptSummary', { count: commissions.length, amount: formatMoney(earned) })}
+      subtitle={t('commissions.receiptSummary', { count: commissions.length, amount: formatMoney(balance) })}
       icon="ribbon-outline"
       tone="success"
       submitLabel={t('commissions.saveReceipt')}
@@ -73,7 +75,7 @@ export function ReceiptSheet({ commissions, onRecorded, onClose }: ReceiptSheetP
           name="amount"
           label={t('commissions.receivedInBank')}
           kind="money"
-          onChangeText={() => setIsAmountTyped(true)}
+          onChangeText={tdsDeduction.onAmountChange}
         />
         <TextField
           grow
@@ -81,13 +83,13 @@ export function ReceiptSheet({ commissions, onRecorded, onClose }: ReceiptSheetP
           name="tdsAmount"
           label={t('fields.tdsAmount')}
           kind="money"
-          onChangeText={deductTds}
+          onChangeText={tdsDeduction.onTdsChange}
         />
       </Row>
       {!shortfall.eq(0) && (
         <Notice
           tone="warning"
-          text={t(shortfall.gt(0) ? 'commissions.lessThanEarned' : 'commissions.moreThanEarned', {
+          text={t(shortfall.gt(0) ? 'commissions.lessThanOwed' : 'commissions.moreThanOwed', {
             amount: formatMoney(shortfall.abs()),
           })}
         />

@@ -19,7 +19,8 @@ import { TitledCard, ValueRow } from '@/ui/sections';
 import { InlineList } from '@/ui/states/inline-list';
 import { AttachmentsCard } from '../../attachments/attachments-card';
 import { CustomValueRows } from '../../custom-fields/custom-inputs';
-import { CommissionBadge, CommissionSheet } from '../commissions/commission-sheet';
+import { CommissionBadge } from '../commissions/commission-badge';
+import { CommissionSheet } from '../commissions/commission-sheet';
 import { toDecimalText } from '../form-values';
 import { PolicyStatusBadge } from '../policy-card';
 

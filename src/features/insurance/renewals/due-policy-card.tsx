@@ -12,12 +12,12 @@ import { Button } from '@/ui/button';
 import { Icon, IconTile } from '@/ui/icon';
 import { Card, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { SelectableCard, type RowSelection } from '@/ui/row-selection';
 import { Text } from '@/ui/text';
 import { RADII, useTheme, type ColorName } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { startCall } from '../../calls/start-call';
 import { describeCover, formatDaysUntil, getRenewalGroup, POLICY_ICONS, RENEWAL_GROUP_TONES } from '../policy-display';
-import { SelectableCard, type RowSelection } from '../selection';
 import { useSendReminders } from './reminders';
 
 export function getPolicyDueDate(policy: PolicyRead, kind: ReminderKind): string {

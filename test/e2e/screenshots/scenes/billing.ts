@@ -10,6 +10,11 @@ export const scenes: Scene[] = [
   { name: 'invoice-detail', path: invoicePath },
   { name: 'invoice-menu', path: invoicePath, prepare: (app) => app.press('More actions') },
   { name: 'invoice-form', path: locateRecord('invoices?status=draft', '/invoices/:id/edit') },
+  {
+    name: 'invoice-preview-sheet',
+    path: locateRecord('invoices?status=draft', '/invoices/:id/edit'),
+    prepare: (app) => app.press('Preview'),
+  },
   { name: 'invoice-line-sheet', path: '/invoices/new', prepare: (app) => app.press('Add item') },
   { name: 'invoice-customer-sheet', path: '/invoices/new', prepare: (app) => app.press('Choose customer') },
   { name: 'invoice-remind-sheet', path: invoicePath, prepare: (app) => app.press('Remind') },

@@ -55,7 +55,12 @@ export const scenes: Scene[] = [
   { name: 'rental-challan-detail', path: challanPath },
   {
     name: 'rental-challan-cancel-sheet',
-    path: challanPath,
+    path: locateRecord('challans', '/challans/:id'),
+    async getUser() {
+      const user = await createRentalCompany();
+      await rentOut(user);
+      return user;
+    },
     async prepare(app) {
       await app.press('More actions');
       await app.press('Cancel challan');
@@ -91,7 +96,7 @@ export const scenes: Scene[] = [
   { name: 'rental-pending-billing', path: '/pending-billing', hasDataStates: true },
   { name: 'rental-period-sheet', path: '/pending-billing', prepare: (app) => app.press(/^Up to/) },
   { name: 'rental-export-sheet', path: '/pending-billing', prepare: (app) => app.press('Export') },
-  { name: 'rental-billing-selection', path: '/pending-billing', prepare: (app) => app.press('Select customers') },
+  { name: 'rental-billing-selection', path: '/pending-billing', prepare: (app) => app.press('Select several') },
   { name: 'rental-run-sheet', path: '/pending-billing', prepare: (app) => app.press(/^Bill \d+ customers/) },
   { name: 'rental-billing-run', path: startBillingRun, getUser: createRentalCompany },
   { name: 'rental-equipment-report', path: '/equipment/report', hasDataStates: true },

@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { exportReportTable, getReportDocument, startBillingRun, type BillingRunCreate } from '@/api/generated';
+import { startBillingRun, type BillingRunCreate } from '@/api/generated';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { useCompanyPath } from '@/stores/membership';
 import { Button } from '@/ui/button';
-import { HeaderButton } from '@/ui/header/header';
 import { Notice } from '@/ui/notice';
 import { ValueRow } from '@/ui/sections';
 import { Sheet } from '@/ui/sheets/sheet';
 import { useCommand } from '@/ui/use-command';
-import { ExportButtons } from '../reports/export-buttons';
 
 interface BillingRunButtonProps {
   request: BillingRunCreate;
@@ -44,35 +42,6 @@ export function BillingRunButton({ request, customerCount, amount }: BillingRunB
             label={t('rentalBilling.generateMany')}
             isLoading={runStart.isRunning}
             onPress={runStart.run}
-          />
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-export function PendingExportButton({ periodEnd, customerId }: { periodEnd: string; customerId?: string }) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const request = {
-    path: { ...useCompanyPath(), name: 'pending_billing' as const },
-    query: { endDate: periodEnd, customerId },
-  };
-  const periodText = t('rentalBilling.upTo', { date: formatDate(periodEnd) });
-  return (
-    <>
-      <HeaderButton label={t('rentalBilling.export')} icon="download-outline" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet
-          title={t('rentalBilling.export')}
-          subtitle={periodText}
-          icon="download-outline"
-          onClose={() => setIsOpen(false)}
-        >
-          <ExportButtons
-            title={`${t('rentalBilling.title')}, ${periodText}`}
-            fetchTable={() => exportReportTable(request)}
-            fetchHtml={() => getReportDocument(request)}
           />
         </Sheet>
       )}

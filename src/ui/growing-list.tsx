@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkButton } from '@/ui/button';
+import { LinkButton } from './button';
 
 const STEP_SIZE = 50;
 

@@ -4,13 +4,13 @@ import { toggleItem } from '@/lib/collections';
 import { joinDetails } from '@/lib/text';
 import { showToast } from '@/lib/toast';
 import type { Identified } from '@/offline/entity';
-import { Button } from '@/ui/button';
-import { HeaderButton } from '@/ui/header/header';
-import { Icon } from '@/ui/icon';
-import { Card, Row } from '@/ui/layout';
-import { ListRow, type ListRowProps } from '@/ui/list-row';
-import { useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { Button } from './button';
+import { HeaderButton } from './header/header';
+import { Icon } from './icon';
+import { Card, Row } from './layout';
+import { ListRow, type ListRowProps } from './list-row';
+import { useTheme } from './theme';
+import { Touchable } from './touchable';
 
 // The most ids that one bulk request takes.
 const MAX_SELECTED_COUNT = 200;
@@ -30,8 +30,7 @@ export function useRowSelection<Item extends Identified>(selectableItems: Item[]
   const [ids, setIds] = useState<string[] | null>(null);
 
   function selectIds(newIds: string[]) {
-    if (newIds.length > MAX_SELECTED_COUNT)
-      showToast('info', t('insurance.selectionLimit', { limit: MAX_SELECTED_COUNT }));
+    if (newIds.length > MAX_SELECTED_COUNT) showToast('info', t('selection.limit', { limit: MAX_SELECTED_COUNT }));
     setIds(newIds.slice(0, MAX_SELECTED_COUNT));
   }
 
@@ -50,7 +49,7 @@ export function SelectionButton<Item>({ selection }: { selection: RowSelection<I
   const { t } = useTranslation();
   return (
     <HeaderButton
-      label={t(selection.isActive ? 'common.cancel' : 'insurance.selectSeveral')}
+      label={t(selection.isActive ? 'common.cancel' : 'selection.selectSeveral')}
       icon={selection.isActive ? 'close' : 'checkbox-outline'}
       onPress={selection.toggleMode}
     />
@@ -93,7 +92,7 @@ export function SelectionBar<Item>({ selection, children }: { selection: RowSele
   const { t } = useTranslation();
   return (
     <Row align="stretch">
-      <Button variant="outline" label={t('insurance.selectAll')} onPress={selection.selectAll} />
+      <Button variant="outline" label={t('selection.selectAll')} onPress={selection.selectAll} />
       {children}
     </Row>
   );

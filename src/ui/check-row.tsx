@@ -1,8 +1,8 @@
 import { joinDetails } from '@/lib/text';
 import { playSelectionHaptic } from '@/services/haptics';
-import { Icon } from '@/ui/icon';
-import { ListRow, type ListRowProps } from '@/ui/list-row';
-import { Touchable } from '@/ui/touchable';
+import { Icon } from './icon';
+import { ListRow, type ListRowProps } from './list-row';
+import { Touchable } from './touchable';
 
 interface CheckRowProps extends Omit<ListRowProps, 'leading'> {
   isChecked: boolean;

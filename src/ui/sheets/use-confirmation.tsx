@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from '@/ui/sheets/confirm-sheet';
-import { useCommand } from '@/ui/use-command';
+import { ConfirmSheet } from './confirm-sheet';
+import { useCommand } from '../use-command';
 
 interface ConfirmationText {
   title: string;
