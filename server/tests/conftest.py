@@ -48,6 +48,9 @@ def server(environment, http_client, settings, engine):
     test_server = Server(http_client, runtime)
     yield test_server
     test_server.close()
+    # Connections left by concurrent requests would add up to PostgreSQL's limit across the workers.
+    if engine.pool.checkedin() > 2:
+        engine.dispose()
 
 
 @pytest.fixture

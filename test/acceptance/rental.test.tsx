@@ -26,7 +26,7 @@ async function openLineSheet(user: ApiUser) {
   return services;
 }
 
-test('7. Asset rented monthly at ₹3,000 from 1 June, returned 16 June → billed 3,000×15/30 = ₹1,500', async () => {
+test('check 7: Asset rented monthly at ₹3,000 from 1 June, returned 16 June → billed 3,000×15/30 = ₹1,500', async () => {
   const user = await createRentalCompany();
   await openLineSheet(user);
 
@@ -42,7 +42,7 @@ test('7. Asset rented monthly at ₹3,000 from 1 June, returned 16 June → bill
   await expectOnServer(() => user.listItems('invoices'), [{ taxable: '1500.00', total: '1770.00' }]);
 });
 
-test('8. Add an asset that is already on an open challan to a new challan → blocked with "Asset already rented"', async () => {
+test('check 8: Add an asset that is already on an open challan to a new challan → blocked with "Asset already rented"', async () => {
   const user = await createRentalCompany();
   await rentOut(user);
   await launchApp({ user });
@@ -56,7 +56,7 @@ test('8. Add an asset that is already on an open challan to a new challan → bl
   await expectText('Asset already rented: PF3K92', '0 selected');
 });
 
-test('9. Replace an asset on day 10 → old line ends and a new line starts; pending billing shows both for the month', async () => {
+test('check 9: Replace an asset on day 10 → old line ends and a new line starts; pending billing shows both for the month', async () => {
   const user = await createRentalCompany();
   await addAsset(user, 'PF4A17');
   await openLineSheet(user);

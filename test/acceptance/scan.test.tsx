@@ -29,7 +29,7 @@ async function photographSample(path: string, fileName: string) {
   return services;
 }
 
-test('6. a policy photo fills the form with the number and dates, and is saved only after confirmation', async () => {
+test('check 6: a policy photo fills the form with the number and dates, and is saved only after confirmation', async () => {
   await addPredecessorOfSample(user);
 
   await photographSample('/policies/scan', 'motor_photo.jpg');

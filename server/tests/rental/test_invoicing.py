@@ -125,3 +125,9 @@ def test_summary_has_the_figures_of_home(admin, challan):
     summary = admin.get_json("rental-summary")
 
     assert pick_fields(summary, "pendingAmount", "pendingCustomerCount", "hasChallans") == ("3000.00", 1, True)
+
+
+def test_rent_is_not_suggested_as_an_invoice_item(admin, challan):
+    generate_invoice(admin, challan)
+
+    assert admin.list_values("billed-items", "desc") == []

@@ -4,6 +4,7 @@ from triveni.billing.models import Invoice, InvoiceLine, InvoiceStatus
 from triveni.billing.schemas import BilledItem
 from triveni.billing.visibility import select_visible_invoices
 from triveni.companies.context import CompanyContext
+from triveni.ledger.models import Account
 
 SCANNED_INVOICE_COUNT = 1000
 MAX_ITEM_COUNT = 300
@@ -15,6 +16,8 @@ def list_billed_items(context: CompanyContext) -> list[BilledItem]:
         select_visible_invoices(context)
         .with_only_columns(Invoice.id, Invoice.date, Invoice.created_at)
         .where(Invoice.status.not_in([InvoiceStatus.DRAFT, InvoiceStatus.CANCELLED]), ~Invoice.is_opening)
+        # A rental invoice's lines name one period, and cannot be billed again.
+        .where(Invoice.income_account != Account.RENTAL_INCOME)
         .order_by(Invoice.date.desc(), Invoice.created_at.desc())
         .limit(SCANNED_INVOICE_COUNT)
         .subquery()

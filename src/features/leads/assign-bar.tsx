@@ -4,9 +4,9 @@ import { assignLeads, type LeadRead } from '@/api/generated';
 import { showToast } from '@/lib/toast';
 import { useCompanyPath } from '@/stores/membership';
 import { Button } from '@/ui/button';
+import { SelectionBar, type RowSelection } from '@/ui/row-selection';
 import { OptionSheet } from '@/ui/sheets/option-sheet';
 import { useCommand } from '@/ui/use-command';
-import { SelectionBar, type RowSelection } from '../insurance/selection';
 import { useAssigneeOptions } from './options';
 
 export function AssignBar({ selection }: { selection: RowSelection<LeadRead> }) {

@@ -38,6 +38,7 @@ export { default as rentalBilling } from './rental-billing.json';
 export { default as reports } from './reports.json';
 export { default as scan } from './scan.json';
 export { default as search } from './search.json';
+export { default as selection } from './selection.json';
 export { default as settings } from './settings.json';
 export { default as states } from './states.json';
 export { default as sync } from './sync.json';
