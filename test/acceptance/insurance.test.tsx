@@ -34,7 +34,7 @@ describe('on a server whose clock is at noon', () => {
 
   afterAll(() => server.stop());
 
-  test('5. a policy ending in 20 days is under "≤30 days" as due, and the job sends one reminder per stage', async () => {
+  test('check 5: a policy ending in 20 days is under "≤30 days" as due, and the job sends one reminder per stage', async () => {
     user = await createCompany({ modes: ['insurance'] }, server.url);
     await addPolicy(user);
     await user.post('/dev/jobs/process_policies');
