@@ -4,18 +4,25 @@ import { i18n } from '@/i18n';
 import { showToast } from '@/lib/toast';
 
 /** Resolves to whether an app took the URL. */
-async function openExternalApp(url: string): Promise<boolean> {
+async function tryOpenUrl(url: string): Promise<boolean> {
   try {
     await openURL(url);
     return true;
   } catch {
-    showToast('error', i18n.t('common.noAppForLink'));
     return false;
   }
 }
 
+async function openExternalApp(url: string): Promise<boolean> {
+  const isOpened = await tryOpenUrl(url);
+  if (!isOpened) showToast('error', i18n.t('common.noAppForLink'));
+  return isOpened;
+}
+
 export function openDialer(phone: string): Promise<boolean> {
-  return openExternalApp(`tel:${phone}`);
+  const url = `tel:${phone}`;
+  // iOS asks before it dials, and `openURL` rejects when the user cancels.
+  return Platform.OS === 'ios' ? tryOpenUrl(url) : openExternalApp(url);
 }
 
 export function openMessengerApp(phone: string, text = ''): Promise<boolean> {

@@ -9,11 +9,11 @@ jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-function createCachedFile() {
-  const file = new File(Paths.cache, 'bill.jpg');
+function createCachedFile(name = 'bill.jpg') {
+  const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write('photo');
-  return { uri: file.uri, name: 'bill.jpg', type: 'image/jpeg', byteCount: 5 };
+  return { uri: file.uri, name, type: 'image/jpeg', byteCount: 5 };
 }
 
 test('a denied camera permission is reported as such', async () => {
@@ -35,6 +35,14 @@ test('a picked image without a name takes its name and size from the file', asyn
     .mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, mimeType: 'image/jpeg', width: 1, height: 1 }] });
 
   expect(await nativeFiles.pickFile('gallery')).toEqual(file);
+});
+
+test('a HEIC image that Android re-encoded is described as a JPEG', async () => {
+  const { uri } = createCachedFile('0a1b.jpeg');
+  const asset = { uri, fileName: 'bill.heic', mimeType: 'image/heic', width: 1, height: 1 };
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+  expect(await nativeFiles.pickFile('gallery')).toMatchObject({ name: 'bill.jpg', type: 'image/jpeg' });
 });
 
 test('a retained file outlives its original', async () => {
@@ -60,6 +68,12 @@ test('a shared document has no slashes in its name', async () => {
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/INV-26-27-0001\.pdf$/), {
     mimeType: 'application/pdf',
   });
+});
+
+test('a shared file has no brackets in its URI', async () => {
+  await nativeFiles.shareContent({ name: 'policy[1].pdf', type: 'application/pdf', content: new Uint8Array([1]) });
+
+  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/\/policy-1-\.pdf$/), expect.anything());
 });
 
 const DOWNLOAD = {

@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
@@ -17,9 +18,19 @@ const IMAGE_OPTIONS: ImagePickerOptions = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+// A document number has slashes. `File` leaves brackets and carets unescaped, and Android's URI parser rejects them.
+const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|%#[\]^]/g;
+
 function describeFile(uri: string, name: string | null | undefined, type = 'application/octet-stream'): LocalFile {
   const file = new File(uri);
   return { uri, name: name ?? file.name, type, byteCount: file.size };
+}
+
+/** Android re-encodes a HEIC or AVIF image as JPEG, but reports the name and MIME type of the original. */
+function describeImage({ uri, fileName, mimeType }: ImagePickerAsset): LocalFile {
+  const isReencoded = uri.endsWith('.jpeg') && mimeType !== 'image/jpeg';
+  if (isReencoded) return describeFile(uri, fileName?.replace(/\.\w+$/, '.jpg'), 'image/jpeg');
+  return describeFile(uri, fileName, mimeType);
 }
 
 async function pickImage(source: 'camera' | 'gallery'): Promise<LocalFile | null> {
@@ -27,7 +38,7 @@ async function pickImage(source: 'camera' | 'gallery'): Promise<LocalFile | null
     throw new PermissionDeniedError('Camera permission was denied');
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const asset = (await launchPicker(IMAGE_OPTIONS)).assets?.[0];
-  return asset ? describeFile(asset.uri, asset.fileName, asset.mimeType) : null;
+  return asset ? describeImage(asset) : null;
 }
 
 async function pickDocument(): Promise<LocalFile | null> {
@@ -46,8 +57,7 @@ function getRetainedFile(key: string): File {
 }
 
 function getSharedFile(name: string): File {
-  // A document number has slashes, which a file name cannot.
-  return new File(openDirectory(Paths.cache, 'sharing'), name.replace(/[/\\:*?"<>|%#]/g, '-'));
+  return new File(openDirectory(Paths.cache, 'sharing'), name.replace(UNSAFE_NAME_CHARACTERS, '-'));
 }
 
 export const nativeFiles: FileService = {

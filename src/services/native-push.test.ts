@@ -8,7 +8,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getDevicePushTokenAsync: async () => ({ type: 'android', data: 'native-token' }),
-  getLastNotificationResponse: () => ({ notification: { request: { content: { data: { recordId: 'lead-1' } } } } }),
+  getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
@@ -25,7 +25,21 @@ test('there is no token after permission was refused for good', async () => {
   expect(await nativePush.getDeviceToken()).toBeNull();
 });
 
+function mockLaunchNotification(request: object) {
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValue({ notification: { request } } as never);
+}
+
+test('the data of an APNs push is read from its payload', () => {
+  mockLaunchNotification({ content: { data: null }, trigger: { type: 'push', payload: { recordId: 'lead-2' } } });
+  const listener = jest.fn();
+
+  nativePush.addOpenListener(listener);
+
+  expect(listener).toHaveBeenCalledWith({ recordId: 'lead-2' });
+});
+
 test('the tap that launched the app reaches a listener added later', () => {
+  mockLaunchNotification({ content: { data: { recordId: 'lead-1' } }, trigger: null });
   const listener = jest.fn();
 
   nativePush.addOpenListener(listener);

@@ -23,6 +23,12 @@ export async function enableNotifications(): Promise<boolean> {
   return permission.granted || (permission.canAskAgain && (await Notifications.requestPermissionsAsync()).granted);
 }
 
+/** On iOS, `content.data` of a push is only its payload's `body` key. The other keys are in the trigger. */
+function getNotificationData({ content, trigger }: Notifications.NotificationRequest): unknown {
+  const apnsPayload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return { ...apnsPayload, ...content.data };
+}
+
 export const nativePush: PushService = {
   async getDeviceToken() {
     if (!(await enableNotifications())) return null;
@@ -33,7 +39,7 @@ export const nativePush: PushService = {
     function reportResponse(response: Notifications.NotificationResponse | null) {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data);
+      listener(getNotificationData(response.notification.request));
     }
     // The tap that launched the app came before any listener.
     reportResponse(Notifications.getLastNotificationResponse());
