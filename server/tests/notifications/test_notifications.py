@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.messages import create_consenting_customer, deliver_message, receive_message
 from tests.support.records import create_lead
+from tests.support.work import create_ticket
 from triveni.gateways.protocols import PermanentDeliveryError
 from triveni.notifications.headlines import HEADLINES
 from triveni.notifications.models import NotificationKind
@@ -75,6 +76,17 @@ def test_reply_notifies_the_member_who_last_wrote(admin, agent):
         ["message_received"],
         [],
     )
+
+
+def test_reply_also_notifies_the_assignee_of_an_unresolved_ticket(server, admin, agent):
+    support = server.add_member(admin, "support")
+    customer = create_consenting_customer(admin)
+    create_ticket(support, customerId=customer["id"], assigneeId=support.user_id)
+    deliver_message(agent, customer)
+
+    receive_message(admin)
+
+    assert [member.list_values("notifications", "kind") for member in (support, agent)] == [["message_received"]] * 2
 
 
 def test_failed_message_notifies_its_author(server, agent):

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -24,6 +24,7 @@ from triveni.messaging.schemas import InboundCallback
 from triveni.messaging.threads import append_message, get_contact_reference
 from triveni.notifications.models import NotificationKind
 from triveni.notifications.service import notify_user
+from triveni.tickets.models import UNRESOLVED_STATUSES, Ticket
 
 STOP_KEYWORDS = {"stop", "unsubscribe", "बंद"}
 START_KEYWORDS = {"start", "शुरू"}
@@ -83,19 +84,30 @@ def apply_keyword(
             lift_opt_out(context, callback.channel, started_address)
 
 
-def find_responsible_user_id(context: CompanyContext, contact: Contact, message: Message) -> UUID:
-    """Return the lead's assignee, else the member who last wrote to the contact, else the oldest admin."""
+def filter_active_user_ids(context: CompanyContext, user_ids: Iterable[UUID | None]) -> list[UUID]:
+    memberships = [find_membership(context, context.company.id, user_id) for user_id in user_ids if user_id]
+    return [membership.user_id for membership in memberships if membership and membership.active]
+
+
+def list_notified_user_ids(context: CompanyContext, contact: Contact, message: Message) -> set[UUID]:
+    """Return the lead's assignee or else the thread's last author, plus the assignees of unresolved tickets.
+
+    If none of them is an active member, return the oldest admin.
+    """
     last_author_id = context.session.scalar(
         select(Message.created_by_id)
         .filter_by(conversation_id=message.conversation_id, is_automatic=False)
         .order_by(Message.created_at.desc())
         .limit(1)
     )
-    assignee_id = contact.assignee_id if isinstance(contact, Lead) else None
-    for user_id in filter(None, [assignee_id, last_author_id]):
-        if (membership := find_membership(context, context.company.id, user_id)) and membership.active:
-            return user_id
-    return context.user_id
+    lead_assignee_id = contact.assignee_id if isinstance(contact, Lead) else None
+    thread_owner_ids = filter_active_user_ids(context, [lead_assignee_id, last_author_id])[:1]
+    ticket_assignee_ids = context.session.scalars(
+        select(Ticket.assignee_id)
+        .where(Ticket.customer_id == contact.id, Ticket.status.in_(UNRESOLVED_STATUSES), Ticket.deleted_at.is_(None))
+        .distinct()
+    ).all()
+    return {*thread_owner_ids, *filter_active_user_ids(context, ticket_assignee_ids)} or {context.user_id}
 
 
 def receive_message(context: CompanyContext, callback: InboundCallback) -> None:
@@ -121,5 +133,5 @@ def receive_message(context: CompanyContext, callback: InboundCallback) -> None:
         attachment=None,
     )
     append_message(context, contact, message)
-    recipient_id = find_responsible_user_id(context, contact, message)
-    notify_user(context, recipient_id, NotificationKind.MESSAGE_RECEIVED, get_contact_reference(contact), contact.name)
+    for user_id in list_notified_user_ids(context, contact, message):
+        notify_user(context, user_id, NotificationKind.MESSAGE_RECEIVED, get_contact_reference(contact), contact.name)
