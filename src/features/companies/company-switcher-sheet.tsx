@@ -12,7 +12,7 @@ import { Row } from '@/ui/layout';
 import { DividedList, ListRow } from '@/ui/list-row';
 import { FormSheet } from '@/ui/sheets/form-sheet';
 import { Sheet } from '@/ui/sheets/sheet';
-import { requestJoin } from '../team/join-screen';
+import { requestJoin } from '../team/join-request';
 import { CompanyFields, useNewCompanyForm } from './company-fields';
 import { openNewCompany } from './switching';
 

@@ -5,7 +5,7 @@ import { Button, LinkButton } from '@/ui/button';
 import { FormError, SubmitButton } from '@/ui/form/submit-button';
 import { useRecordId } from '@/ui/form/use-app-form';
 import { AuthScreen } from '../auth/auth-screen';
-import { requestJoin } from '../team/join-screen';
+import { requestJoin } from '../team/join-request';
 import { CompanyFields, useNewCompanyForm } from './company-fields';
 
 export function CreateWorkspaceScreen() {

@@ -16,7 +16,6 @@ import { useRouteId } from '@/ui/navigation';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { ValueRow } from '@/ui/sections';
-import { OptionSheet } from '@/ui/sheets/option-sheet';
 import { Text } from '@/ui/text';
 import { UnderlineTabs } from '@/ui/underline-tabs';
 import { useCommand } from '@/ui/use-command';
@@ -28,12 +27,13 @@ import { describeConsent, listContactActions } from '../customers/contact';
 import { RecentMessages } from '../messaging/recent-messages';
 import { NotesCard } from '../notes/notes-card';
 import { RelatedTasks } from '../tasks/related-tasks';
+import { AssigneeSheet } from '../team/assignee-sheet';
 import { useDeleteAction } from '../trash/deletion';
 import { ConvertButton } from './convert-button';
 import { FollowUpCard } from './follow-up-card';
 import { FollowUpSheet } from './follow-up-sheet';
 import { LostSheet } from './lost-sheet';
-import { describeLead, useAssigneeOptions } from './options';
+import { describeLead } from './options';
 import { useLead } from './queries';
 import { OPEN_STAGES } from './stages';
 
@@ -77,7 +77,6 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
   const { t } = useTranslation();
   const save = useSave();
   const canAssign = usePermission('lead_access_all');
-  const assigneeOptions = useAssigneeOptions(t('leads.unassigned'));
   const [selectedTab, setSelectedTab] = useState('overview');
   const [openSheet, setOpenSheet] = useState<'followUp' | 'assign' | 'lost' | null>(null);
   const update = useCommand((payload: LeadUpdate) =>
@@ -155,13 +154,11 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
       {openSheet === 'lost' && <LostSheet lead={lead} onClose={closeSheet} />}
       {openSheet === 'followUp' && <FollowUpSheet lead={lead} onClose={closeSheet} />}
       {openSheet === 'assign' && (
-        <OptionSheet
-          title={t('leads.assign')}
-          subtitle={lead.name}
-          icon="person-circle-outline"
-          options={assigneeOptions}
-          value={lead.assigneeId ?? ''}
-          onChange={(assigneeId) => update.run({ assigneeId: assigneeId || null })}
+        <AssigneeSheet
+          recordTitle={lead.name}
+          assigneeId={lead.assigneeId}
+          permission="lead_access"
+          onAssign={(assigneeId) => update.run({ assigneeId })}
           onClose={closeSheet}
         />
       )}

@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import { useSessionStore } from '@/stores/session';
 import { ToastHost } from '@/ui/toast-host';
 import { AppLock } from '../settings/app-lock';
-import { useJoinRequest } from '../team/join-screen';
+import { useJoinRequest } from '../team/join-request';
 import { useStackOptions } from './stack-options';
 
 /** Each state of the account has its own group of routes, and the router leaves a group when its guard turns false. */

@@ -2,7 +2,6 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { create } from 'zustand';
 import { acceptInvitation } from '@/api/generated';
 import { showToast } from '@/lib/toast';
 import { useSessionStore } from '@/stores/session';
@@ -13,13 +12,7 @@ import { TextField } from '@/ui/form/text-field';
 import { useAppForm } from '@/ui/form/use-app-form';
 import { AuthScreen } from '../auth/auth-screen';
 import { openNewCompany } from '../companies/switching';
-
-/** While `code` is not null, the join screen opens as soon as the user is signed in. It is empty if they will type it. */
-export const useJoinRequest = create<{ code: string | null }>(() => ({ code: null }));
-
-export function requestJoin(code: string | null): void {
-  useJoinRequest.setState({ code });
-}
+import { requestJoin, useJoinRequest } from './join-request';
 
 // A pasted link ends with the code.
 const joinSchema = z.object({ code: requiredText.transform((text) => text.slice(text.lastIndexOf('/') + 1)) });

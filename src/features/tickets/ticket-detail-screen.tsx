@@ -17,7 +17,6 @@ import { useRouteId } from '@/ui/navigation';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { ValueRow } from '@/ui/sections';
-import { OptionSheet } from '@/ui/sheets/option-sheet';
 import { Text } from '@/ui/text';
 import { useCommand } from '@/ui/use-command';
 import { ActivityTimeline } from '../activity/activity-timeline';
@@ -26,7 +25,7 @@ import { CustomValueRows } from '../custom-fields/custom-inputs';
 import { listContactActions } from '../customers/contact';
 import { NotesCard } from '../notes/notes-card';
 import { LinkedRecordCard } from '../records/linked-record-card';
-import { useMemberOptions } from '../team/queries';
+import { AssigneeSheet } from '../team/assignee-sheet';
 import { useDeleteAction } from '../trash/deletion';
 import { useTicket } from './queries';
 import { useTicketAge } from './ticket-card';
@@ -58,7 +57,6 @@ function TicketDetail({ ticket }: { ticket: Synced<TicketRead> }) {
   const { t } = useTranslation();
   const save = useSave();
   const [isAssigning, setIsAssigning] = useState(false);
-  const memberOptions = useMemberOptions();
   const update = useCommand((payload: TicketUpdate) =>
     save({ type: 'ticket.update', recordId: ticket.id, payload }, { title: ticket.subject }),
   );
@@ -127,13 +125,10 @@ function TicketDetail({ ticket }: { ticket: Synced<TicketRead> }) {
       <AttachmentsCard {...record} />
       <ActivityTimeline {...record} />
       {isAssigning && (
-        <OptionSheet
-          title={t('leads.assign')}
-          subtitle={ticket.subject}
-          icon="person-circle-outline"
-          options={[{ value: '', label: t('leads.unassigned') }, ...memberOptions]}
-          value={ticket.assigneeId ?? ''}
-          onChange={(assigneeId) => update.run({ assigneeId: assigneeId || null })}
+        <AssigneeSheet
+          recordTitle={ticket.subject}
+          assigneeId={ticket.assigneeId}
+          onAssign={(assigneeId) => update.run({ assigneeId })}
           onClose={() => setIsAssigning(false)}
         />
       )}
