@@ -12,6 +12,7 @@ import { FormError, SubmitButton } from '@/ui/form/submit-button';
 import { TextField } from '@/ui/form/text-field';
 import { useAppForm } from '@/ui/form/use-app-form';
 import { useCommand } from '@/ui/use-command';
+import { NewPasswordField } from './new-password-field';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -97,16 +98,7 @@ export function VerifyCodeForm({ identifier, asksForPassword, onVerify }: Verify
         autoComplete="one-time-code"
         autoFocus
       />
-      {asksForPassword && (
-        <TextField
-          control={control}
-          name="newPassword"
-          label={t('auth.newPassword')}
-          hint={t('auth.passwordHint')}
-          kind="password"
-          autoComplete="new-password"
-        />
-      )}
+      {asksForPassword && <NewPasswordField control={control} name="newPassword" />}
       <FormError control={control} />
       <SubmitButton needsConnection control={control} submitLabel={t('auth.verify')} onSubmit={verifyCode} />
       <ResendLink identifier={identifier} />

@@ -5,9 +5,9 @@ import { reloadAccount, signOut } from '@/api/session';
 import { LinkButton } from '@/ui/button';
 import { newPassword } from '@/ui/form/schemas';
 import { FormError, SubmitButton } from '@/ui/form/submit-button';
-import { TextField } from '@/ui/form/text-field';
 import { useAppForm } from '@/ui/form/use-app-form';
 import { AuthScreen } from './auth-screen';
+import { NewPasswordField } from './new-password-field';
 
 const newPasswordSchema = z.object({ newPassword });
 
@@ -25,14 +25,7 @@ export function NewPasswordScreen() {
       description={t('auth.newPasswordReason')}
       footer={<LinkButton label={t('auth.signOut')} onPress={signOut} />}
     >
-      <TextField
-        control={control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint')}
-        kind="password"
-        autoComplete="new-password"
-      />
+      <NewPasswordField control={control} name="newPassword" />
       <FormError control={control} />
       <SubmitButton needsConnection control={control} submitLabel={t('auth.savePassword')} onSubmit={savePassword} />
     </AuthScreen>

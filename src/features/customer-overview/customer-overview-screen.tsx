@@ -1,21 +1,14 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getCustomerOverviewOptions, type CustomerOverview, type CustomerRead } from '@/api/generated';
+import { getCustomerOverviewOptions, type CustomerRead } from '@/api/generated';
 import { removeFalsy } from '@/lib/collections';
-import { formatCompactMoney } from '@/lib/money';
-import { formatContactAddress } from '@/lib/phone';
-import { joinDetails } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
 import { useRead } from '@/offline/read-state';
 import { useIsLocalOnly } from '@/offline/use-record';
 import { useCompany, useCompanyPath, usePermission } from '@/stores/membership';
-import { Badge, SyncBadge } from '@/ui/badge';
-import { getStateName } from '@/ui/form/state-field';
 import { HeaderButton } from '@/ui/header/header';
 import { HeaderMenu } from '@/ui/header/header-menu';
-import { HeaderActions, HeaderFigures, HeaderIdentity } from '@/ui/header/header-parts';
-import { Row } from '@/ui/layout';
 import { useRouteId } from '@/ui/navigation';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
@@ -23,14 +16,14 @@ import { UnderlineTabs } from '@/ui/underline-tabs';
 import { ActivityTimeline } from '../activity/activity-timeline';
 import { useCustomerBillingActions } from '../billing/contact-billing';
 import { CustomerRentalsTab } from '../challans/customer-rentals-tab';
-import { listContactActions } from '../customers/contact';
 import { useCustomer } from '../customers/queries';
-import { CustomerPolicies, usePolicyFigures } from '../insurance/customer-policies';
+import { CustomerPolicies } from '../insurance/customer-policies';
 import { RecentMessages } from '../messaging/recent-messages';
 import { NoteSheet } from '../notes/note-sheet';
 import { NotesCard } from '../notes/notes-card';
 import { useDeleteAction } from '../trash/deletion';
 import { AddSheet } from './add-sheet';
+import { CustomerSummary } from './customer-summary';
 import {
   CustomerFacts,
   CustomerInvoices,
@@ -39,56 +32,6 @@ import {
   CustomerTasks,
   CustomerTickets,
 } from './customer-tabs';
-
-// The Details tab lists them all.
-const MAX_HEADER_TAG_COUNT = 3;
-
-function CustomerSummary({
-  customer,
-  overview,
-  onAdd,
-}: {
-  customer: Synced<CustomerRead>;
-  overview: CustomerOverview | undefined;
-  onAdd: () => void;
-}) {
-  const { t } = useTranslation();
-  const canInvoice = usePermission('invoice_write');
-  const location = removeFalsy([customer.city, getStateName(customer.stateCode)]).join(', ');
-  return (
-    <>
-      <HeaderIdentity name={customer.name} subtitle={joinDetails(formatContactAddress(customer), location)}>
-        <Row wrap gap={6}>
-          <SyncBadge status={customer.syncStatus} />
-          {customer.tags.slice(0, MAX_HEADER_TAG_COUNT).map((tag) => (
-            <Badge key={tag} label={tag} tone="info" />
-          ))}
-        </Row>
-      </HeaderIdentity>
-      <HeaderFigures
-        figures={[
-          { label: t('billing.toCollect'), value: overview && formatCompactMoney(overview.dues.amount) },
-          ...(usePolicyFigures(overview?.policies) ?? [
-            { label: t('customers.billed'), value: overview && formatCompactMoney(overview.billedAmount) },
-            { label: t('billing.received'), value: overview && formatCompactMoney(overview.paidAmount) },
-          ]),
-        ]}
-      />
-      <HeaderActions
-        actions={[
-          ...listContactActions('customer', customer),
-          canInvoice && {
-            label: t('billing.newInvoice'),
-            icon: 'receipt-outline',
-            tone: 'warning',
-            onPress: () => router.push(`/invoices/new?customerId=${customer.id}`),
-          },
-          { label: t('customers.addRecord'), icon: 'add-circle-outline', tone: 'insurance', onPress: onAdd },
-        ]}
-      />
-    </>
-  );
-}
 
 function appendCount(label: string, count: number | undefined): string {
   return count ? `${label} ${count}` : label;

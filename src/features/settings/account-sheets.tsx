@@ -14,6 +14,7 @@ import { FormSheet } from '@/ui/sheets/form-sheet';
 import { Sheet } from '@/ui/sheets/sheet';
 import { Text } from '@/ui/text';
 import { describeSentCode, RequestCodeForm, VerifyCodeForm } from '../auth/code-forms';
+import { NewPasswordField } from '../auth/new-password-field';
 
 interface AccountSheetProps {
   onClose: () => void;
@@ -101,14 +102,7 @@ export function PasswordSheet({ onClose }: AccountSheetProps) {
           autoComplete="current-password"
         />
       )}
-      <TextField
-        control={control}
-        name="newPassword"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint')}
-        kind="password"
-        autoComplete="new-password"
-      />
+      <NewPasswordField control={control} name="newPassword" />
     </FormSheet>
   );
 }
