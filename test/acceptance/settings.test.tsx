@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { createCompany, PASSWORD, type ApiUser } from '../support/api-user';
+import { createCompany, MAHARASHTRA_GSTIN, PASSWORD, type ApiUser } from '../support/api-user';
 import {
   expectNoText,
   expectOnServer,
@@ -36,6 +36,17 @@ test('invoice settings are saved', async () => {
     gstRates: expect.arrayContaining(['40.00']),
   });
   await expectText('Open leads');
+});
+
+test("the checklist's GST step takes the GSTIN", async () => {
+  const admin = await createCompany({ gstin: null });
+  await launchApp({ user: admin });
+  await pressControl('Add GST and UPI details');
+
+  await fillFields({ 'GSTIN (optional)': MAHARASHTRA_GSTIN });
+  await pressControl('Save');
+
+  await expectOnServer(() => admin.get(''), { gstin: MAHARASHTRA_GSTIN });
 });
 
 test('lowering the next invoice number is refused beside the field', async () => {
@@ -116,6 +127,20 @@ test('with the app lock on, a restart hides the app until the user authenticates
   await expectText('Kulkarni Associates');
 });
 
+test('the back button leaves the screen behind the app lock open', async () => {
+  const services = await launchApp({ user, path: '/settings' });
+  await setSwitch('App lock', true);
+  await waitUntilStored('isAppLockEnabled\\":true');
+  services.biometrics.authenticate.mockResolvedValueOnce(false);
+  await restartApp(services, { path: '/settings' });
+  await expectText('Triveni is locked');
+
+  pressHardwareBack();
+  await pressControl('Unlock Triveni');
+
+  await expectText('App lock');
+});
+
 test('the audit log says who changed what', async () => {
   const lead = await user.post('leads', { name: 'Rohan Mehta', phone: '9000000001' });
   await user.request('PATCH', `leads/${lead.id}`, { stage: 'proposal' });
@@ -123,4 +148,13 @@ test('the audit log says who changed what', async () => {
   await launchApp({ user, path: '/settings/audit-log' });
 
   await expectText('Lead changed', 'Rohan Mehta · Asha Kulkarni', 'Stage: New → Proposal');
+});
+
+test('the audit log shows a note as a note, not as an edit', async () => {
+  const lead = await user.post('leads', { name: 'Rohan Mehta', phone: '9000000001' });
+  await user.post('notes', { recordType: 'lead', recordId: lead.id, body: 'Wants a demo' });
+
+  await launchApp({ user, path: '/settings/audit-log' });
+
+  await expectText('Note added', 'Wants a demo');
 });

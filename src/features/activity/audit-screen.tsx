@@ -18,7 +18,7 @@ import { EmptyState } from '@/ui/states/empty-state';
 import { Text } from '@/ui/text';
 import { formatRecordTitle, getRecordPath } from '../records/record-types';
 import { useMembers } from '../team/queries';
-import { describeActivity, getFieldLabel } from './describe-activity';
+import { describeActivity, getFieldLabel, isNoteActivity } from './describe-activity';
 import { formatChangedValue } from './format-changed-value';
 
 /** An empty value means any. */
@@ -41,14 +41,15 @@ function ChangeRow({ change: { field, oldValue, newValue } }: { change: FieldCha
 function AuditRow({ activity }: { activity: ActivityRead }) {
   const { t } = useTranslation();
   const { timeZone } = useCompany();
-  const { title, icon, tone } = describeActivity(activity);
+  const { title, body, icon, tone } = describeActivity(activity);
+  const fieldChanges = isNoteActivity(activity) ? [] : activity.changes;
   const recordPath = getRecordPath(activity);
   return (
     <Column gap={6}>
       <ListRow
         leading={<IconTile icon={icon} tone={tone} size={36} />}
         title={
-          activity.changes.length > 0
+          fieldChanges.length > 0
             ? t('activity.actions.updated', { record: t(`records.types.${activity.recordType}`) })
             : title
         }
@@ -60,7 +61,14 @@ function AuditRow({ activity }: { activity: ActivityRead }) {
         }
         onPress={recordPath ? () => router.push(recordPath) : undefined}
       />
-      {activity.changes.map((change) => (
+      {body ? (
+        <Inset>
+          <Text grow size={13} numberOfLines={4}>
+            {body}
+          </Text>
+        </Inset>
+      ) : null}
+      {fieldChanges.map((change) => (
         <ChangeRow key={change.field} change={change} />
       ))}
     </Column>

@@ -84,12 +84,16 @@ function getActivityTitle({ recordType, action, amount, changes }: ActivityRead)
   return i18n.t(`activity.actions.${action}`, values);
 }
 
+/** The `changes` of a note or a logged call hold its content, not edits of the record. */
+export function isNoteActivity({ action }: ActivityRead): boolean {
+  return action === 'noted' || action === 'called';
+}
+
 export function describeActivity(activity: ActivityRead): ActivityDescription {
   const { icon, tone } = ACTION_STYLES[activity.action] ?? RECORD_TYPES[activity.recordType];
-  const isNote = activity.action === 'noted' || activity.action === 'called';
   return {
     title: getActivityTitle(activity),
-    body: isNote ? findNewText(activity.changes, 'body') : undefined,
+    body: isNoteActivity(activity) ? findNewText(activity.changes, 'body') : undefined,
     icon,
     tone,
   };

@@ -2,17 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Mode } from '@/api/generated';
 import { MultiChipField } from '@/ui/form/choice-fields';
-import { GstinField } from '@/ui/form/gstin-field';
-import { gstinStateCheck, optionalGstin, requiredText } from '@/ui/form/schemas';
-import { StateField } from '@/ui/form/state-field';
+import { gstinStateCheck, requiredText } from '@/ui/form/schemas';
 import { TextField } from '@/ui/form/text-field';
 import { useAppForm, type AppForm } from '@/ui/form/use-app-form';
+import { GstProfileFields, gstProfileShape } from './gst-profile-fields';
 import { listModeOptions } from './modes';
 
 export const companyShape = {
   name: requiredText,
-  gstin: optionalGstin,
-  stateCode: requiredText,
+  ...gstProfileShape,
   modes: z.array(z.enum(Mode)).min(1, 'choice_required'),
 };
 
@@ -24,7 +22,7 @@ export function useNewCompanyForm(): CompanyForm {
   return useAppForm(companySchema, { name: '', gstin: '', stateCode: '', modes: ['sales'] });
 }
 
-export function CompanyFields({ form: { control, setValue } }: { form: CompanyForm }) {
+export function CompanyFields({ form: { control } }: { form: CompanyForm }) {
   const { t } = useTranslation();
   return (
     <>
@@ -35,13 +33,7 @@ export function CompanyFields({ form: { control, setValue } }: { form: CompanyFo
         kind="name"
         autoComplete="organization"
       />
-      <GstinField
-        control={control}
-        name="gstin"
-        label={t('companies.optionalGstin')}
-        onStateCode={(code) => setValue('stateCode', code, { shouldValidate: true })}
-      />
-      <StateField control={control} name="stateCode" label={t('fields.stateCode')} />
+      <GstProfileFields control={control} />
       <MultiChipField control={control} name="modes" label={t('companies.modesQuestion')} options={listModeOptions()} />
     </>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Keyboard, StyleSheet } from 'react-native';
+import { AppState, BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { signOut } from '@/api/session';
 import { showToast } from '@/lib/toast';
 import { useServices } from '@/services/device-services';
@@ -48,6 +48,12 @@ function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   useEffect(() => {
     Keyboard.dismiss();
     void requestUnlockOnce();
+    // Otherwise the back button would close the screens and sheets behind the lock.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
   }, []);
 
   return (

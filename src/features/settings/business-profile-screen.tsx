@@ -4,15 +4,14 @@ import { formatPhone } from '@/lib/phone';
 import { showToast } from '@/lib/toast';
 import { useCompany } from '@/stores/membership';
 import { MultiChipField } from '@/ui/form/choice-fields';
-import { GstinField } from '@/ui/form/gstin-field';
 import { gstinStateCheck, optionalEmail, optionalLongText, optionalPhone } from '@/ui/form/schemas';
-import { StateField } from '@/ui/form/state-field';
 import { TextField } from '@/ui/form/text-field';
 import { useAppForm } from '@/ui/form/use-app-form';
 import { Card } from '@/ui/layout';
 import { goBack } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { companyShape } from '../companies/company-fields';
+import { GstProfileFields } from '../companies/gst-profile-fields';
 import { listModeOptions } from '../companies/modes';
 import { saveCompanySettings } from '../companies/save-settings';
 import { LogoCard } from './logo-card';
@@ -24,7 +23,7 @@ const profileSchema = z
 export function BusinessProfileScreen() {
   const { t } = useTranslation();
   const company = useCompany();
-  const { control, createSubmitHandler, pickChangedFields, setValue } = useAppForm(profileSchema, {
+  const { control, createSubmitHandler, pickChangedFields } = useAppForm(profileSchema, {
     name: company.name,
     gstin: company.gstin ?? '',
     stateCode: company.stateCode,
@@ -58,13 +57,7 @@ export function BusinessProfileScreen() {
           hint={t('settings.modesHint')}
           options={listModeOptions()}
         />
-        <GstinField
-          control={control}
-          name="gstin"
-          label={t('companies.optionalGstin')}
-          onStateCode={(code) => setValue('stateCode', code)}
-        />
-        <StateField control={control} name="stateCode" label={t('fields.stateCode')} />
+        <GstProfileFields control={control} />
         <TextField control={control} name="address" label={t('fields.address')} kind="multiline" />
         <TextField control={control} name="phone" label={t('fields.phone')} kind="phone" />
         <TextField

@@ -6,7 +6,7 @@ import { showToast } from '@/lib/toast';
 import { useRead } from '@/offline/read-state';
 import { useCompany, useCompanyPath } from '@/stores/membership';
 import { MultiChipField } from '@/ui/form/choice-fields';
-import { allowBlank, createPatternSchema, optionalLongText, optionalText } from '@/ui/form/schemas';
+import { allowBlank, createPatternSchema, gstinStateCheck, optionalLongText, optionalText } from '@/ui/form/schemas';
 import { SwitchField } from '@/ui/form/switch-field';
 import { TextField } from '@/ui/form/text-field';
 import { useAppForm } from '@/ui/form/use-app-form';
@@ -16,6 +16,7 @@ import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { TitledCard } from '@/ui/sections';
 import { Text } from '@/ui/text';
+import { GstProfileFields, gstProfileShape } from '../companies/gst-profile-fields';
 import { saveCompanySettings } from '../companies/save-settings';
 
 const RATE_OPTIONS = ['0', '0.25', '3', '5', '12', '18', '28', '40'].map((rate) => ({
@@ -23,22 +24,27 @@ const RATE_OPTIONS = ['0', '0.25', '3', '5', '12', '18', '28', '40'].map((rate) 
   label: `${rate}%`,
 }));
 
-const settingsSchema = z.object({
-  gstRates: z.array(z.string()).min(1, 'choice_required'),
-  roundsTotal: z.boolean(),
-  invoicePrefix: createPatternSchema(/^[a-z1-9][a-z0-9/-]{0,4}$/i, 'prefix_invalid'),
-  nextInvoiceNo: createPatternSchema(/^[1-9]\d{0,7}$/, 'number_invalid').transform(Number),
-  upiId: allowBlank(createPatternSchema(/^[\w.-]{2,}@[a-z0-9.]{2,}$/i, 'upi_invalid'), null),
-  bankName: optionalText,
-  bankAccountNo: allowBlank(createPatternSchema(/^[a-z0-9]{6,20}$/i, 'invalid'), null),
-  bankIfsc: allowBlank(createPatternSchema(/^[a-z]{4}0[a-z0-9]{6}$/i, 'ifsc_invalid'), null),
-  defaultTerms: optionalLongText,
-});
+const settingsSchema = z
+  .object({
+    ...gstProfileShape,
+    gstRates: z.array(z.string()).min(1, 'choice_required'),
+    roundsTotal: z.boolean(),
+    invoicePrefix: createPatternSchema(/^[a-z1-9][a-z0-9/-]{0,4}$/i, 'prefix_invalid'),
+    nextInvoiceNo: createPatternSchema(/^[1-9]\d{0,7}$/, 'number_invalid').transform(Number),
+    upiId: allowBlank(createPatternSchema(/^[\w.-]{2,}@[a-z0-9.]{2,}$/i, 'upi_invalid'), null),
+    bankName: optionalText,
+    bankAccountNo: allowBlank(createPatternSchema(/^[a-z0-9]{6,20}$/i, 'invalid'), null),
+    bankIfsc: allowBlank(createPatternSchema(/^[a-z]{4}0[a-z0-9]{6}$/i, 'ifsc_invalid'), null),
+    defaultTerms: optionalLongText,
+  })
+  .check(gstinStateCheck);
 
 function InvoiceSettingsForm({ nextInvoiceNo }: Pick<CompanySettings, 'nextInvoiceNo'>) {
   const { t } = useTranslation();
   const company = useCompany();
   const { control, createSubmitHandler, pickChangedFields } = useAppForm(settingsSchema, {
+    gstin: company.gstin ?? '',
+    stateCode: company.stateCode,
     gstRates: company.gstRates.map(formatDecimal),
     roundsTotal: company.roundsTotal,
     invoicePrefix: company.invoicePrefix,
@@ -65,6 +71,7 @@ function InvoiceSettingsForm({ nextInvoiceNo }: Pick<CompanySettings, 'nextInvoi
       onSubmit={saveSettings}
     >
       <Card gap={14}>
+        <GstProfileFields control={control} />
         <MultiChipField control={control} name="gstRates" label={t('fields.gstRates')} options={RATE_OPTIONS} />
         <SwitchField control={control} name="roundsTotal" label={t('fields.roundsTotal')} />
       </Card>
