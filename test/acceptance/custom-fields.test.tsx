@@ -44,6 +44,16 @@ test('a required field stops a new record with an inline message', async () => {
   await expectText('Tier', 'This is required.');
 });
 
+test('a required field is visible when the form opens', async () => {
+  await user.post('custom-fields', { ...TIER_FIELD, required: true });
+  await launchApp({ user, path: '/settings/custom-fields' });
+  await expectText('Tier');
+
+  openPath('/leads/new');
+
+  await expectText('Gold', 'Silver');
+});
+
 test('a newly required field does not stop an edit of an older record', async () => {
   const lead = await user.post('leads', { name: 'Rohan', phone: '9000000001' });
   await user.post('custom-fields', { ...TIER_FIELD, required: true });

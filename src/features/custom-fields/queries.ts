@@ -12,6 +12,10 @@ export function useCustomFields(entity: CustomEntity): CustomFieldRead[] {
   return useCustomFieldList(entity).data ?? [];
 }
 
+export function useHasRequiredCustomField(entity: CustomEntity): boolean {
+  return useCustomFields(entity).some((field) => field.required);
+}
+
 export function prefetchCustomFields({ companyId }: Member): Promise<void> {
   return prefetchRead(listCustomFieldsOptions({ path: { companyId } }));
 }

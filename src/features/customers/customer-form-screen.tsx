@@ -13,6 +13,7 @@ import { goBack, useRouteId } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { CustomFormFields } from '../custom-fields/custom-inputs';
+import { useHasRequiredCustomField } from '../custom-fields/queries';
 import { ContactPickerButton } from './contact-picker-button';
 import { EssentialCustomerFields, useCustomerForm } from './customer-form';
 import { useCustomer } from './queries';
@@ -65,7 +66,7 @@ export function CustomerFormScreen({ customer, initialValues, notice }: Customer
         control={control}
         title={t('common.moreDetails')}
         fieldNames={['email', 'address', 'city', 'dob', 'tags', 'note', 'custom']}
-        isInitiallyOpen={Boolean(customer ?? initialValues)}
+        isInitiallyOpen={useHasRequiredCustomField('customer') || Boolean(customer ?? initialValues)}
       >
         <TextField control={control} name="email" label={t('fields.email')} kind="email" />
         <TextField control={control} name="address" label={t('fields.address')} kind="multiline" />

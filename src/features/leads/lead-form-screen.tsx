@@ -17,6 +17,7 @@ import { goBack, useRouteId } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { CustomFormFields } from '../custom-fields/custom-inputs';
+import { useHasRequiredCustomField } from '../custom-fields/queries';
 import { useCustomSchema, type CustomValues } from '../custom-fields/values';
 import { contactShape, getContactFormValues, listChannelOptions, reachableCheck } from '../customers/contact';
 import { ContactPickerButton } from '../customers/contact-picker-button';
@@ -42,6 +43,7 @@ export function LeadFormScreen({ lead }: { lead?: LeadRead }) {
   const { userId } = useMember();
   const canAssign = usePermission('lead_access_all');
   const assigneeOptions = useAssigneeOptions(t('leads.unassigned'));
+  const hasRequiredCustomField = useHasRequiredCustomField('lead');
   const save = useSave();
   const recordId = useRecordId(lead?.id);
   const { control, setValue, createSubmitHandler, pickChangedFields } = useAppForm(useLeadSchema(lead?.custom), {
@@ -89,7 +91,7 @@ export function LeadFormScreen({ lead }: { lead?: LeadRead }) {
         control={control}
         title={t('common.moreDetails')}
         fieldNames={['email', 'nextFollowUp', 'assigneeId', 'note', 'custom']}
-        isInitiallyOpen={Boolean(lead)}
+        isInitiallyOpen={Boolean(lead) || hasRequiredCustomField}
       >
         <TextField control={control} name="email" label={t('fields.email')} kind="email" />
         <InstantField control={control} name="nextFollowUp" label={t('fields.nextFollowUp')} isClearable />
