@@ -43,6 +43,17 @@ test("a sent message's tick advances to Read", async () => {
   expect(screen.getAllByText('Hello Sunita')).toHaveLength(1);
 });
 
+test('a missing email address is added from the thread', async () => {
+  await openThread();
+  await pressControl('Email', 'radio');
+
+  await pressControl('Edit customer');
+  await fillFields({ Email: 'sunita@example.com' });
+  await pressControl('Save customer');
+
+  await expectText('Sunita Deshpande has not agreed to Email messages.');
+});
+
 test('a reply appears in the open thread and is marked as read', async () => {
   await openThread();
   await sendText('Hello Sunita');

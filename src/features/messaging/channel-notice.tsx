@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { recordConsent, type Channel } from '@/api/generated';
 import { useCompanyPath } from '@/stores/membership';
@@ -19,7 +20,12 @@ export function ChannelNotice({ recipient, channel }: { recipient: Recipient; ch
   if (consent === 'granted') return isConnected ? null : <Notice text={t('messaging.opensPhoneApp', values)} />;
   return (
     <Notice tone="warning" text={t(`messaging.consentStates.${consent}`, values)}>
-      {consent !== 'no_address' && (
+      {consent === 'no_address' ? (
+        <LinkButton
+          label={t(`${recipient.type}s.edit`)}
+          onPress={() => router.push(`/${recipient.type}s/${recipient.id}/edit`)}
+        />
+      ) : (
         <LinkButton
           label={t('messaging.recordConsent')}
           isDisabled={consentRecording.isRunning}

@@ -1,33 +1,24 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { markThreadRead, type Channel, type MessageRead } from '@/api/generated';
 import { invalidateServerData } from '@/api/query-client';
-import { formatRelativeDay, getZonedDate } from '@/lib/dates';
 import { formatContactAddress } from '@/lib/phone';
-import type { Synced } from '@/offline/entity';
-import type { ListState } from '@/offline/read-state';
 import { useIsOnline } from '@/stores/connection';
-import { useCompany, useCompanyPath, useToday } from '@/stores/membership';
+import { useCompanyPath } from '@/stores/membership';
 import { Header, HeaderButton } from '@/ui/header/header';
 import { HeaderMenu } from '@/ui/header/header-menu';
-import { Column } from '@/ui/layout';
 import { useRouteId } from '@/ui/navigation';
-import { FallbackScreen, Screen, ScrollBody } from '@/ui/screens/screen';
-import { EmptyState } from '@/ui/states/empty-state';
-import { ReadFallback } from '@/ui/states/read-fallback';
-import { Text } from '@/ui/text';
-import { PAGE_GUTTER } from '@/ui/theme';
+import { FallbackScreen, Screen } from '@/ui/screens/screen';
 import { startCall } from '../calls/start-call';
 import { useCustomer } from '../customers/queries';
 import { useLead } from '../leads/queries';
 import { createTicketAction } from '../tickets/chat-action';
 import { Composer } from './composer';
-import { MessageBubble } from './message-bubble';
-import { MessageFailure } from './message-failure';
+import { MessageList } from './message-list';
 import { getRecipientFields, useThreadMessages, type Recipient } from './queries';
 import { getPreferredChannel } from './sending';
 import { TemplatePicker } from './template-picker';
@@ -44,61 +35,6 @@ function useReadMarker({ type, id }: Recipient, messages: MessageRead[]): void {
       markThreadRead({ path: { companyId }, body: getRecipientFields({ type, id }) }).then(invalidateServerData),
     ]);
   }, [companyId, id, isFocused, isOnline, newestUnreadId, type]);
-}
-
-function MessageList({
-  list,
-  onChooseTemplate,
-}: {
-  list: ListState<Synced<MessageRead>>;
-  onChooseTemplate: () => void;
-}) {
-  const { t } = useTranslation();
-  const { timeZone } = useCompany();
-  const today = useToday();
-  const messages = list.data ?? [];
-
-  function renderMessage({ item: message, index }: { item: Synced<MessageRead>; index: number }) {
-    const date = getZonedDate(message.at, timeZone);
-    const olderMessage = messages[index + 1];
-    const startsDay = !olderMessage || getZonedDate(olderMessage.at, timeZone) !== date;
-    return (
-      <Column gap={8}>
-        {startsDay && (
-          <Text size={13} weight="medium" color="muted" align="center">
-            {formatRelativeDay(date, today)}
-          </Text>
-        )}
-        <MessageBubble message={message} />
-        {(message.status === 'failed' || message.syncStatus === 'needsAttention') && (
-          <MessageFailure message={message} onChooseTemplate={onChooseTemplate} />
-        )}
-      </Column>
-    );
-  }
-
-  if (messages.length === 0) {
-    return (
-      <ScrollBody>
-        {list.data ? (
-          <EmptyState icon="chatbubbles" tone="success" message={t('messaging.emptyThread')} />
-        ) : (
-          <ReadFallback state={list} />
-        )}
-      </ScrollBody>
-    );
-  }
-  return (
-    <FlatList
-      inverted
-      tabIndex={0}
-      data={messages}
-      renderItem={renderMessage}
-      onEndReached={list.fetchNextPage}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.messages}
-    />
-  );
 }
 
 function Thread({ recipient }: { recipient: Recipient }) {
@@ -175,5 +111,4 @@ export function LeadThreadScreen() {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  messages: { padding: PAGE_GUTTER, gap: 10 },
 });
