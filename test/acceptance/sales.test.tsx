@@ -91,3 +91,12 @@ test("check 10: converting a lead with a customer's phone links that customer an
   expect(await screen.findByRole('heading', { name: 'Sunita Deshpande' })).toBeOnTheScreen();
   await expectOnServer(() => user.listItems('customers'), [{ id: customer.id }]);
 });
+
+test("a quotation starts from Home's add button", async () => {
+  await launchApp({ user: await createCompany() });
+  await pressControl('Add new');
+
+  await pressControl('Quotation');
+
+  await expectText('New quotation');
+});

@@ -43,6 +43,16 @@ test('a task is saved with its reminder and linked record', async () => {
   );
 });
 
+test('a new task without a due date opens from its confirmation', async () => {
+  await launchApp({ user, path: '/tasks/new' });
+  await fillFields({ Title: 'Send the contract' });
+  await submitForm('Save task');
+
+  await pressControl('View');
+
+  await expectText('Send the contract', 'Mark as done');
+});
+
 test("moving a task's due date moves its reminder", async () => {
   const task = await user.post('tasks', {
     title: 'Survey',

@@ -3,82 +3,23 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFirstName, joinDetails } from '@/lib/text';
-import { useMember, useMode, usePermission } from '@/stores/membership';
+import { useMember, useMode } from '@/stores/membership';
 import { setPreferences } from '@/stores/preferences';
 import { HeaderButton, HeaderSurface } from '@/ui/header/header';
 import { HeaderPills } from '@/ui/header/header-pills';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
-import { ActionSheet } from '@/ui/sheets/action-sheet';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 import { CompanySwitcherSheet } from '../companies/company-switcher-sheet';
 import { listModeOptions } from '../companies/modes';
-import { useCanAddPolicies } from '../insurance/queries';
 import { NotificationsButton } from '../notifications/notifications-button';
-import { useRentalAddActions } from '../rental-billing/use-rental-add-actions';
+import { QuickAddSheet } from './quick-add-sheet';
 
 function getDayPeriod(timeZone: string): 'morning' | 'afternoon' | 'evening' {
   const hour = toZonedTime(new Date(), timeZone).getHours();
   if (hour < 12) return 'morning';
   return hour < 17 ? 'afternoon' : 'evening';
-}
-
-function QuickAddSheet({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation();
-  const rentalActions = useRentalAddActions();
-  return (
-    <ActionSheet
-      title={t('home.addNew')}
-      icon="add"
-      onClose={onClose}
-      actions={[
-        useCanAddPolicies() && {
-          label: t('insurance.scan'),
-          icon: 'scan',
-          tone: 'insurance',
-          onPress: () => router.push('/policies/scan'),
-        },
-        useCanAddPolicies() && {
-          label: t('records.types.policy'),
-          icon: 'shield-checkmark',
-          tone: 'insurance',
-          onPress: () => router.push('/policies/new'),
-        },
-        usePermission('lead_access') && {
-          label: t('records.types.lead'),
-          icon: 'funnel',
-          onPress: () => router.push('/leads/new'),
-        },
-        {
-          label: t('records.types.customer'),
-          icon: 'person',
-          tone: 'rental',
-          onPress: () => router.push('/customers/new'),
-        },
-        ...rentalActions,
-        usePermission('invoice_write') && {
-          label: t('records.types.invoice'),
-          icon: 'receipt',
-          tone: 'warning',
-          onPress: () => router.push('/invoices/new'),
-        },
-        {
-          label: t('records.types.expense'),
-          icon: 'card',
-          tone: 'insurance',
-          onPress: () => router.push('/expenses/new'),
-        },
-        { label: t('records.types.task'), icon: 'checkbox', onPress: () => router.push('/tasks/new') },
-        {
-          label: t('records.types.ticket'),
-          icon: 'help-buoy',
-          tone: 'rental',
-          onPress: () => router.push('/tickets/new'),
-        },
-      ]}
-    />
-  );
 }
 
 export function HomeHeader() {

@@ -1,9 +1,11 @@
 import { differenceInMinutes, subMinutes } from 'date-fns';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Priority, RecordType, type TaskRead, type TaskUpdate } from '@/api/generated';
+import { i18n } from '@/i18n';
+import { showToast } from '@/lib/toast';
 import { useSave } from '@/offline/use-save';
 import { useMember } from '@/stores/membership';
 import { ChipField, SelectField } from '@/ui/form/choice-fields';
@@ -20,7 +22,6 @@ import { LinkInput } from './link-input';
 import { listPriorityOptions } from './priority';
 import { useProjectOptions } from './projects/queries';
 import { useTask } from './queries';
-import { i18n } from '@/i18n';
 
 const taskSchema = z.object({
   title: requiredText,
@@ -78,7 +79,13 @@ export function TaskFormScreen({ task }: { task?: TaskRead }) {
       if (Object.keys(pickChangedFields({ dueAt, reminderMinutes })).length > 0) payload.remindAt = remindAt;
       await save({ type: 'task.update', recordId, payload }, options);
     } else {
-      await save({ type: 'task.create', recordId, payload: { ...fields, ...link, remindAt } }, options);
+      const result = await save({ type: 'task.create', recordId, payload: { ...fields, ...link, remindAt } }, options);
+      // Home and Today list only the user's own tasks that are due soon, so the previous screen may not change.
+      if (result === 'applied')
+        showToast('success', t('tasks.added'), {
+          label: t('tasks.view'),
+          onPress: () => router.push(`/tasks/${recordId}`),
+        });
     }
     goBack();
   });
