@@ -1,6 +1,7 @@
 import { Share } from 'react-native';
 import { phoneServices } from './phone-services';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-notifications', () => ({}));
 

@@ -1,4 +1,6 @@
+import { act } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
+import { AppState } from 'react-native';
 import { createCompany, MAHARASHTRA_GSTIN, PASSWORD, type ApiUser } from '../support/api-user';
 import {
   expectNoText,
@@ -127,12 +129,21 @@ test('with the app lock on, a restart hides the app until the user authenticates
   await expectText('Kulkarni Associates');
 });
 
+function resumeFromBackground(elapsedMs: number) {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - elapsedMs);
+  act(() => listeners.forEach((listener) => listener('background')));
+  now.mockRestore();
+  act(() => listeners.forEach((listener) => listener('active')));
+}
+
 test('the back button leaves the screen behind the app lock open', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
   const services = await launchApp({ user, path: '/settings' });
   await setSwitch('App lock', true);
   await waitUntilStored('isAppLockEnabled\\":true');
   services.biometrics.authenticate.mockResolvedValueOnce(false);
-  await restartApp(services, { path: '/settings' });
+  resumeFromBackground(60_000);
   await expectText('Triveni is locked');
 
   pressHardwareBack();
