@@ -16,6 +16,7 @@ import { goBack, useRouteId } from '@/ui/navigation';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { CustomFormFields } from '../custom-fields/custom-inputs';
+import { useHasRequiredCustomField } from '../custom-fields/queries';
 import { BUILT_IN_ASSET_CATEGORIES, listAssetCategoryOptions } from './categories';
 import { useAsset, useAssetCounts } from './queries';
 import { formatAssetName, listRefusedItems, splitList } from './serials';
@@ -105,7 +106,7 @@ export function AssetFormScreen({ asset }: { asset?: AssetRead }) {
         control={control}
         title={t('common.moreDetails')}
         fieldNames={['hsn', 'sac', 'note', 'custom']}
-        isInitiallyOpen={Boolean(asset)}
+        isInitiallyOpen={useHasRequiredCustomField('asset') || Boolean(asset)}
       >
         <Row align="flex-start">
           <TextField

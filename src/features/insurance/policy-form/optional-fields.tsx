@@ -10,6 +10,7 @@ import { SwitchField } from '@/ui/form/switch-field';
 import { TextField } from '@/ui/form/text-field';
 import { Card, Row } from '@/ui/layout';
 import { CustomFormFields } from '../../custom-fields/custom-inputs';
+import { useHasRequiredCustomField } from '../../custom-fields/queries';
 import { useMemberOptions } from '../../team/queries';
 import { MarkedTextField } from './scan-marks';
 import type { PolicyForm } from './schema';
@@ -89,7 +90,7 @@ export function MorePolicyDetails({ control, isInitiallyOpen }: ControlProps & {
       control={control}
       title={t('common.moreDetails')}
       fieldNames={['planName', 'agentId', 'note', 'custom']}
-      isInitiallyOpen={isInitiallyOpen}
+      isInitiallyOpen={useHasRequiredCustomField('policy') || isInitiallyOpen}
     >
       <TextField control={control} name="planName" label={t('fields.planName')} kind="name" />
       {canAssign && <SelectField control={control} name="agentId" label={t('fields.agentId')} options={agentOptions} />}
