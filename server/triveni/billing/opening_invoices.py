@@ -4,23 +4,24 @@ from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, Text, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
-from triveni.activity.models import Action
-from triveni.activity.service import log_activity
-from triveni.billing.drafts import build_lines, check_due_date, describe_invoice, store_totals
+from triveni.activity.bulk_logging import copy_logged_records
+from triveni.billing.drafts import check_due_date, describe_invoice, store_totals
 from triveni.billing.gst import TaxGroup, sum_tax_groups
 from triveni.billing.issuing import build_invoice_postings
-from triveni.billing.models import Invoice, InvoiceKind, InvoiceStatus
+from triveni.billing.models import Invoice, InvoiceKind, InvoiceLine, InvoiceStatus
 from triveni.billing.numbering import reserve_numbers
 from triveni.billing.queries import select_invoices_with_lines
-from triveni.billing.schemas import InvoiceLineWrite, OpeningInvoiceCreate, Party
+from triveni.billing.schemas import OpeningInvoiceCreate, Party
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.core.bulk_sql import match_ids, match_texts
+from triveni.core.bulk_copy import build_untracked_record, copy_rows
+from triveni.core.bulk_sql import match_ids
 from triveni.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
 from triveni.core.money import ZERO
-from triveni.core.records import CreateResult, find_replay
+from triveni.core.records import CreateResult, find_replay, get_record
 from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.ledger.models import Account
@@ -30,10 +31,12 @@ from triveni.records.models import RecordType
 
 def select_numbered_invoices(context: CompanyContext, numbers: Iterable[str]) -> Select[Invoice]:
     """A cancelled opening invoice frees its number, so that a mistaken one can be entered again."""
+    number = func.unnest(literal(list(set(numbers)), ARRAY(Text))).column_valued("listed_number")
     return select(Invoice).where(
         Invoice.company_id == context.company.id,
         Invoice.kind == InvoiceKind.INVOICE,
-        match_texts(Invoice.number, numbers),
+        # For `=`, the planner picks the trigram index, whose time per number grows with the invoice count.
+        Invoice.number.between(number, number),
         or_(~Invoice.is_opening, Invoice.status != InvoiceStatus.CANCELLED),
     )
 
@@ -58,15 +61,11 @@ def retain_customers(context: CompanyContext, customer_ids: set[UUID]) -> dict[U
     return customers
 
 
-def build_opening_invoice(context: CompanyContext, payload: OpeningInvoiceCreate, customer: Customer) -> Invoice:
-    line = InvoiceLineWrite(desc="Balance brought forward", qty=Decimal(1), rate=payload.amount, gst_pct=ZERO)
-    invoice = Invoice(
+def build_opening_invoice(payload: OpeningInvoiceCreate, seller: Party, buyer: Party) -> Invoice:
+    invoice = build_untracked_record(
+        Invoice,
         id=payload.id or uuid4(),
-        company_id=context.company.id,
-        created_by_id=context.user_id,
-        created_at=context.now,
-        customer_id=customer.id,
-        customer_name=customer.name,
+        customer_id=payload.customer_id,
         kind=InvoiceKind.INVOICE,
         is_opening=True,
         income_account=Account.OPENING_EQUITY,
@@ -74,18 +73,31 @@ def build_opening_invoice(context: CompanyContext, payload: OpeningInvoiceCreate
         number=payload.number,
         date=payload.date,
         due_date=payload.due_date or payload.date,
-        place_of_supply=customer.state_code,
-        lines=build_lines([line]),
+        place_of_supply=buyer.state_code,
         paid=ZERO,
-        seller=Party.model_validate(context.company).model_dump(),
-        buyer=Party.model_validate(customer).model_dump(),
+        seller=seller.model_dump(),
+        buyer=buyer.model_dump(),
     )
     check_due_date(invoice)
     store_totals(invoice, sum_tax_groups([TaxGroup(ZERO, payload.amount)]))
     return invoice
 
 
-def create_opening_invoices(context: CompanyContext, payloads: Sequence[OpeningInvoiceCreate]) -> list[Invoice]:
+def build_line_row(context: CompanyContext, invoice: Invoice) -> dict[str, object]:
+    return {
+        "invoice_id": invoice.id,
+        "line_index": 0,
+        "company_id": context.company.id,
+        "desc": "Balance brought forward",
+        "qty": Decimal(1),
+        "rate": invoice.total,
+        "discount": ZERO,
+        "gst_pct": ZERO,
+        "amount": invoice.total,
+    }
+
+
+def create_opening_invoices(context: CompanyContext, payloads: Sequence[OpeningInvoiceCreate]) -> list[UUID]:
     """Create all of `payloads` in batched statements. One refused payload refuses them all."""
     context.require_permission(Permission.BOOKS_MANAGE)
     context.acquire_lock(f"opening_invoices:{context.company.id}")
@@ -93,9 +105,11 @@ def create_opening_invoices(context: CompanyContext, payloads: Sequence[OpeningI
     numbers = [payload.number for payload in payloads]
     reserve_numbers(context, InvoiceKind.INVOICE, context.company.invoice_prefix, numbers)
     check_unused_numbers(context, numbers)
-    invoices = [build_opening_invoice(context, payload, customers[payload.customer_id]) for payload in payloads]
-    context.session.add_all(invoices)
-    context.session.flush()
+    seller = Party.model_validate(context.company)
+    buyers = {customer_id: Party.model_validate(customer) for customer_id, customer in customers.items()}
+    invoices = [build_opening_invoice(payload, seller, buyers[payload.customer_id]) for payload in payloads]
+    copy_logged_records(context, invoices, describe_invoice)
+    copy_rows(context.session, InvoiceLine, [build_line_row(context, invoice) for invoice in invoices])
     post_transactions(
         context,
         [
@@ -103,13 +117,12 @@ def create_opening_invoices(context: CompanyContext, payloads: Sequence[OpeningI
             for invoice in invoices
         ],
     )
-    for invoice in invoices:
-        log_activity(context, Action.CREATED, describe_invoice(invoice))
-    return invoices
+    return [invoice.id for invoice in invoices]
 
 
 def create_opening_invoice(context: CompanyContext, payload: OpeningInvoiceCreate) -> CreateResult[Invoice]:
     context.require_permission(Permission.BOOKS_MANAGE)
     if replay := find_replay(context, select_invoices_with_lines(context), payload.id):
         return replay
-    return CreateResult(create_opening_invoices(context, [payload])[0])
+    [invoice_id] = create_opening_invoices(context, [payload])
+    return CreateResult(get_record(context, select_invoices_with_lines(context), invoice_id))

@@ -1,14 +1,24 @@
 """Inserts many rows with COPY, which is faster than batched INSERT statements."""
 
 from collections.abc import Mapping, Sequence
-from typing import Any, cast
+from typing import Any, TypeVar, cast
 
 import psycopg
 from psycopg import sql
 from sqlalchemy import Column, ColumnDefault, Dialect, Table
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from triveni.core.database import Base
+
+ModelT = TypeVar("ModelT", bound=Base)
+
+
+def build_untracked_record(model: type[ModelT], /, **values: object) -> ModelT:
+    """Like `model(**values)` without change tracking, which is most of its cost. Never add the result to a session."""
+    record = model()
+    vars(record).update(values)
+    return record
 
 
 def list_column_values(column: Column[Any], rows: Sequence[Mapping[str, Any]], dialect: Dialect) -> list[Any]:
@@ -23,7 +33,7 @@ def list_column_values(column: Column[Any], rows: Sequence[Mapping[str, Any]], d
 
 
 def copy_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
-    """Each row maps column names to values."""
+    """Each row maps column names to values. A failure raises the SQLAlchemy exception that an INSERT would."""
     if not rows:
         return
     session.flush()
@@ -36,6 +46,9 @@ def copy_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, A
         sql.Identifier(table.name), sql.SQL(", ").join(sql.Identifier(column.name) for column in columns)
     )
     driver_connection = cast(psycopg.Connection, connection.connection.driver_connection)
-    with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for values in zip(*values_by_column, strict=True):
-            copy.write_row(values)
+    try:
+        with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
+            for values in zip(*values_by_column, strict=True):
+                copy.write_row(values)
+    except psycopg.Error as error:
+        raise DBAPIError.instance(statement.as_string(), None, error, psycopg.Error) from error

@@ -7,9 +7,10 @@ from sqlalchemy import Select, update
 
 from triveni.activity.bulk_logging import copy_logged_records
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_copy import build_untracked_record
 from triveni.core.gstin import check_gstin_state
 from triveni.customers.consent import ConsentSource
-from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact
+from triveni.customers.contacts import initialize_contact
 from triveni.customers.models import Customer
 from triveni.customers.schemas import CustomerCreate
 from triveni.customers.service import describe_customer, resolve_state_code
@@ -18,10 +19,14 @@ from triveni.customers.service import describe_customer, resolve_state_code
 def build_customer(
     context: CompanyContext, payload: CustomerCreate, custom_values: dict[str, str], default_state_code: str
 ) -> Customer:
-    customer = Customer(**payload.model_dump(exclude={"id", *CONTACT_FIELD_NAMES}), id=uuid4(), custom=custom_values)
+    values = vars(payload) | {
+        "id": uuid4(),
+        "custom": custom_values,
+        "state_code": resolve_state_code(payload, default_state_code),
+        "wishes_paused": payload.dob is not None,
+    }
+    customer = build_untracked_record(Customer, **values)
     initialize_contact(context, customer, payload, ConsentSource.IMPORT)
-    customer.state_code = resolve_state_code(payload, default_state_code)
-    customer.wishes_paused = payload.dob is not None
     check_gstin_state(customer.gstin, customer.state_code)
     return customer
 

@@ -1,6 +1,6 @@
 """The fields that a column can be mapped to, and the headers that suggest each."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from triveni.companies.context import CompanyContext
@@ -299,5 +299,5 @@ def list_fields(context: CompanyContext, entity: ImportEntity) -> Sequence[Impor
     return [*FIELDS_BY_ENTITY[entity], *map(convert_custom_field, custom_fields)]
 
 
-def list_missing_keys(entity: ImportEntity, present_keys: Collection[str]) -> list[str]:
-    return [group[0] for group in REQUIRED_GROUPS[entity] if not any(key in present_keys for key in group)]
+def list_missing_keys(entity: ImportEntity, present_keys: set[str]) -> list[str]:
+    return [group[0] for group in REQUIRED_GROUPS[entity] if present_keys.isdisjoint(group)]

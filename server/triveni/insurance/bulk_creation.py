@@ -9,7 +9,7 @@ from sqlalchemy import Select, update
 from triveni.activity.bulk_logging import copy_logged_records
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.core.bulk_copy import copy_rows
+from triveni.core.bulk_copy import build_untracked_record, copy_rows
 from triveni.insurance.commissions.earning import calculate_first_commission
 from triveni.insurance.models import Commission, Policy
 from triveni.insurance.policies import check_agent, check_terms, describe_policy, initialize_schedule
@@ -17,8 +17,8 @@ from triveni.insurance.schemas import PolicyCreate
 
 
 def build_policy(context: CompanyContext, payload: PolicyCreate, custom_values: dict[str, str]) -> Policy:
-    values = payload.model_dump(exclude_none=True) | {"id": uuid4(), "custom": custom_values, "reminders_paused": True}
-    policy = Policy(**values)
+    values = vars(payload) | {"id": uuid4(), "custom": custom_values, "reminders_paused": True}
+    policy = build_untracked_record(Policy, **values)
     check_terms(policy)
     initialize_schedule(policy, context.today)
     return policy

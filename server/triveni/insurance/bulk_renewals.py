@@ -4,8 +4,8 @@ import datetime as dt
 from collections import defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import or_
-from sqlalchemy.orm import load_only
+from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy.orm import aliased, load_only
 
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_sql import match_ids, match_texts
@@ -21,8 +21,17 @@ MAX_CANDIDATE_COUNT = 50
 MAX_OVERLAP = dt.timedelta(days=1)
 
 
+def match_having_related_policy() -> ColumnElement[bool]:
+    other = aliased(Policy)
+    other_ids = select(other.id).where(other.id != Policy.id)
+    return or_(
+        other_ids.where(other.customer_id == Policy.customer_id).exists(),
+        other_ids.where(other.company_id == Policy.company_id, other.vehicle_no == Policy.vehicle_no).exists(),
+    )
+
+
 def lock_related_policies(context: CompanyContext, new_policies: Sequence[Policy]) -> Sequence[Policy]:
-    """Return `new_policies` and the others of their customers and vehicles, oldest first."""
+    """Return, oldest first, the policies of those customers and vehicles of `new_policies` that have several."""
     has_same_customer = match_ids(Policy.customer_id, {policy.customer_id for policy in new_policies})
     has_same_vehicle = match_texts(
         Policy.vehicle_no, {policy.vehicle_no for policy in new_policies if policy.vehicle_no}
@@ -34,6 +43,7 @@ def lock_related_policies(context: CompanyContext, new_policies: Sequence[Policy
     return context.session.scalars(
         select_visible_policies(context)
         .where(or_(has_same_customer, has_same_vehicle), Policy.type.in_(RENEWABLE_TYPES))
+        .where(match_having_related_policy())
         .options(load_only(*columns, raiseload=True))
         .order_by(Policy.start_date, Policy.policy_no)
         .with_for_update(of=Policy, key_share=True)

@@ -8,15 +8,16 @@ from sqlalchemy import Select, update
 from triveni.activity.bulk_logging import copy_logged_records
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.bulk_copy import build_untracked_record
 from triveni.customers.consent import ConsentSource
-from triveni.customers.contacts import CONTACT_FIELD_NAMES, initialize_contact
+from triveni.customers.contacts import initialize_contact
 from triveni.leads.models import Lead, LeadStage
 from triveni.leads.schemas import LeadCreate
 from triveni.leads.service import check_assignee, describe_lead
 
 
 def build_lead(context: CompanyContext, payload: LeadCreate, custom_values: dict[str, str]) -> Lead:
-    lead = Lead(**payload.model_dump(exclude={"id", *CONTACT_FIELD_NAMES}), id=uuid4(), custom=custom_values)
+    lead = build_untracked_record(Lead, **vars(payload) | {"id": uuid4(), "custom": custom_values})
     initialize_contact(context, lead, payload, ConsentSource.IMPORT)
     if lead.stage != LeadStage.LOST:
         lead.lost_reason = None

@@ -79,6 +79,8 @@ def parse_percentage(text: str, column: ImportColumn, reads_fractions: bool) -> 
 
 def split_phones(text: str) -> list[str]:
     """Split `9876543210 / 9123456789`, but not `022/24567890`."""
+    if text.isdigit():
+        return [text]
     parts = re.split(r" ?(?:[,;/|&]|\bor\b) ?|(?<=\d{10}) ", text)
     return parts if sum(map(str.isdigit, parts[0])) >= MIN_PHONE_DIGIT_COUNT else [text]
 

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from triveni.imports.problems import CellError, RowReason
 
@@ -27,6 +28,8 @@ def normalize_name(name: str) -> str:
     return HONORIFIC_PATTERN.sub("", " ".join(split_words(name)))
 
 
+# Linking one row asks for its name's key several times.
+@lru_cache(maxsize=1)
 def build_name_key(name: str) -> str:
     return normalize_name(name).replace(" ", "")
 

@@ -1,16 +1,15 @@
 from collections.abc import Mapping, Sequence
-from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
+from triveni.activity.bulk_logging import copy_logged_records
 from triveni.activity.deletion import DeletionPolicy
-from triveni.activity.models import Action
-from triveni.activity.service import Subject, log_activity, log_update
+from triveni.activity.service import Subject, log_update
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.core.bulk_sql import ONE_BATCH
+from triveni.core.bulk_copy import build_untracked_record
+from triveni.core.bulk_sql import match_texts
 from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode
 from triveni.core.records import CreateResult, apply_changes, find_replay, get_record, lock_record
 from triveni.custom_fields.models import CustomEntity, CustomField
@@ -43,18 +42,24 @@ def build_duplicate_error(serials_by_path: Mapping[str, str]) -> ConflictError:
     )
 
 
-def build_asset_row(context: CompanyContext, fields: Mapping[str, CustomField], payload: AssetCreate) -> dict[str, Any]:
+def build_asset(fields: Mapping[str, CustomField], payload: AssetCreate) -> Asset:
     custom_values = merge_values(fields, {}, payload.custom)
     for field_id in fields.keys() - custom_values.keys():
         check_optional(fields[field_id])
-    return payload.model_dump() | {
-        "id": payload.id or uuid4(),
-        "company_id": context.company.id,
-        "created_by_id": context.user_id,
-        "created_at": context.now,
-        "status": AssetStatus.AVAILABLE,
-        "custom": custom_values,
-    }
+    values = vars(payload) | {"id": payload.id or uuid4(), "status": AssetStatus.AVAILABLE, "custom": custom_values}
+    return build_untracked_record(Asset, **values)
+
+
+def find_duplicate_serials(context: CompanyContext, serials: Sequence[str], serial_path: str) -> dict[str, str]:
+    """Return, by request path, each of `serials` that an asset or an earlier item has."""
+    assets = select_visible_assets(context).where(match_texts(Asset.sort_serial, map(str.lower, serials)))
+    used_serials = set(context.session.scalars(assets.with_only_columns(Asset.sort_serial)))
+    duplicates = {}
+    for index, serial in enumerate(serials):
+        if serial.lower() in used_serials:
+            duplicates[serial_path.format(index=index)] = serial
+        used_serials.add(serial.lower())
+    return duplicates
 
 
 def insert_assets(
@@ -65,16 +70,15 @@ def insert_assets(
     if not payloads:
         return []
     fields = load_fields_by_id(context, CustomEntity.ASSET)
-    rows = [build_asset_row(context, fields, payload) for payload in payloads]
-    statement = insert(Asset).on_conflict_do_nothing().returning(Asset)
-    assets = {asset.id: asset for asset in context.session.scalars(statement, rows, execution_options=ONE_BATCH)}
-    if duplicates := {
-        serial_path.format(index=index): row["serial"] for index, row in enumerate(rows) if row["id"] not in assets
-    }:
-        raise build_duplicate_error(duplicates)
-    for asset in assets.values():
-        log_activity(context, Action.CREATED, describe_asset(asset))
-    return [row["id"] for row in rows]
+    assets = [build_asset(fields, payload) for payload in payloads]
+    try:
+        with context.session.begin_nested():
+            copy_logged_records(context, assets, describe_asset)
+    except IntegrityError:
+        if duplicates := find_duplicate_serials(context, [asset.serial for asset in assets], serial_path):
+            raise build_duplicate_error(duplicates) from None
+        raise
+    return [asset.id for asset in assets]
 
 
 def create_asset(context: CompanyContext, payload: AssetCreate) -> CreateResult[Asset]:

@@ -7,8 +7,6 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert
-
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.billing.advances.schemas import AdvanceCreate
@@ -17,7 +15,8 @@ from triveni.billing.models import AdvanceKind
 from triveni.billing.numbering import allocate_numbers, get_financial_year
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.core.bulk_sql import ONE_BATCH, match_ids
+from triveni.core.bulk_copy import copy_rows
+from triveni.core.bulk_sql import match_ids
 from triveni.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
 from triveni.core.records import CreateResult, apply_changes, find_replay
 from triveni.customers.models import Customer
@@ -159,7 +158,7 @@ def insert_challans(context: CompanyContext, payloads: Sequence[RentalCreate]) -
     for challan, payload in zip(challans, payloads, strict=True):
         line_rows += build_line_rows(challan, payload.lines, assets)
         log_activity(context, Action.ISSUED, describe_challan(challan))
-    context.session.execute(insert(ChallanLine), line_rows, execution_options=ONE_BATCH)
+    copy_rows(context.session, ChallanLine, line_rows)
     return challans
 
 
