@@ -5,6 +5,7 @@ from zipfile import ZipFile
 from sqlalchemy import LargeBinary, func, select
 
 from tests.exports.builders import download_export, read_rows
+from tests.imports.builders import build_xlsx, import_file
 from tests.support.datasets import create_records_of_every_type
 from tests.support.member import read_json
 from tests.support.records import create_customer, upload_attachment
@@ -30,6 +31,8 @@ def test_only_derived_and_temporary_company_tables_are_omitted():
     assert [name for name in OMITTED_TABLES if "company_id" in Base.metadata.tables[name].c] == [
         "daily_totals",
         "exports",
+        "import_batches",
+        "unimported_rows",
     ]
 
 
@@ -77,6 +80,16 @@ def test_attachments_are_included_under_a_safe_name(admin):
     attachment = read_json(upload_attachment(admin, "customer", create_customer(admin), file_name="a:b?.pdf"))
 
     assert download_archive(admin).read(f"files/{attachment['id']}/a_b_.pdf") == b"%PDF-1.7"
+
+
+def test_import_is_listed_without_its_workbook(admin):
+    rows = [["Name", "Phone"], ["Rohan Mehta", "9000000001"]]
+    import_file(admin, "customers", build_xlsx(Current=rows, Former=rows))
+
+    [row] = read_table(download_archive(admin), "imports")
+
+    assert (row["sheet_name"], row["created_count"]) == ("Current", 1)
+    assert "workbook" not in row
 
 
 def test_tables_come_from_one_snapshot(admin, monkeypatch):

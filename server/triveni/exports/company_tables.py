@@ -31,13 +31,16 @@ OMITTED_TABLES = {
     "device_reminders": "the phones' state",
     "device_sessions": "credentials",
     "exports": "temporary",
+    "import_batches": "temporary",
     "otp_challenges": "credentials",
     "outbox_jobs": "temporary",
     "push_devices": "credentials",
+    "unimported_rows": "temporary",
     "workspaces": "shared with other companies",
 }
 OMITTED_COLUMNS = {
     "companies.logo_png": "exported as a file",
+    "imports.workbook": "temporary",
     "invitations.code_hash": "credential",
     "lead_deliveries.payload_hash": "derived from payload",
     "lead_sources.encrypted_app_secret": "credential",
