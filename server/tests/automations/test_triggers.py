@@ -96,13 +96,13 @@ def test_policy_with_paused_reminders_fires_nothing(admin):
     assert list_runs(admin, rule) == []
 
 
-@pytest.mark.parametrize(("due_date", "expected_outcomes"), [("2026-06-14", []), ("2026-06-15", ["done"])])
-def test_opening_invoice_fires_only_if_it_was_not_overdue_when_entered(admin, due_date, expected_outcomes):
+@pytest.mark.parametrize(("due_date", "expected_outcomes"), [("2026-06-15", []), ("2026-06-16", ["done"])])
+def test_opening_invoice_fires_only_if_it_was_not_yet_due_when_entered(admin, due_date, expected_outcomes):
     rule = create_rule(admin, "invoice_overdue")
     fields = {"number": "OLD-1", "date": "2026-05-01", "dueDate": due_date, "amount": "500"}
     read_json(admin.post("opening-invoices", customerId=create_customer(admin)["id"], **fields))
 
-    run_automations(admin, "2026-06-16T10:00")
+    run_automations(admin, "2026-06-17T10:00")
 
     assert list_outcomes(admin, rule) == expected_outcomes
 

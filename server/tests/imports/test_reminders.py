@@ -36,7 +36,15 @@ def test_counts_shown_are_what_is_then_sent(admin):
 
     read_json(admin.post(path))
 
-    assert counts == {"messageCount": 3, "alertCount": 1, "policyCount": 2, "birthdayCount": 1, "followUpCount": 0}
+    assert counts == {
+        "messageCount": 3,
+        "automationRunCount": 0,
+        "automationMessageCount": 0,
+        "alertCount": 1,
+        "policyCount": 2,
+        "birthdayCount": 1,
+        "followUpCount": 0,
+    }
     assert count_sent_messages(admin) == 3
     assert len(admin.get_json("notifications")["items"]) == 1
 

@@ -61,11 +61,11 @@ def get_enabled_date(context: CompanyContext, automation: Automation) -> dt.date
     return automation.enabled_at.astimezone(context.time_zone).date()
 
 
-def select_due_policies(context: CompanyContext, automation: Automation) -> Events:
+def select_due_policies(context: CompanyContext, automation: Automation, *, paused: bool = False) -> Events:
     window = dt.timedelta(days=automation.days_before_expiry)
     policies = select_visible_policies(context).where(
         match_remindable(ReminderKind.EXPIRY),
-        ~Policy.reminders_paused,
+        Policy.reminders_paused == paused,
         Policy.end_date.between(context.today, context.today + window),
         or_(
             Policy.end_date > get_enabled_date(context, automation) + window, Policy.created_at > automation.enabled_at
@@ -75,12 +75,12 @@ def select_due_policies(context: CompanyContext, automation: Automation) -> Even
     return build_events(policies, title, Policy.end_date, Policy.customer_id)
 
 
-def select_birthdays(context: CompanyContext, automation: Automation) -> Events:
+def select_birthdays(context: CompanyContext, automation: Automation, *, paused: bool = False) -> Events:
     today = context.today
     customers = select_visible_customers(context).where(
         literal(today > get_enabled_date(context, automation)),
         Customer.birthday_key.in_([today.month * 100 + day for day in list_greeted_days(today)]),
-        # Otherwise an import would fire the rule for the customers whose birthday is today.
+        Customer.wishes_paused == paused,
         Customer.created_at < dt.datetime.combine(today, dt.time.min, context.time_zone),
     )
     return build_events(customers, Customer.name, literal(today), Customer.id)
@@ -92,7 +92,8 @@ def select_overdue_invoices(context: CompanyContext, automation: Automation) -> 
         Invoice.status.in_(UNPAID_STATUSES),
         Invoice.due_date < context.today,
         or_(Invoice.due_date >= get_enabled_date(context, automation), Invoice.created_at > automation.enabled_at),
-        or_(~Invoice.is_opening, Invoice.due_date >= entry_date),
+        # Balances that are imported as of today are due today by default, and would all be chased tomorrow.
+        or_(~Invoice.is_opening, Invoice.due_date > entry_date),
     )
     title = func.concat_ws(" · ", Invoice.customer_name, Invoice.number)
     return build_events(invoices, title, Invoice.due_date, Invoice.customer_id)

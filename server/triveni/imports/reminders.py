@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, literal, select, update
 
+from triveni.automations.forecasts import forecast_runs
 from triveni.companies.context import CompanyContext
 from triveni.companies.models import Mode
 from triveni.core.errors import ConflictError, ErrorCode
@@ -37,8 +38,9 @@ def select_paused_policies(context: CompanyContext, record: Import) -> Select[Po
     return select_visible_policies(context).where(Policy.id.in_(select_held_ids(record)), Policy.reminders_paused)
 
 
-def select_paused_customers(context: CompanyContext, record: Import) -> Select[Customer]:
-    return select_visible_customers(context).where(Customer.id.in_(select_held_ids(record)), Customer.wishes_paused)
+def select_paused_customers(context: CompanyContext, record: Import, *, deleted: bool = False) -> Select[Customer]:
+    customers = select_visible_customers(context, deleted=deleted)
+    return customers.where(Customer.id.in_(select_held_ids(record)), Customer.wishes_paused)
 
 
 def select_unscheduled_leads(context: CompanyContext, record: Import) -> Select[Lead]:
@@ -78,8 +80,11 @@ def build_total_count(selections: Sequence[Select[Any]]) -> ColumnElement[int]:
 
 def count_reminders(context: CompanyContext, record: Import) -> ImportReminders:
     has_insurance = Mode.INSURANCE in context.company.modes
+    forecasts = forecast_runs(context, select_held_ids(record))
     selections: dict[str, list[Select[Any]]] = {
         "message_count": select_due_messages(context, record) if has_insurance else [],
+        "automation_run_count": [forecast.events for forecast in forecasts],
+        "automation_message_count": [forecast.events for forecast in forecasts for _ in forecast.send_actions],
         "alert_count": select_due_reminders(context, record, [ReminderChannel.AGENT_ALERT] if has_insurance else []),
         "policy_count": [select_paused_policies(context, record).where(Policy.status.in_(LIVE_STATUSES))],
         "birthday_count": [select_paused_customers(context, record)],
@@ -96,6 +101,8 @@ def start_reminders(context: CompanyContext, import_id: UUID) -> Import:
         raise ConflictError(ErrorCode.IMPORT_UNFINISHED, f"Import id={import_id} has status={record.status}")
     resume_reminders(context, select_paused_policies(context, record))
     resume_wishes(context, select_paused_customers(context, record))
+    # No other step releases a customer, so one that is restored later would stay paused.
+    resume_wishes(context, select_paused_customers(context, record, deleted=True))
     schedule_follow_ups(context, select_unscheduled_leads(context, record))
     context.session.execute(update(ImportBatch).filter_by(import_id=record.id).values(held_record_ids=[]))
     if record.reminder_status:

@@ -171,6 +171,8 @@ class ImportReminders(Schema):
     """What starting the reminders of an import would send."""
 
     message_count: int = Field(description="Renewal and premium reminders and birthday wishes that are due now.")
+    automation_run_count: int = Field(description="Runs of enabled rules that would start now, before conditions.")
+    automation_message_count: int = Field(description="The most messages that those runs would send.")
     alert_count: int = Field(description="Alerts to agents that are due now.")
     policy_count: int = Field(description="Policies that would be reminded when they fall due.")
     birthday_count: int = Field(description="Customers with a date of birth.")
