@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { read, utils } from 'xlsx';
-import { ImportEntity } from '@/api/generated';
+import { ImportEntity, Role } from '@/api/generated';
+import { canImport } from '@/features/help/import-action';
 import { buildSampleSheet } from '@/features/imports/sample-sheets';
 import { buildWorkbookFile } from '@/lib/spreadsheet';
-import { createCompany, type ApiUser } from '../support/api-user';
+import { addMember, createCompany, type ApiUser } from '../support/api-user';
 import { expectOnServer, expectText, launchApp, pressControl } from '../support/app-driver';
 import { createLocalFile } from '../support/fake-files';
 import { POLICY_SHEET, uploadSheet } from '../support/imports';
@@ -79,4 +80,56 @@ test.each(Object.values(ImportEntity))('every column and row of the %s sample is
 
   expect(Object.keys(mapping)).toHaveLength(columns.length);
   expect(await user.get(`imports/${id}/preview`)).toMatchObject({ checkedCount: 2, createdCount: 2 });
+});
+
+test.each([
+  ['/customers', 'Customers'],
+  ['/leads', 'Leads'],
+  ['/policies', 'Policies'],
+  ['/equipment', 'Assets'],
+  ['/challans', 'Running rentals'],
+  ['/invoices', 'Unpaid invoices'],
+])('the empty list at %s opens the import of %s', async (path, name) => {
+  await launchApp({ user, path });
+
+  await pressControl('Import from Excel');
+
+  expect(await screen.findByRole('radio', { name })).toBeChecked();
+});
+
+test('the set-up checklist opens the import of customers', async () => {
+  await launchApp({ user });
+
+  await pressControl('Import customers from Excel');
+
+  expect(await screen.findByRole('radio', { name: 'Customers' })).toBeChecked();
+});
+
+test.each(Object.values(Role))('role %s is offered exactly the imports that the server accepts', async (role) => {
+  const member = role === 'admin' ? user : await addMember(user, role);
+  const [membership] = (await member.get('/me')).memberships;
+
+  for (const entity of Object.values(ImportEntity)) {
+    const upload = uploadSheet(member, entity, 'Register.csv', POLICY_SHEET);
+    const outcome = await upload.then(({ status }) => status, String);
+
+    expect(outcome).toMatch(canImport(membership, entity) ? 'preview' : 'permission_denied');
+  }
+});
+
+test('the reminder counts include what an automation would send', async () => {
+  const templates = await user.listItems('templates');
+  const { id } = templates.find(({ purpose }: { purpose: string }) => purpose === 'general');
+  await user.post('automations', {
+    name: 'Due',
+    trigger: 'policy_due',
+    actions: [{ type: 'send_template', templateId: id }],
+  });
+  const record = await uploadSheet(user, 'policies', 'Register.csv', POLICY_SHEET);
+  await user.post(`imports/${record.id}/commit`, {});
+
+  await launchApp({ user, path: `/imports/${record.id}` });
+
+  await expectText('Your automations send up to 2 messages to customers', 'Your automations run up to 2 times now');
+  expect(screen.queryByText('No message goes to customers now')).toBeNull();
 });

@@ -26,6 +26,13 @@ export const ENTITY_DETAILS: Record<ImportEntity, EntityDetails> = {
   opening_invoices: { icon: 'receipt', tone: 'success', listPath: '/invoices', permission: 'books_manage' },
 };
 
+/** The `kind` parameter of `/imports/new`. */
+export type ImportKind = ImportEntity | 'invoices';
+
+export function getImportEntity(kind: ImportKind): ImportEntity {
+  return kind === 'invoices' ? 'opening_invoices' : kind;
+}
+
 export function listImportableEntities({ company, permissions }: Member): ImportEntity[] {
   return Object.values(ImportEntity).filter((entity) => {
     const { permission, mode } = ENTITY_DETAILS[entity];

@@ -15,7 +15,7 @@ import { ScrollScreen } from '@/ui/screens/screen';
 import { SectionLabel, TitledCard } from '@/ui/sections';
 import { Text } from '@/ui/text';
 import { useCommand } from '@/ui/use-command';
-import { listImportableEntities } from './entities';
+import { getImportEntity, listImportableEntities, type ImportKind } from './entities';
 import { EntityPicker } from './entity-picker';
 import { cacheImport } from './queries';
 import { buildSampleSheet } from './sample-sheets';
@@ -58,16 +58,14 @@ function SheetHelp({ entity }: { entity: ImportEntity }) {
   );
 }
 
-/** Takes `?kind=`, which is an entity or `invoices`. */
 export function NewImportScreen() {
   const { t } = useTranslation();
   const { files } = useServices();
   const navigation = useNavigation();
   const path = useCompanyPath();
   const entities = listImportableEntities(useMember());
-  const { kind } = useLocalSearchParams<{ kind?: string }>();
-  const requestedEntity = kind === 'invoices' ? 'opening_invoices' : kind;
-  const [entity, setEntity] = useState(entities.find((value) => value === requestedEntity) ?? 'customers');
+  const requestedEntity = getImportEntity(useLocalSearchParams<{ kind?: ImportKind }>().kind ?? 'customers');
+  const [entity, setEntity] = useState(entities.includes(requestedEntity) ? requestedEntity : 'customers');
   const [errorText, setErrorText] = useState('');
 
   const uploadFile = useCommand(async () => {

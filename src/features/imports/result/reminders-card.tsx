@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { startImportReminders } from '@/api/generated';
+import { startImportReminders, type ImportReminders } from '@/api/generated';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Icon, type IconName } from '@/ui/icon';
@@ -12,13 +12,28 @@ import { useCommand } from '@/ui/use-command';
 import { buildCountValues } from '../formatting';
 import { cacheImport, useImportPath, useImportReminders } from '../queries';
 
-const COUNT_LINES = [
-  { name: 'messageCount', icon: 'chatbubble-ellipses-outline' },
+interface CountLine {
+  name: keyof ImportReminders;
+  icon: IconName;
+  isBold?: boolean;
+}
+
+const COUNT_LINES: CountLine[] = [
+  { name: 'messageCount', icon: 'chatbubble-ellipses-outline', isBold: true },
+  { name: 'automationMessageCount', icon: 'paper-plane-outline', isBold: true },
+  { name: 'automationRunCount', icon: 'flash-outline' },
   { name: 'alertCount', icon: 'notifications-outline' },
   { name: 'policyCount', icon: 'calendar-outline' },
   { name: 'birthdayCount', icon: 'gift-outline' },
   { name: 'followUpCount', icon: 'alarm-outline' },
-] as const satisfies { name: string; icon: IconName }[];
+];
+
+/** The only zero that is shown says that no message goes out at all. */
+function listCountLines(counts: ImportReminders): CountLine[] {
+  return COUNT_LINES.filter(
+    ({ name }) => counts[name] > 0 || (name === 'messageCount' && counts.automationMessageCount === 0),
+  );
+}
 
 /** The button appears only together with the counts, so the user never agrees without having seen them. */
 export function RemindersCard() {
@@ -38,10 +53,10 @@ export function RemindersCard() {
             <Text size={13} color="muted">
               {t('imports.reminders.intro')}
             </Text>
-            {COUNT_LINES.filter(({ name }) => counts[name] > 0 || name === 'messageCount').map(({ name, icon }) => (
+            {listCountLines(counts).map(({ name, icon, isBold }) => (
               <Row key={name} gap={8} align="flex-start">
                 <Icon name={icon} color="info" size={18} />
-                <Text grow size={14} weight={name === 'messageCount' ? 'bold' : 'regular'}>
+                <Text grow size={14} weight={isBold ? 'bold' : 'regular'}>
                   {t(`imports.reminders.${name}`, buildCountValues(counts[name]))}
                 </Text>
               </Row>
