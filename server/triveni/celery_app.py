@@ -1,10 +1,12 @@
 import datetime as dt
+import gc
 import logging
 from collections.abc import Callable
 from typing import NamedTuple
 from uuid import UUID
 
 from celery import Celery
+from celery.signals import worker_init
 
 from triveni.attachments import jobs as attachments_jobs
 from triveni.auth import jobs as auth_jobs
@@ -70,6 +72,12 @@ SCHEDULED_JOBS = {
     "purge_expired_exports": ScheduledJob(exports_jobs.purge_expired_exports, dt.timedelta(hours=1)),
     "purge_deleted_records": ScheduledJob(soft_deletion_jobs.purge_deleted_records, dt.timedelta(hours=6)),
 }
+
+
+@worker_init.connect
+def freeze_loaded_objects(**_: object) -> None:
+    """Otherwise each full garbage collection during a large job scans every module, model and schema."""
+    gc.freeze()
 
 
 def create_celery(settings: Settings, gateways: Gateways) -> Celery:

@@ -35,6 +35,20 @@ def test_instalments_keep_the_month_end_and_stop_before_maturity():
     assert list(due_dates) == [date(2026, 2, 28), date(2026, 3, 31)]
 
 
+@pytest.mark.parametrize(
+    ("from_month", "expected"),
+    [
+        (date(2025, 6, 1), date(2026, 4, 30)),
+        (date(2026, 7, 31), date(2026, 7, 31)),
+        (date(2026, 8, 1), date(2026, 10, 31)),
+    ],
+)
+def test_instalments_can_start_from_a_later_month(from_month, expected):
+    term = (date(2026, 1, 31), date(2046, 1, 31))
+
+    assert next(iterate_instalment_dates(*term, PremiumFrequency.QUARTERLY, from_month=from_month)) == expected
+
+
 def test_instalments_stop_at_the_last_premium_date():
     due_dates = iterate_instalment_dates(date(2026, 1, 1), date(2046, 1, 1), PremiumFrequency.YEARLY, date(2027, 1, 1))
 

@@ -1,5 +1,6 @@
 """Phone numbers and email addresses in their stored form."""
 
+import re
 from typing import Annotated
 
 import phonenumbers
@@ -10,6 +11,15 @@ from pydantic_core import PydanticCustomError
 from triveni.core.schemas import BlankAsNone, constrain_text
 
 DEFAULT_PHONE_REGION = "IN"
+DEFAULT_COUNTRY_CODE = phonenumbers.country_code_for_region(DEFAULT_PHONE_REGION)
+NATIONAL_NUMBER_PATTERN = re.compile(r"[6-9][0-9]{9}")
+
+
+def parse_phone_number(value: str) -> phonenumbers.PhoneNumber:
+    """Ten bare digits skip `phonenumbers.parse`, which is the slowest step of importing a contact."""
+    if NATIONAL_NUMBER_PATTERN.fullmatch(value):
+        return phonenumbers.PhoneNumber(DEFAULT_COUNTRY_CODE, int(value))
+    return phonenumbers.parse(value, DEFAULT_PHONE_REGION)
 
 
 def normalize_phone(value: str) -> str:
@@ -19,7 +29,7 @@ def normalize_phone(value: str) -> str:
     if any(character.isalpha() for character in value):
         raise error
     try:
-        number = phonenumbers.parse(value, DEFAULT_PHONE_REGION)
+        number = parse_phone_number(value)
     except phonenumbers.NumberParseException:
         raise error from None
     if not phonenumbers.is_valid_number(number):

@@ -4,9 +4,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, Uuid, any_, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 
-# Without this option, a bulk insert starts a new statement whenever the set of null columns changes.
-ONE_BATCH = {"render_nulls": True}
-
 
 def match_ids(column: SQLColumnExpression[UUID | None], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Like `IN` with one array parameter, because a statement takes at most 65,535 parameters."""

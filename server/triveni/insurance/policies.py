@@ -89,7 +89,8 @@ def mark_renewed(context: CompanyContext, old_policy: Policy, start_date: dt.dat
 def initialize_schedule(policy: Policy, today: dt.date) -> None:
     policy.status = calculate_status(policy.end_date, today)
     policy.premiums_paid_through = policy.premiums_paid_through or today - dt.timedelta(days=1)
-    policy.next_premium_date = find_next_premium_date(iterate_due_dates(policy), policy.premiums_paid_through)
+    due_dates = iterate_due_dates(policy, from_month=policy.premiums_paid_through)
+    policy.next_premium_date = find_next_premium_date(due_dates, policy.premiums_paid_through)
 
 
 def insert_policy(context: CompanyContext, policy: Policy) -> None:

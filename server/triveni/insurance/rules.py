@@ -3,6 +3,7 @@
 import calendar
 import datetime as dt
 import itertools
+import math
 import re
 from collections.abc import Collection, Iterable, Iterator, Sequence
 from decimal import Decimal
@@ -68,13 +69,22 @@ def calculate_commission(
 
 
 def iterate_instalment_dates(
-    start_date: dt.date, end_date: dt.date, frequency: PremiumFrequency | None, last_premium_date: dt.date | None = None
+    start_date: dt.date,
+    end_date: dt.date,
+    frequency: PremiumFrequency | None,
+    last_premium_date: dt.date | None = None,
+    from_month: dt.date = dt.date.min,
 ) -> Iterator[dt.date]:
-    """Yield the due dates after the first premium. Each counts from `start_date`, so a month end does not drift."""
+    """Yield the due dates after the first premium. Each counts from `start_date`, so a month end does not drift.
+
+    The dates in months before that of `from_month` are left out.
+    """
     if frequency is None:
         return
-    for index in itertools.count(1):
-        due_date = start_date + relativedelta(months=index * MONTH_COUNT_BY_FREQUENCY[frequency])
+    month_count = MONTH_COUNT_BY_FREQUENCY[frequency]
+    skipped_month_count = (from_month.year - start_date.year) * 12 + from_month.month - start_date.month
+    for index in itertools.count(max(math.ceil(skipped_month_count / month_count), 1)):
+        due_date = start_date + relativedelta(months=index * month_count)
         if due_date >= end_date or due_date > (last_premium_date or end_date):
             return
         yield due_date

@@ -5,18 +5,14 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, insert, select
+from sqlalchemy import func, select
 
 from triveni.companies.book_lock import require_open_period
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_copy import copy_rows
 from triveni.core.money import ZERO
 from triveni.ledger.models import LedgerEntry
 from triveni.records.models import RecordType
-
-# The balance trigger runs per statement. RETURNING and render_nulls make SQLAlchemy send all rows in one.
-INSERT_ENTRIES = insert(LedgerEntry).returning(LedgerEntry.id).execution_options(render_nulls=True)
-# SQLAlchemy splits an insert at 1,000 rows, which could cut a transaction in two.
-BATCH_ROW_COUNT = 500
 
 
 @dataclass(frozen=True)
@@ -62,11 +58,8 @@ def post_transactions(context: CompanyContext, transactions: Sequence[Transactio
     for transaction in transactions:
         require_open_period(context.company, transaction.date)
         rows += build_entry_rows(context.company.id, transaction)
-        if len(rows) >= BATCH_ROW_COUNT:
-            context.session.execute(INSERT_ENTRIES, rows)
-            rows = []
-    if rows:
-        context.session.execute(INSERT_ENTRIES, rows)
+    # The balance trigger runs per statement, and COPY sends all rows in one.
+    copy_rows(context.session, LedgerEntry, rows)
 
 
 def post_transaction(

@@ -13,6 +13,7 @@ import { SortSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { useDashboard } from '../dashboard/queries';
 import { ListExportButton } from '../exports/list-export-button';
+import { useImportAction } from '../help/import-action';
 import { InvoiceCard } from './invoice-card';
 import { UNPAID_STATUSES, useInvoiceList, type InvoiceQuery } from './queries';
 
@@ -43,6 +44,7 @@ function DocumentListScreen({ kind }: { kind: InvoiceKind }) {
   const query = { ...buildViewQuery(view, today), ...(isQuote && { kind }), q: search.query, sort };
   const invoices = useInvoiceList(query);
   const dues = useDashboard().data?.dues;
+  const importAction = useImportAction('invoices');
   const addAction = usePermission('invoice_write') && {
     label: t(`billing.kinds.${kind}.new`),
     onPress: () => router.push(`/invoices/new?kind=${kind}`),
@@ -85,6 +87,7 @@ function DocumentListScreen({ kind }: { kind: InvoiceKind }) {
           tone="success"
           message={t(`billing.kinds.${kind}.empty`)}
           action={addAction && { ...addAction, label: t(`billing.kinds.${kind}.addFirst`) }}
+          secondaryAction={!isQuote && importAction}
         />
       }
       onClearFilters={(view !== 'all' || Boolean(search.query)) && clearFilters}

@@ -35,9 +35,9 @@ def describe_premium_payment(payment: PremiumPayment) -> Subject:
     )
 
 
-def iterate_due_dates(policy: Policy) -> Iterator[dt.date]:
+def iterate_due_dates(policy: Policy, from_month: dt.date = dt.date.min) -> Iterator[dt.date]:
     return iterate_instalment_dates(
-        policy.start_date, policy.end_date, policy.premium_frequency, policy.last_premium_date
+        policy.start_date, policy.end_date, policy.premium_frequency, policy.last_premium_date, from_month
     )
 
 
