@@ -13,7 +13,7 @@ function useOldestAge({ oldestOpenAt }: TicketSummary): string {
   const today = useToday();
   if (!oldestOpenAt) return t('tickets.allResolved');
   const dayCount = countDaysBetween(getZonedDate(oldestOpenAt, timeZone), today);
-  return dayCount > 0 ? t('tickets.oldestAge', { count: dayCount }) : t('tickets.openedToday');
+  return dayCount > 0 ? t('tickets.oldestAge', { count: dayCount }) : t('tickets.oldestToday');
 }
 
 export function TicketFigureCard({ summary }: { summary: TicketSummary }) {
