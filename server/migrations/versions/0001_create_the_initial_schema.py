@@ -514,7 +514,7 @@ def create_tables() -> None:
             sa.Computed("lower(replace(name, ' ', ''))", persisted=True),
             nullable=False,
         ),
-        sa.Column("wishes_paused", sa.Boolean(), nullable=False),
+        sa.Column("wishes_paused", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column(
             "search_text",
             sa.Text(),

@@ -104,7 +104,7 @@ class Customer(Contact):
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text, dimensions=1))
     compact_name: Mapped[str] = build_compact_name_column()
     # Holds back an imported customer's birthday wishes until the import's reminders are started.
-    wishes_paused: Mapped[bool] = mapped_column(default=False)
+    wishes_paused: Mapped[bool] = mapped_column(default=False, server_default=text("false"))
     search_text: Mapped[str] = mapped_column(
         Computed(f"lower({CONTACT_SEARCH_SQL} || ' ' || coalesce(gstin, ''))", persisted=True), deferred=True
     )
