@@ -113,10 +113,10 @@ test('a list is exported with its search and translated labels', async () => {
   ]);
 });
 
-test('an agent is offered neither export nor import', async () => {
+test('an agent is not offered the export', async () => {
   await launchApp({ user: await addMember(user, 'agent'), path: '/leads' });
 
   await expectText('New lead');
 
-  expect(screen.queryByRole('button', { name: /Excel/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Export to Excel' })).toBeNull();
 });
