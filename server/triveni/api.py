@@ -52,23 +52,25 @@ from triveni.team.router import router as team_router
 from triveni.tickets.router import router as tickets_router
 from triveni.today.router import router as today_router
 
+# Routers are tried in order, so those that every mode uses most come first.
 ROUTERS = [
+    sync_router,
+    customers_router,
+    leads_router,
+    billing_router,
     runtime_router,
     backups_router,
     activity_router,
     auth_router,
     automations_router,
-    billing_router,
     campaigns_router,
     companies_router,
     customer_overview_router,
-    customers_router,
     dashboard_router,
     expenses_router,
     imports_router,
     insurance_router,
     lead_capture_router,
-    leads_router,
     notes_router,
     reminders_router,
     search_router,
@@ -88,7 +90,6 @@ ROUTERS = [
     messaging_router,
     notifications_router,
     realtime_router,
-    sync_router,
     team_router,
     # Last, because its `/{collection}/{id}` routes match any path.
     soft_deletion_router,

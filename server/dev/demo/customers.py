@@ -3,7 +3,7 @@ from triveni.companies.models import Role
 from triveni.core.channels import Channel
 from triveni.customers.models import Customer
 from triveni.customers.schemas import CustomerCreate, CustomerQuery, CustomerUpdate
-from triveni.customers.service import create_customer, get_customer, list_customers, update_customer
+from triveni.customers.service import create_customer, select_listed_customers, update_customer
 
 # name, address, city, state code, GSTIN, date of birth, tags
 CUSTOMERS = [
@@ -46,4 +46,5 @@ def load_customers(team: DemoTeam) -> None:
 
 def get_demo_customer(team: DemoTeam, name: str) -> Customer:
     context = team.build_context(Role.ADMIN)
-    return get_customer(context, list_customers(context, CustomerQuery(q=name)).items[0].id)
+    customers = select_listed_customers(context, CustomerQuery(q=name))
+    return context.session.scalars(customers.order_by(Customer.sort_name).limit(1)).one()

@@ -1,6 +1,6 @@
 from dev.demo.team import DemoTeam
 from triveni.companies.models import Role
-from triveni.leads.queries import list_leads
+from triveni.leads.queries import select_listed_leads
 from triveni.leads.schemas import LeadQuery
 from triveni.notes.models import CallOutcome
 from triveni.notes.schemas import NoteCreate
@@ -19,7 +19,7 @@ NOTES = [
 def load_notes(team: DemoTeam) -> None:
     for lead_name, days_ago, call_outcome, body in NOTES:
         context = team.build_context(Role.ADMIN, days_ago)
-        lead = list_leads(context, LeadQuery(q=lead_name)).items[0]
+        lead = context.session.scalars(select_listed_leads(context, LeadQuery(q=lead_name))).one()
         create_note(
             context, NoteCreate(record_type=RecordType.LEAD, record_id=lead.id, call_outcome=call_outcome, body=body)
         )

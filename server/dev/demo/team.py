@@ -7,7 +7,7 @@ from triveni.auth.identities import set_verified_identifier
 from triveni.auth.models import User
 from triveni.auth.passwords import register_user
 from triveni.auth.schemas import SignupRequest
-from triveni.companies.context import CompanyContext
+from triveni.companies.context import CompanyContext, build_company_context
 from triveni.companies.memberships import add_membership
 from triveni.companies.models import Company, Mode, Role
 from triveni.companies.schemas import CompanyCreate
@@ -36,8 +36,8 @@ class DemoTeam:
 
     def build_context(self, role: Role, days_ago: float = 0) -> CompanyContext:
         """Return the context of the member with `role`, acting `days_ago` days before now."""
-        now = self.context.now - dt.timedelta(days=days_ago)
-        return CompanyContext(self.context.session, self.context.settings, now, self.company, self.users[role].id, role)
+        context = replace(self.context, now=self.context.now - dt.timedelta(days=days_ago))
+        return build_company_context(context, self.company.id, self.company.time_zone, self.users[role].id, role)
 
 
 def create_demo_team(context: Context) -> DemoTeam:

@@ -15,7 +15,9 @@ from tests.support.messages import (
     receive_message,
 )
 from tests.support.records import create_lead, pick_fields, update_member
-from triveni.core.live_events import get_event_channel
+from triveni.auth.tokens import decode_access_token
+from triveni.core.live_events import LiveEnvelope, get_event_channel
+from triveni.realtime.service import list_visible_events
 
 
 def is_refused(server, path):
@@ -85,6 +87,24 @@ def test_agent_gets_no_event_of_another_members_lead(server, admin):
         assigned_lead = create_lead(admin, assigneeId=agent.user_id)
 
         assert pick_fields(socket.receive_json(), "type", "leadId") == ("lead.assigned", assigned_lead["id"])
+
+
+def test_events_checked_together_are_filtered_one_by_one(server, admin):
+    agent = server.add_member(admin, "agent")
+    claims = decode_access_token(server.runtime.settings, agent.session["accessToken"], server.clock.get_current_time())
+    assignees_by_name = {"First": agent, "Hidden": admin, "Second": agent}
+    envelopes = [
+        LiveEnvelope(
+            company_id=admin.company_id,
+            user_id=None,
+            records=[{"recordType": "lead", "recordId": create_lead(admin, assigneeId=assignee.user_id)["id"]}],
+            event={"name": name},
+        )
+        for name, assignee in assignees_by_name.items()
+    ]
+
+    with server.runtime.begin_read() as context:
+        assert list_visible_events(context, claims, envelopes) == [{"name": "First"}, {"name": "Second"}]
 
 
 def test_deactivation_closes_the_members_socket(server, admin):

@@ -16,7 +16,7 @@ def copy_logged_records(
     """
     if not records:
         return
-    shared_values = {"company_id": context.company.id, "created_at": context.now}
+    shared_values = {"company_id": context.company_id, "created_at": context.now}
     record_values = shared_values | {"created_by_id": context.user_id}
     activity_values = shared_values | {"actor_id": context.user_id, "action": Action.CREATED, "changes": []}
     copy_rows(context.session, type(records[0]), [vars(record) | record_values for record in records])

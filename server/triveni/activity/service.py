@@ -4,7 +4,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, delete, or_
+from sqlalchemy import ColumnElement, delete, insert, or_
 
 from triveni.activity.models import Action, Activity
 from triveni.activity.schemas import ActivityQuery, FieldChange
@@ -20,6 +20,8 @@ from triveni.records.models import RecordType
 from triveni.records.visibility import require_visible_record
 
 NEWEST_FIRST = SortOrder(Activity.created_at, Activity.id, descending=True)
+# Every write runs this statement, so it is built once and bypasses the ORM.
+INSERT_ACTIVITY = insert(Activity).inline()
 
 
 @dataclass(frozen=True)
@@ -47,16 +49,14 @@ def log_activity(
         FieldChange(field=format_field_name(name), old_value=change.old_value, new_value=change.new_value)
         for name, change in (changes or {}).items()
     ]
-    context.session.add(
-        Activity(
-            **vars(subject),
-            company_id=context.company.id,
-            actor_id=None if context.is_automatic else context.user_id,
-            created_at=context.now,
-            action=action,
-            changes=[change.model_dump(mode="json") for change in field_changes],
-        )
-    )
+    values = vars(subject) | {
+        "company_id": context.company_id,
+        "actor_id": None if context.is_automatic else context.user_id,
+        "created_at": context.now,
+        "action": action,
+        "changes": [change.model_dump(mode="json") for change in field_changes],
+    }
+    context.session.connection().execute(INSERT_ACTIVITY, values)
 
 
 def log_update(context: CompanyContext, subject: Subject, changes: Mapping[str, Change]) -> None:

@@ -10,7 +10,7 @@ def select_visible_activities(context: CompanyContext) -> Select[Activity]:
     """An entry is as visible as its record's parent or, without one, its record.
 
     An admin also sees the entries of deleted records."""
-    activities = select(Activity).where(Activity.company_id == context.company.id)
+    activities = select(Activity).where(Activity.company_id == context.company_id)
     if context.has_permission(Permission.COMPANY_MANAGE):
         return activities
     owner_type = func.coalesce(Activity.parent_type, Activity.record_type)

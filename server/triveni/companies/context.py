@@ -1,6 +1,7 @@
 import datetime as dt
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import cached_property
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
@@ -20,15 +21,18 @@ from triveni.core.errors import ErrorCode, ForbiddenError
 class CompanyContext(Context):
     """One transaction on behalf of one active member of one company."""
 
-    company: Company
+    company_id: UUID
+    time_zone: ZoneInfo
     user_id: UUID
     role: Role
     # True when a job or callback acts, and not the user in person.
     is_automatic: bool = False
 
-    @property
-    def time_zone(self) -> ZoneInfo:
-        return ZoneInfo(self.company.time_zone)
+    @cached_property
+    def company(self) -> Company:
+        """Loaded on first use, because most requests need only `company_id`."""
+        with self.session.no_autoflush:
+            return self.session.get_one(Company, self.company_id)
 
     @property
     def today(self) -> dt.date:
@@ -45,7 +49,7 @@ class CompanyContext(Context):
         """Insert `records` into this company, as created now by this member."""
         for record in records:
             record.id = record.id or uuid4()
-            record.company_id = self.company.id
+            record.company_id = self.company_id
             record.created_by_id = self.user_id
             record.created_at = self.now
             self.session.add(record)
@@ -55,16 +59,23 @@ class CompanyContext(Context):
         self.insert_records([record])
 
 
+def build_company_context(
+    context: Context, company_id: UUID, time_zone: str, user_id: UUID, role: Role
+) -> CompanyContext:
+    return CompanyContext(
+        context.session, context.settings, context.now, company_id, ZoneInfo(time_zone), user_id, role
+    )
+
+
 def build_member_context(context: Context, membership: Membership) -> CompanyContext:
     """`membership.company` must be loaded."""
-    return CompanyContext(
-        context.session, context.settings, context.now, membership.company, membership.user_id, membership.role
-    )
+    company = membership.company
+    return build_company_context(context, company.id, company.time_zone, membership.user_id, membership.role)
 
 
 # Every company request runs this statement, so it is built once and checks session and membership together.
 SELECT_SESSION_MEMBERSHIP = (
-    select(Membership.role, Company)
+    select(Membership.role, Company.time_zone)
     .select_from(DeviceSession)
     .outerjoin(
         Membership,
@@ -81,10 +92,10 @@ SELECT_SESSION_MEMBERSHIP = (
 
 def load_company_context(context: Context, claims: AccessClaims, company_id: UUID) -> CompanyContext:
     parameters = {"company_id": company_id, "device_session_id": claims.device_session_id}
-    row = context.session.execute(SELECT_SESSION_MEMBERSHIP, parameters).first()
+    row = context.session.connection().execute(SELECT_SESSION_MEMBERSHIP, parameters).first()
     if row is None:
         raise RevokedSessionError
-    role, company = row
-    if company is None:
+    role, time_zone = row
+    if role is None:
         raise ForbiddenError(ErrorCode.MEMBERSHIP_REQUIRED, f"no active membership in companyId={company_id}")
-    return CompanyContext(context.session, context.settings, context.now, company, claims.user_id, role)
+    return build_company_context(context, company_id, time_zone, claims.user_id, role)

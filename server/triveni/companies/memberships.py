@@ -47,7 +47,7 @@ def list_user_memberships(context: Context, user_id: UUID) -> Sequence[Membershi
 
 
 def list_members(context: CompanyContext, query: PageQuery) -> RowPage[Membership]:
-    members = select(Membership).where(Membership.company_id == context.company.id)
+    members = select(Membership).where(Membership.company_id == context.company_id)
     return fetch_page(context.session, members.options(joinedload(Membership.user)), JOIN_ORDER, query)
 
 
@@ -56,7 +56,7 @@ def require_permitted_member(
 ) -> None:
     """Refuse the request field `field_name` unless `user_id` is an active member, with `permission` if one is given."""
     role = context.session.scalar(
-        select(Membership.role).filter_by(company_id=context.company.id, user_id=user_id, active=True)
+        select(Membership.role).filter_by(company_id=context.company_id, user_id=user_id, active=True)
     )
     if role is None or (permission and permission not in PERMISSIONS_BY_ROLE[role]):
         raise InvalidInputError(

@@ -129,6 +129,7 @@ def create_database_engine(database_url: str, pool_size: int = 1, statement_time
         max_overflow=0,
         pool_use_lifo=True,
         query_cache_size=1500,
+        skip_autocommit_rollback=True,
         hide_parameters=True,
         # Several times faster than the standard library's, which was a fifth of a list request.
         json_deserializer=from_json,

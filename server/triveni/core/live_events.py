@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+from pydantic import ConfigDict
 from sqlalchemy.orm import Session
 
 from triveni.core.context import Context
@@ -12,6 +13,8 @@ from triveni.records.models import RecordType
 
 
 class RecordReference(Schema):
+    model_config = ConfigDict(frozen=True)
+
     record_type: RecordType
     record_id: UUID
 

@@ -3,7 +3,6 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -11,11 +10,9 @@ from sqlalchemy import Select, UnaryExpression, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from triveni.core.errors import FieldErrorCode, InvalidInputError
-from triveni.core.records import get_selected_model
 from triveni.core.schemas import OptionalShortText, Schema, constrain_text
 
 ItemT = TypeVar("ItemT")
-SchemaT = TypeVar("SchemaT", bound=Schema)
 
 
 class PageQuery(Schema):
@@ -44,11 +41,12 @@ class SortOrder:
     def __init__(self, *columns: InstrumentedAttribute[Any], descending: bool = False) -> None:
         self.columns = columns
         self.descending = descending
+        self.clauses = [column.desc() if descending else column.asc() for column in columns]
         cursor_type: Any = tuple.__class_getitem__(tuple(column.type.python_type for column in columns))
         self.cursor_adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
 
     def list_clauses(self) -> list[UnaryExpression[Any]]:
-        return [column.desc() if self.descending else column.asc() for column in self.columns]
+        return self.clauses
 
     def encode_cursor(self, row: object) -> str:
         values = tuple(getattr(row, column.key) for column in self.columns)
@@ -70,7 +68,7 @@ def select_page(statement: Select[ItemT], order: SortOrder, query: PageQuery) ->
     if query.cursor:
         sort_key, last_values = tuple_(*order.columns), order.decode_cursor(query.cursor)
         statement = statement.where(sort_key < last_values if order.descending else sort_key > last_values)
-    return statement.order_by(*order.list_clauses()).limit(query.limit + 1)
+    return statement.order_by(*order.clauses).limit(query.limit + 1)
 
 
 def build_page(rows: Sequence[ItemT], order: SortOrder, query: PageQuery) -> RowPage[ItemT]:
@@ -80,26 +78,6 @@ def build_page(rows: Sequence[ItemT], order: SortOrder, query: PageQuery) -> Row
 
 def fetch_page(session: Session, statement: Select[ItemT], order: SortOrder, query: PageQuery) -> RowPage[ItemT]:
     return build_page(session.scalars(select_page(statement, order, query)).all(), order, query)
-
-
-@cache
-def list_schema_columns(model: type, schema: type[Schema], order: SortOrder) -> list[Any]:
-    """Return the column of each field of `schema`, then the remaining sort columns."""
-    field_columns = {name: getattr(model, name) for name in schema.model_fields}
-    return list((field_columns | {column.key: column for column in order.columns}).values())
-
-
-def fetch_schema_page(
-    session: Session, statement: Select[Any], order: SortOrder, query: PageQuery, schema: type[SchemaT]
-) -> RowPage[SchemaT]:
-    """A faster `fetch_page` that builds no ORM objects. Each field of `schema` must name a column of the model."""
-    field_names = list(schema.model_fields)
-    model: type = get_selected_model(statement)
-    columns = list_schema_columns(model, schema, order)
-    rows = session.connection().execute(select_page(statement, order, query).with_only_columns(*columns)).all()
-    page = build_page(rows, order, query)
-    items = [schema.model_validate(dict(zip(field_names, row, strict=False))) for row in page.items]
-    return RowPage(items, page.next_cursor)
 
 
 def count_rows(session: Session, statement: Select[Any]) -> int:

@@ -2,10 +2,11 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from functools import cache
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, select, true
 
 from triveni.core.context import Context
 from triveni.core.database import CompanyRecord
@@ -48,6 +49,11 @@ def lock_record(context: Context, visible_rows: Select[RecordT], record_id: UUID
     return get_record(context, locked_rows.execution_options(populate_existing=True), record_id)
 
 
+@cache
+def select_record_id(model: Any) -> Select[UUID]:
+    return select(model.id).where(model.id == bindparam("id"))
+
+
 def find_replay(
     context: Context, visible_rows: Select[RecordT], client_id: UUID | None
 ) -> CreateResult[RecordT] | None:
@@ -56,7 +62,7 @@ def find_replay(
         return None
     model = get_selected_model(visible_rows)
     context.acquire_lock(f"create:{client_id}")
-    if context.session.scalar(select(model.id).where(model.id == client_id)) is None:
+    if context.session.scalar(select_record_id(model), {"id": client_id}) is None:
         return None
     record = context.session.scalar(visible_rows.where(model.id == client_id))
     if record is None:

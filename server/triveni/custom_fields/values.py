@@ -42,7 +42,7 @@ SELECT_ENTITY_FIELDS = select(CustomField).filter_by(company_id=bindparam("compa
 
 def load_fields_by_id(context: CompanyContext, entity: CustomEntity) -> dict[str, CustomField]:
     """Include removed fields, so that a write queued before the removal still applies whole."""
-    fields = context.session.scalars(SELECT_ENTITY_FIELDS, {"company_id": context.company.id, "entity": entity})
+    fields = context.session.scalars(SELECT_ENTITY_FIELDS, {"company_id": context.company_id, "entity": entity})
     return {str(field.id): field for field in fields}
 
 

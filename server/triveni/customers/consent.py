@@ -24,7 +24,7 @@ class ConsentSource(StrEnum):
 
 
 def is_opted_out(context: CompanyContext, channel: Channel, address: str) -> bool:
-    opt_outs = select(OptOut.address).filter_by(company_id=context.company.id, channel=channel, address=address)
+    opt_outs = select(OptOut.address).filter_by(company_id=context.company_id, channel=channel, address=address)
     return context.session.scalar(opt_outs) is not None
 
 
@@ -55,13 +55,13 @@ def withdraw_consent(context: CompanyContext, contact: Contact, channel: Channel
 
 def store_opt_out(context: CompanyContext, channel: Channel, address: str) -> None:
     opt_out = insert(OptOut).values(
-        company_id=context.company.id, channel=channel, address=address, created_at=context.now
+        company_id=context.company_id, channel=channel, address=address, created_at=context.now
     )
     context.session.execute(opt_out.on_conflict_do_nothing())
 
 
 def lift_opt_out(context: CompanyContext, channel: Channel, address: str | None) -> None:
-    context.session.execute(delete(OptOut).filter_by(company_id=context.company.id, channel=channel, address=address))
+    context.session.execute(delete(OptOut).filter_by(company_id=context.company_id, channel=channel, address=address))
 
 
 def renew_consent(context: CompanyContext, contact: Contact, channel: Channel) -> None:

@@ -2,11 +2,14 @@
 
 import datetime as dt
 
+from sqlalchemy import func
+
 from triveni.companies.context import CompanyContext
 from triveni.core.database import RESTORE_PERIOD
-from triveni.core.pagination import SortOrder, fetch_schema_page
+from triveni.core.json_pages import build_json_object, encode_json_page, fetch_json_page
+from triveni.core.pagination import SortOrder
 from triveni.customers.models import Customer
-from triveni.customers.schemas import CustomerRead, DirectoryPage, DirectoryQuery
+from triveni.customers.schemas import CustomerRead, DirectoryQuery
 from triveni.customers.visibility import is_limited_to_served_customers, select_visible_customers
 
 RECENTLY_UPDATED_FIRST = SortOrder(Customer.updated_at, Customer.id, descending=True)
@@ -20,7 +23,7 @@ def can_list_changes(context: CompanyContext, since: dt.datetime | None) -> bool
     return since is not None and since > context.now - RESTORE_PERIOD and not is_limited_to_served_customers(context)
 
 
-def read_directory(context: CompanyContext, query: DirectoryQuery) -> DirectoryPage:
+def read_directory_as_json(context: CompanyContext, query: DirectoryQuery) -> str:
     customers = select_visible_customers(context)
     is_incremental = can_list_changes(context, query.since)
     removed_ids = []
@@ -28,11 +31,7 @@ def read_directory(context: CompanyContext, query: DirectoryQuery) -> DirectoryP
         customers = customers.where(Customer.updated_at >= query.since)
         removed_customers = select_visible_customers(context, deleted=True).where(Customer.updated_at >= query.since)
         removed_ids = list(context.session.scalars(removed_customers.with_only_columns(Customer.id)))
-    page = fetch_schema_page(context.session, customers, RECENTLY_UPDATED_FIRST, query, CustomerRead)
-    return DirectoryPage(
-        items=page.items,
-        next_cursor=page.next_cursor,
-        next_since=context.now - REFRESH_OVERLAP,
-        is_incremental=is_incremental,
-        removed_ids=removed_ids,
-    )
+    json_object = func.json_strip_nulls(build_json_object(Customer, CustomerRead))
+    page = fetch_json_page(context.session, customers, RECENTLY_UPDATED_FIRST, query, json_object)
+    next_since = context.now - REFRESH_OVERLAP
+    return encode_json_page(page, nextSince=next_since, isIncremental=is_incremental, removedIds=removed_ids)

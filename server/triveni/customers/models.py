@@ -48,7 +48,8 @@ class Contact(CustomizableRecord):
     @consent_channels.inplace.expression
     @classmethod
     def select_consent_channels(cls) -> ColumnElement[list[str]]:
-        return literal_column("ARRAY(SELECT jsonb_object_keys(consents) ORDER BY 1)")
+        cases = ", ".join(f"CASE WHEN consents ? '{channel}' THEN '{channel}' END" for channel in sorted(Channel))
+        return literal_column(f"array_remove(ARRAY[{cases}], NULL)")
 
     def get_address(self, channel: Channel) -> str | None:
         return {Channel.CHAT: self.phone or self.chat_id, Channel.EMAIL: self.email, Channel.SMS: self.phone}[channel]

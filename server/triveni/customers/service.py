@@ -7,7 +7,8 @@ from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
 from triveni.core.gstin import check_gstin_state
-from triveni.core.pagination import RowPage, SortOrder, fetch_schema_page
+from triveni.core.json_pages import build_json_object, encode_json_page, fetch_json_page
+from triveni.core.pagination import SortOrder
 from triveni.core.records import CreateResult, apply_changes, find_replay, get_record, lock_record
 from triveni.core.text_search import match_search_text
 from triveni.custom_fields.models import CustomEntity
@@ -55,10 +56,9 @@ def select_listed_customers(context: CompanyContext, query: CustomerQuery) -> Se
     return customers
 
 
-def list_customers(context: CompanyContext, query: CustomerQuery) -> RowPage[CustomerRead]:
-    return fetch_schema_page(
-        context.session, select_listed_customers(context, query), SORT_ORDERS[query.sort], query, CustomerRead
-    )
+def list_customers_as_json(context: CompanyContext, query: CustomerQuery) -> str:
+    customers, json_object = select_listed_customers(context, query), build_json_object(Customer, CustomerRead)
+    return encode_json_page(fetch_json_page(context.session, customers, SORT_ORDERS[query.sort], query, json_object))
 
 
 def list_tags(context: CompanyContext) -> Sequence[str]:

@@ -19,7 +19,7 @@ def match_permitted_customer(
     """Return the condition that the member may see the records of the customer in `customer_id`."""
     if not is_limited_to_served_customers(context):
         return true()
-    company_id, user_id = context.company.id, context.user_id
+    company_id, user_id = context.company_id, context.user_id
     served_ids: CompoundSelect[UUID] = union_all(
         select(Customer.id).filter_by(company_id=company_id, created_by_id=user_id).correlate(None),
         select(Lead.customer_id).filter_by(company_id=company_id, assignee_id=user_id, deleted_at=None).correlate(None),
@@ -30,7 +30,7 @@ def match_permitted_customer(
 
 def select_visible_customers(context: CompanyContext, *, deleted: bool = False) -> Select[Customer]:
     return select(Customer).where(
-        Customer.company_id == context.company.id,
+        Customer.company_id == context.company_id,
         Customer.match_deleted(deleted),
         match_permitted_customer(context, Customer.id),
     )

@@ -42,7 +42,7 @@ def find_oldest_customer(context: CompanyContext, phone: str | None) -> Customer
     if phone is None:
         return None
     # Two leads with one phone, converted at once, must not each create a customer.
-    context.acquire_lock(f"customer_phone:{context.company.id}:{phone}")
+    context.acquire_lock(f"customer_phone:{context.company_id}:{phone}")
     # The match ignores an agent's customer limit, which would otherwise create a duplicate.
-    matches = select(Customer).filter_by(company_id=context.company.id, phone=phone, deleted_at=None)
+    matches = select(Customer).filter_by(company_id=context.company_id, phone=phone, deleted_at=None)
     return context.session.scalar(matches.order_by(Customer.created_at, Customer.id).limit(1))

@@ -6,8 +6,9 @@ from sqlalchemy import Select, func
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.json_pages import build_json_object, encode_json_page, fetch_json_page
 from triveni.core.money import ZERO
-from triveni.core.pagination import RowPage, SortOrder, fetch_schema_page
+from triveni.core.pagination import SortOrder
 from triveni.core.records import get_record
 from triveni.core.text_search import match_search_text
 from triveni.custom_fields.models import CustomEntity
@@ -60,10 +61,9 @@ def select_listed_leads(context: CompanyContext, query: LeadQuery) -> Select[Lea
     return leads
 
 
-def list_leads(context: CompanyContext, query: LeadQuery) -> RowPage[LeadRead]:
-    return fetch_schema_page(
-        context.session, select_listed_leads(context, query), SORT_ORDERS[query.sort], query, LeadRead
-    )
+def list_leads_as_json(context: CompanyContext, query: LeadQuery) -> str:
+    leads, json_object = select_listed_leads(context, query), build_json_object(Lead, LeadRead)
+    return encode_json_page(fetch_json_page(context.session, leads, SORT_ORDERS[query.sort], query, json_object))
 
 
 def summarize_pipeline(context: CompanyContext) -> Pipeline:

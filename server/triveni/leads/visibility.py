@@ -6,7 +6,7 @@ from triveni.leads.models import Lead
 
 
 def select_visible_leads(context: CompanyContext, *, deleted: bool = False) -> Select[Lead]:
-    leads = select(Lead).where(Lead.company_id == context.company.id, Lead.match_deleted(deleted))
+    leads = select(Lead).where(Lead.company_id == context.company_id, Lead.match_deleted(deleted))
     if context.has_permission(Permission.LEAD_ACCESS_ALL):
         return leads
     if context.has_permission(Permission.LEAD_ACCESS):

@@ -1,9 +1,10 @@
 import datetime as dt
-from collections.abc import AsyncIterable, Callable
+from collections.abc import Callable
 from typing import TypeVar
 from uuid import UUID
 
 import anyio
+from anyio.streams.memory import MemoryObjectReceiveStream
 from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
@@ -19,6 +20,7 @@ from triveni.realtime import service
 from triveni.realtime.hub import EventHub, MissedEventsError
 from triveni.realtime.schemas import MessageAckEvent, MessageSendEvent, ReadyEvent
 from triveni.realtime.tokens import redeem_socket_token
+from triveni.runtime.dependencies import run_with_connection
 from triveni.runtime.resources import Runtime
 
 ResultT = TypeVar("ResultT")
@@ -45,8 +47,7 @@ class Connection:
             with self.runtime.begin_transaction() as context:
                 return function(context)
 
-        async with self.websocket.app.state.connection_semaphore:
-            return await run_in_threadpool(run_function)
+        return await run_with_connection(self.websocket, run_function)
 
     async def send_event(self, event: Schema) -> None:
         await self.websocket.send_text(event.model_dump_json(by_alias=True))
@@ -56,16 +57,19 @@ class Connection:
             await self.send_event(ReadyEvent(since=self.runtime.gateways.clock.get_current_time() - CATCH_UP_OVERLAP))
             await anyio.sleep(HEARTBEAT_INTERVAL_SECONDS)
 
-    async def forward_envelope(self, envelope: LiveEnvelope) -> None:
-        if envelope.user_id not in (None, self.claims.user_id):
-            return
-        is_visible = await self.run_transaction(lambda context: service.can_see_event(context, self.claims, envelope))
-        if is_visible and envelope.event:
-            await self.websocket.send_json(envelope.event)
+    async def forward_envelopes(self, envelopes: list[LiveEnvelope]) -> None:
+        events = await self.run_transaction(
+            lambda context: service.list_visible_events(context, self.claims, envelopes)
+        )
+        for event in events:
+            await self.websocket.send_json(event)
 
-    async def forward_events(self, envelopes: AsyncIterable[LiveEnvelope]) -> None:
-        async for envelope in envelopes:
-            await self.forward_envelope(envelope)
+    async def forward_events(self, stream: MemoryObjectReceiveStream[LiveEnvelope]) -> None:
+        async for first_envelope in stream:
+            # Envelopes that arrived during the previous check share one, so a busy company costs few statements.
+            batch = [first_envelope, *(stream.receive_nowait() for _ in range(stream.statistics().current_buffer_used))]
+            if own_envelopes := [envelope for envelope in batch if envelope.user_id in (None, self.claims.user_id)]:
+                await self.forward_envelopes(own_envelopes)
         raise MissedEventsError
 
     async def handle_frame(self, frame: str | bytes) -> MessageAckEvent:

@@ -1,22 +1,25 @@
 """The database work of a socket. Each function runs in its own transaction."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
 
 from triveni.auth.sessions import get_session_user
 from triveni.auth.tokens import AccessClaims
-from triveni.companies.context import load_company_context
+from triveni.companies.context import CompanyContext, load_company_context
 from triveni.companies.memberships import list_user_memberships
+from triveni.core.bulk_sql import match_ids
 from triveni.core.context import Context
 from triveni.core.errors import NotFoundError
-from triveni.core.live_events import LiveEnvelope
+from triveni.core.live_events import LiveEnvelope, RecordReference
+from triveni.core.records import get_selected_model
 from triveni.customers.models import Customer
 from triveni.leads.models import Lead
 from triveni.messaging.schemas import MessageCreate, MessageRead
 from triveni.messaging.sending import send_message
 from triveni.realtime.schemas import MessageSendEvent
-from triveni.records.visibility import require_visible_record
+from triveni.records.visibility import VISIBLE_ROW_SELECTORS
 
 
 def list_company_ids(context: Context, claims: AccessClaims) -> list[UUID]:
@@ -24,15 +27,32 @@ def list_company_ids(context: Context, claims: AccessClaims) -> list[UUID]:
     return [membership.company_id for membership in list_user_memberships(context, user.id)]
 
 
-def can_see_event(context: Context, claims: AccessClaims, envelope: LiveEnvelope) -> bool:
-    """Raise if the session or the membership has ended, which closes the socket."""
-    company_context = load_company_context(context, claims, envelope.company_id)
-    try:
-        for record in envelope.records:
-            require_visible_record(company_context, record.record_type, record.record_id)
-    except NotFoundError:
-        return False
-    return True
+def find_visible_records(context: CompanyContext, records: list[RecordReference]) -> set[RecordReference]:
+    visible_records: set[RecordReference] = set()
+    for record_type in {record.record_type for record in records} & VISIBLE_ROW_SELECTORS.keys():
+        rows = VISIBLE_ROW_SELECTORS[record_type](context)
+        id_column = get_selected_model(rows).id
+        rows = rows.where(match_ids(id_column, {record.record_id for record in records}))
+        visible_records.update(
+            RecordReference(record_type=record_type, record_id=record_id)
+            for record_id in context.session.scalars(rows.with_only_columns(id_column))
+        )
+    return visible_records
+
+
+def list_visible_events(context: Context, claims: AccessClaims, envelopes: list[LiveEnvelope]) -> list[dict[str, Any]]:
+    """Raise if the session or a membership has ended, which closes the socket."""
+    events: list[dict[str, Any]] = []
+    for company_id in {envelope.company_id for envelope in envelopes}:
+        company_envelopes = [envelope for envelope in envelopes if envelope.company_id == company_id]
+        records = [record for envelope in company_envelopes for record in envelope.records]
+        visible_records = find_visible_records(load_company_context(context, claims, company_id), records)
+        events += [
+            envelope.event
+            for envelope in company_envelopes
+            if envelope.event and visible_records.issuperset(envelope.records)
+        ]
+    return events
 
 
 def send_socket_message(context: Context, claims: AccessClaims, event: MessageSendEvent) -> MessageRead:

@@ -20,6 +20,6 @@ SELECT_ACTIVE_IDS = select(Automation.id).where(
 
 def trigger_automations(context: CompanyContext, trigger: AutomationTrigger, record_id: UUID) -> None:
     """Write one job per rule, so that a failing rule affects neither the others nor this transaction."""
-    parameters = {"company_id": context.company.id, "trigger": trigger}
+    parameters = {"company_id": context.company_id, "trigger": trigger}
     for automation_id in context.session.connection().scalars(SELECT_ACTIVE_IDS, parameters).all():
         enqueue_job(context, START_RUN_JOB, {"automation_id": str(automation_id), "record_id": str(record_id)})

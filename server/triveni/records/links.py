@@ -65,7 +65,7 @@ def get_link(context: CompanyContext, record_type: RecordType | None, record_id:
 
 def get_assignee_context(context: CompanyContext, field_name: str, user_id: UUID) -> CompanyContext:
     """Return the context of `user_id`, and refuse the request field `field_name` unless they are an active member."""
-    membership = find_membership(context, context.company.id, user_id)
+    membership = find_membership(context, context.company_id, user_id)
     if membership is None or not membership.active:
         message = f"{field_name}={user_id} is not an active member"
         raise InvalidInputError({field_name: FieldErrorCode.MEMBER_INVALID}, message)

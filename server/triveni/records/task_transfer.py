@@ -14,7 +14,7 @@ def transfer_open_tasks(
     Without `new_owner_id` they go to the caller."""
     context.session.execute(
         update(Task)
-        .filter_by(company_id=context.company.id, assignee_id=old_owner_id, completed_at=None)
+        .filter_by(company_id=context.company_id, assignee_id=old_owner_id, completed_at=None)
         .where(matches_record)
         .values(assignee_id=new_owner_id or context.user_id)
     )

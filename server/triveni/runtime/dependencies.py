@@ -1,13 +1,16 @@
 """FastAPI dependencies. Those that do not block are `async`, which saves a thread switch each."""
 
-from collections.abc import AsyncIterator
-from typing import Annotated
+from collections.abc import AsyncIterator, Callable
+from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
+from fastapi.requests import HTTPConnection
 
 from triveni.core.context import Context
 from triveni.runtime.resources import Runtime
+
+ResultT = TypeVar("ResultT")
 
 
 async def get_runtime(request: Request) -> Runtime:
@@ -22,6 +25,12 @@ async def reserve_connection(request: Request) -> AsyncIterator[Runtime]:
     """
     async with request.app.state.connection_semaphore:
         yield await get_runtime(request)
+
+
+async def run_with_connection(client: HTTPConnection, function: Callable[[], ResultT]) -> ResultT:
+    """Call `function` in a thread once a database connection is free. It must use one connection at a time."""
+    async with client.app.state.connection_semaphore:
+        return await run_in_threadpool(function)
 
 
 async def read_raw_body(request: Request) -> bytes:

@@ -42,7 +42,8 @@ class Runtime:
         return self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     def create_context(self) -> Context:
-        session = Session(self.engine, expire_on_commit=False)
+        # With `close_resets_only`, a query after the commit would take a connection that nothing releases.
+        session = Session(self.engine, expire_on_commit=False, close_resets_only=False)
         return Context(session, self.settings, self.gateways.clock.get_current_time())
 
     def commit_transaction(self, context: Context) -> None:
@@ -69,5 +70,5 @@ class Runtime:
     @contextmanager
     def begin_read(self) -> Iterator[Context]:
         """For work that writes nothing. It saves the BEGIN and COMMIT, which give READ COMMITTED reads nothing."""
-        with Session(self.read_engine) as session:
+        with Session(self.read_engine, close_resets_only=False) as session:
             yield Context(session, self.settings, self.gateways.clock.get_current_time())

@@ -2,6 +2,8 @@
 
 import logging
 
+from sqlalchemy import bindparam, insert, select
+
 from triveni.auth.sessions import get_session_user
 from triveni.auth.tokens import AccessClaims
 from triveni.companies.context import load_company_context
@@ -11,6 +13,12 @@ from triveni.core.errors import ApiError, ErrorCode, UnauthorizedError
 from triveni.runtime.resources import Runtime
 from triveni.sync.models import AppliedMutation
 from triveni.sync.schemas import MutationEnvelope, MutationResult, SyncRequest
+
+# Every mutation runs these statements, so they are built once and bypass the ORM.
+SELECT_APPLIED_STATUS = select(AppliedMutation.status).filter_by(
+    user_id=bindparam("user_id"), mutation_id=bindparam("mutation_id")
+)
+INSERT_APPLIED_MUTATION = insert(AppliedMutation)
 
 logger = logging.getLogger(__name__)
 
@@ -47,13 +55,12 @@ def commit_mutation(runtime: Runtime, claims: AccessClaims, envelope: MutationEn
 def apply_mutation_once(context: Context, claims: AccessClaims, envelope: MutationEnvelope) -> int:
     # A retry can arrive while the first attempt is still running.
     context.acquire_lock(f"mutation:{claims.user_id}:{envelope.id}")
-    if applied := context.session.get(AppliedMutation, (claims.user_id, envelope.id)):
-        return applied.status
+    connection, key = context.session.connection(), {"user_id": claims.user_id, "mutation_id": envelope.id}
+    if applied_status := connection.scalar(SELECT_APPLIED_STATUS, key):
+        return applied_status
     mutation = envelope.parse_mutation()
     status = mutation.apply_write(load_company_context(context, claims, mutation.company_id))
-    context.session.add(
-        AppliedMutation(user_id=claims.user_id, mutation_id=mutation.id, status=status, applied_at=context.now)
-    )
+    connection.execute(INSERT_APPLIED_MUTATION, {**key, "status": status, "applied_at": context.now})
     return status
 
 
