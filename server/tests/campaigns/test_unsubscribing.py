@@ -101,6 +101,15 @@ def test_subscribing_again_restores_campaigns(server, admin, unsubscribed_custom
     assert send_campaign(admin)["counts"]["sent"] == 1
 
 
+@pytest.mark.parametrize(
+    ("action", "expected_title"), [("unsubscribe", "You are unsubscribed"), ("resubscribe", "You are subscribed again")]
+)
+def test_page_confirms_the_choice(server, path, action, expected_title):
+    response = server.client.post(path.replace("unsubscribe", action))
+
+    assert f"<h1>{expected_title}</h1>" in response.text
+
+
 @pytest.mark.parametrize("removed_length", [1, 40])
 def test_truncated_link_is_refused(server, path, removed_length):
     assert server.client.post(path[:-removed_length]).status_code == 404

@@ -1,19 +1,20 @@
 {% extends "core/page.html" %}
-{% block title %}{{ company_name }}{% endblock %}
+{% block title %}{{ texts.title }}{% endblock %}
 {% block style %}
 form { display: grid; gap: 16px; margin-top: 20px; }
 label { display: block; margin-bottom: 6px; font-size: 14px; font-weight: 500; }
-label span { color: #5b6b82; font-weight: 400; }
-.input { box-sizing: border-box; width: 100%; min-height: 50px; padding: 12px; border: 1px solid #cbd5e1; border-radius: 12px; background: #f8fafc; color: inherit; font: inherit; }
-.input[aria-invalid] { border-color: #b91c1c; background: #fef2f2; }
-.error { margin: 6px 0 0; color: #b91c1c; font-size: 14px; }
-.intro { margin: 0; white-space: pre-line; }
+label span { color: var(--muted); font-weight: 400; }
+form .button { margin: 0; }
+.input { display: block; width: 100%; min-height: 50px; padding: 12px; border: 1px solid var(--border); border-radius: 12px; background: var(--inset); color: inherit; font: inherit; }
+.input[aria-invalid] { border-color: var(--danger); background: var(--danger-tint); }
+.error { margin: 6px 0 0; color: var(--danger); font-size: 14px; }
+.intro { white-space: pre-line; }
 .consent { display: flex; gap: 10px; align-items: center; min-height: 44px; margin: 0; font-weight: 400; }
 .consent input { flex: none; width: 22px; height: 22px; margin: 0; accent-color: #2563eb; }
 {% endblock %}
 {% block content %}
-<p class="intro" lang="{{ language }}">{{ intro or texts.intro }}</p>
-<form method="post" lang="{{ language }}">
+<p class="intro">{{ intro or texts.intro }}</p>
+<form method="post">
   {% if "form" in errors %}<p class="error" role="alert">{{ texts[errors["form"]] }}</p>{% endif %}
   {% for question in questions %}
   {% set answer = answers.get(question.name, "") %}

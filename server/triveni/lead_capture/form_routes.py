@@ -1,10 +1,12 @@
 import json
+from typing import Any
 from urllib.parse import parse_qsl
 
 from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
 
 from triveni.companies.context import CompanyContext
+from triveni.companies.models import Company
 from triveni.core.context import Context
 from triveni.core.errors import RateLimitError
 from triveni.core.pages import render_page
@@ -27,8 +29,12 @@ def find_form_source(context: Context, token: str) -> tuple[CompanyContext, Capt
 
 
 def render_closed_form() -> HTMLResponse:
-    message = "Please ask the business for a new link."
-    return render_page("lead_capture/notice.html", 404, heading="This form is closed", message=message, language="en")
+    return render_page("lead_capture/form_closed.html", 404)
+
+
+def build_page_values(company: Company) -> dict[str, Any]:
+    language = company.message_language
+    return {"business_name": company.name, "language": language, "texts": FORM_TEXTS[language]}
 
 
 def render_form(
@@ -37,9 +43,7 @@ def render_form(
     return render_page(
         "lead_capture/form.html",
         status_code,
-        company_name=context.company.name,
-        language=context.company.message_language,
-        texts=FORM_TEXTS[context.company.message_language],
+        **build_page_values(context.company),
         intro=source.form_intro,
         questions=list_questions(context, source),
         honeypot_name=HONEYPOT_NAME,
@@ -78,8 +82,4 @@ def submit_enquiry_form(
         return render_form(company_context, source, 422, fields, errors)
     if HONEYPOT_NAME not in fields:
         store_delivery(company_context, source, json.dumps(answers, ensure_ascii=False))
-    company = company_context.company
-    message = FORM_TEXTS[company.message_language]["thanks"]
-    return render_page(
-        "lead_capture/notice.html", heading=company.name, message=message, language=company.message_language
-    )
+    return render_page("lead_capture/form_sent.html", **build_page_values(company_context.company))

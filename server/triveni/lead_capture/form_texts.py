@@ -2,6 +2,7 @@
 
 FORM_TEXTS = {
     "en": {
+        "title": "How can we help?",
         "intro": "Leave your details and we will get back to you.",
         "name": "Your name",
         "phone": "Mobile number",
@@ -13,10 +14,12 @@ FORM_TEXTS = {
         "submit": "Send enquiry",
         "required": "Please fill this in.",
         "invalid": "Please check this.",
-        "thanks": "Thank you. We have your enquiry and will contact you soon.",
+        "sent_title": "Thank you",
+        "sent_message": "We have your enquiry and will contact you soon.",
         "rate_limited": "Too many enquiries came from your network. Please try again in a few minutes.",
     },
     "hi": {
+        "title": "हम आपकी क्या मदद करें?",
         "intro": "अपनी जानकारी दें, हम आपसे संपर्क करेंगे।",
         "name": "आपका नाम",
         "phone": "मोबाइल नंबर",
@@ -28,7 +31,8 @@ FORM_TEXTS = {
         "submit": "पूछताछ भेजें",
         "required": "कृपया इसे भरें।",
         "invalid": "कृपया इसे जाँचें।",
-        "thanks": "धन्यवाद। आपकी पूछताछ मिल गई है, हम जल्द संपर्क करेंगे।",
+        "sent_title": "धन्यवाद",
+        "sent_message": "आपकी पूछताछ मिल गई है, हम जल्द संपर्क करेंगे।",
         "rate_limited": "आपके नेटवर्क से बहुत पूछताछ आई हैं। कुछ मिनट बाद फिर कोशिश करें।",
     },
 }

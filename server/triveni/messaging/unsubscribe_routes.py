@@ -15,16 +15,26 @@ from triveni.runtime.dependencies import ContextDep
 router = APIRouter(include_in_schema=False)
 
 
-def render_subscription_page(context: Context, token: str) -> HTMLResponse:
+def render_subscription_page(context: Context, token: str, *, has_resubscribed: bool = False) -> HTMLResponse:
     subscriber = find_subscriber(context, token)
     if subscriber is None:
         return render_page("messaging/unsubscribe_invalid.html", 404)
-    texts = UNSUBSCRIBE_TEXTS[subscriber.company.message_language]
-    if is_unsubscribed(context, subscriber.company.id, subscriber.email):
+    company, email = subscriber
+    texts = UNSUBSCRIBE_TEXTS[company.message_language]
+    if is_unsubscribed(context, company.id, email):
         page_texts, action_url = texts.unsubscribed, f"../resubscribe/{token}"
     else:
-        page_texts, action_url = texts.subscribed, f"../unsubscribe/{token}"
-    return render_page("messaging/unsubscribe.html", subscriber=subscriber, texts=page_texts, action_url=action_url)
+        page_texts = texts.resubscribed if has_resubscribed else texts.subscribed
+        action_url = f"../unsubscribe/{token}"
+    return render_page(
+        "messaging/unsubscribe.html",
+        business_name=company.name,
+        language=company.message_language,
+        email=email,
+        texts=page_texts,
+        action_url=action_url,
+        is_confirmation=page_texts != texts.subscribed,
+    )
 
 
 @router.get("/unsubscribe/{token}")
@@ -46,4 +56,4 @@ def unsubscribe_email(context: ContextDep, token: str) -> HTMLResponse:
 def resubscribe_email(context: ContextDep, token: str) -> HTMLResponse:
     if subscriber := find_subscriber(context, token):
         delete_unsubscription(context, subscriber)
-    return render_subscription_page(context, token)
+    return render_subscription_page(context, token, has_resubscribed=True)
