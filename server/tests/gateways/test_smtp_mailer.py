@@ -82,3 +82,24 @@ def test_company_email_has_its_sender_name_reply_address_and_file(settings):
 
     assert (message["From"], message["Reply-To"]) == ('"Acme, Pune" <no-reply@example.com>', "office@example.com")
     assert [part.get_filename() for part in message.iter_attachments()] == ["बिल.pdf"]
+
+
+@pytest.mark.parametrize(
+    "envelope",
+    [CompanyEnvelope(message_id=uuid4(), company_id=uuid4(), company_name="Acme"), None],
+    ids=["company email", "one-time code"],
+)
+def test_repeated_attempt_has_the_same_message_id(settings, envelope):
+    first, second = (
+        SmtpMailer(settings).build_message("sunita@example.com", "Hi", "Hello", envelope) for _ in range(2)
+    )
+
+    assert first["Message-ID"] == second["Message-ID"]
+
+
+def test_each_one_time_code_has_its_own_message_id(settings):
+    first, second = (
+        SmtpMailer(settings).build_message("sunita@example.com", "Code", code, None) for code in ("111111", "222222")
+    )
+
+    assert first["Message-ID"] != second["Message-ID"]

@@ -3,11 +3,11 @@ from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import Policy
 from email.utils import formatdate
-from uuid import uuid4
 
 import aiosmtplib
 
 from triveni.core.settings import Settings
+from triveni.core.signing import derive_secret
 from triveni.gateways.protocols import CompanyEnvelope, PermanentDeliveryError, TemporaryDeliveryError
 
 
@@ -30,6 +30,10 @@ class SmtpMailer:
         self.settings = settings
         self.timeout_seconds = timeout_seconds
 
+    def derive_message_id(self, to: str, body: str) -> str:
+        """The hash is keyed because mail servers log the id, and `body` may hold a one-time code."""
+        return derive_secret(self.settings, "message_id", f"{to}:{body}").hex()[:32]
+
     def build_message(self, to: str, subject: str, body: str, envelope: CompanyEnvelope | None) -> EmailMessage:
         sender = Address(
             sanitize_header(envelope.company_name) if envelope else "Triveni", addr_spec=self.settings.smtp_sender
@@ -40,7 +44,8 @@ class SmtpMailer:
         message["Subject"] = sanitize_header(subject)
         message["Date"] = formatdate()
         # A stable id lets the recipient's mail server drop the copy that a retry may send.
-        message["Message-ID"] = f"<{envelope.message_id if envelope else uuid4()}@{sender.domain}>"
+        message_id = envelope.message_id if envelope else self.derive_message_id(to, body)
+        message["Message-ID"] = f"<{message_id}@{sender.domain}>"
         if envelope and envelope.reply_email:
             message["Reply-To"] = envelope.reply_email
         if envelope and envelope.unsubscribe_url:
