@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.messages import create_consenting_customer, deliver_message, receive_message
+from tests.support.messages import CUSTOMER_PHONE, create_consenting_customer, deliver_message, receive_message
 from tests.support.records import create_lead
+from tests.support.roles import ALL_ROLES
 from tests.support.work import create_ticket
 from triveni.gateways.protocols import PermanentDeliveryError
 from triveni.notifications.headlines import HEADLINES
@@ -87,6 +88,32 @@ def test_reply_also_notifies_the_assignee_of_an_unresolved_ticket(server, admin,
     receive_message(admin)
 
     assert [member.list_values("notifications", "kind") for member in (support, agent)] == [["message_received"]] * 2
+
+
+def list_notified_roles(admin, cause_notification):
+    members = {role: admin.server.add_member(admin, role) for role in ALL_ROLES}
+    cause_notification()
+    return [role for role, member in members.items() if member.list_values("notifications", "kind")]
+
+
+def test_unknown_sender_is_announced_to_admins_and_managers(admin):
+    assert list_notified_roles(admin, lambda: receive_message(admin)) == ["admin", "manager"]
+
+
+def test_customer_whom_no_one_has_written_to_is_also_announced_to_support(admin):
+    create_consenting_customer(admin)
+
+    assert list_notified_roles(admin, lambda: receive_message(admin)) == ["admin", "manager", "support"]
+
+
+def test_reply_goes_to_the_admin_if_the_last_author_has_lost_the_lead(admin, agent):
+    lead = create_lead(agent, phone=CUSTOMER_PHONE, consentChannels=["chat"])
+    agent.post("messages", leadId=lead["id"], channel="chat", body="Hello")
+    admin.patch(f"leads/{lead['id']}", assigneeId=None)
+
+    receive_message(admin)
+
+    assert admin.list_values("notifications", "kind") == ["message_received"]
 
 
 def test_failed_message_notifies_its_author(server, agent):

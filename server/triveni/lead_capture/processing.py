@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from triveni.companies.context import CompanyContext
-from triveni.companies.models import Membership
+from triveni.companies.models import Membership, Role
 from triveni.companies.permissions import PERMISSIONS_BY_ROLE, Permission
 from triveni.companies.system_context import find_system_context
 from triveni.core.channels import Channel
@@ -21,7 +21,7 @@ from triveni.lead_capture.payloads import CaptureError, Enquiry, parse_enquiry
 from triveni.leads.models import Lead
 from triveni.leads.service import capture_lead
 from triveni.notifications.models import NotificationKind
-from triveni.notifications.service import notify_user
+from triveni.notifications.service import list_user_ids_by_role, notify_user
 from triveni.records.models import RecordType
 
 MAX_ATTEMPT_COUNT = 6
@@ -73,7 +73,8 @@ def create_enquiry_lead(context: CompanyContext, source: CaptureSource, enquiry:
             grant_consent(context, lead, channel, ConsentSource.FORM)
     if lead.assignee_id is None:
         record = RecordReference(record_type=RecordType.LEAD, record_id=lead.id)
-        notify_user(context, context.user_id, NotificationKind.LEAD_ASSIGNED, record, lead.name)
+        for user_id in list_user_ids_by_role(context, [Role.ADMIN, Role.MANAGER]):
+            notify_user(context, user_id, NotificationKind.LEAD_ASSIGNED, record, lead.name)
     return lead
 
 

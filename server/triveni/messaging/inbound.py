@@ -1,10 +1,8 @@
-from collections.abc import Iterable, Sequence
-from uuid import UUID
+from collections.abc import Sequence
 
 from sqlalchemy import or_, select
 
 from triveni.companies.context import CompanyContext
-from triveni.companies.memberships import find_membership
 from triveni.core.addresses import is_email
 from triveni.core.channels import Channel
 from triveni.core.errors import FieldErrorCode, InvalidInputError
@@ -19,12 +17,10 @@ from triveni.customers.consent import (
 from triveni.customers.models import Contact, Customer
 from triveni.leads.models import Lead, LeadSource
 from triveni.leads.service import capture_lead
+from triveni.messaging.inbound_alerts import announce_message
 from triveni.messaging.models import Conversation, Direction, Message, MessageStatus
 from triveni.messaging.schemas import InboundCallback
-from triveni.messaging.threads import append_message, get_contact_reference
-from triveni.notifications.models import NotificationKind
-from triveni.notifications.service import notify_user
-from triveni.tickets.models import UNRESOLVED_STATUSES, Ticket
+from triveni.messaging.threads import append_message
 
 STOP_KEYWORDS = {"stop", "unsubscribe", "बंद"}
 START_KEYWORDS = {"start", "शुरू"}
@@ -72,7 +68,7 @@ def apply_keyword(
     context: CompanyContext, callback: InboundCallback, address: str, contacts: Sequence[Contact]
 ) -> None:
     """Apply STOP or START to the sender's address and to those at which their records are reached."""
-    keyword = callback.body.strip(" .!").casefold()
+    keyword = callback.body.strip(" .!।").casefold()
     addresses = {address, *filter(None, (contact.get_address(callback.channel) for contact in contacts))}
     if keyword in STOP_KEYWORDS:
         for stopped_address in addresses:
@@ -82,32 +78,6 @@ def apply_keyword(
     elif keyword in START_KEYWORDS:
         for started_address in addresses:
             lift_opt_out(context, callback.channel, started_address)
-
-
-def filter_active_user_ids(context: CompanyContext, user_ids: Iterable[UUID | None]) -> list[UUID]:
-    memberships = [find_membership(context, context.company.id, user_id) for user_id in user_ids if user_id]
-    return [membership.user_id for membership in memberships if membership and membership.active]
-
-
-def list_notified_user_ids(context: CompanyContext, contact: Contact, message: Message) -> set[UUID]:
-    """Return the lead's assignee or else the thread's last author, plus the assignees of unresolved tickets.
-
-    If none of them is an active member, return the oldest admin.
-    """
-    last_author_id = context.session.scalar(
-        select(Message.created_by_id)
-        .filter_by(conversation_id=message.conversation_id, is_automatic=False)
-        .order_by(Message.created_at.desc())
-        .limit(1)
-    )
-    lead_assignee_id = contact.assignee_id if isinstance(contact, Lead) else None
-    thread_owner_ids = filter_active_user_ids(context, [lead_assignee_id, last_author_id])[:1]
-    ticket_assignee_ids = context.session.scalars(
-        select(Ticket.assignee_id)
-        .where(Ticket.customer_id == contact.id, Ticket.status.in_(UNRESOLVED_STATUSES), Ticket.deleted_at.is_(None))
-        .distinct()
-    ).all()
-    return {*thread_owner_ids, *filter_active_user_ids(context, ticket_assignee_ids)} or {context.user_id}
 
 
 def receive_message(context: CompanyContext, callback: InboundCallback) -> None:
@@ -133,5 +103,4 @@ def receive_message(context: CompanyContext, callback: InboundCallback) -> None:
         attachment=None,
     )
     append_message(context, contact, message)
-    for user_id in list_notified_user_ids(context, contact, message):
-        notify_user(context, user_id, NotificationKind.MESSAGE_RECEIVED, get_contact_reference(contact), contact.name)
+    announce_message(context, contact, message)
