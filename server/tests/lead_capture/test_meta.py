@@ -71,6 +71,24 @@ def test_lead_is_fetched_with_the_page_token(server, admin, graph, source):
     ]
 
 
+@pytest.mark.parametrize(
+    "answers",
+    [
+        {"first_name": "Kavita", "last_name": "Rao", "phone": "9000000004"},
+        {"FULL NAME": "Kavita Rao", "work_phone_number": "9000000004"},
+        {"name": "Kavita Rao", "your_whatsapp_number?": "9000000004"},
+        {"पूरा_नाम": "Kavita Rao", "मोबाइल_नंबर": "9000000004"},
+    ],
+)
+def test_contact_questions_are_found_under_other_keys(server, admin, graph, source, answers):
+    field_data = [{"name": question, "values": [answer]} for question, answer in answers.items()]
+    graph.body = json.dumps({"field_data": field_data}).encode()
+
+    notify_leads(server, source, "1")
+
+    assert list_leads(admin, "name", "phone", "note") == [("Kavita Rao", "+919000000004", None)]
+
+
 def test_overlapping_batches_create_one_lead_per_id(server, admin, graph, source):
     notify_leads(server, source, "1", "2")
     notify_leads(server, source, "2", "3")
@@ -109,6 +127,14 @@ def test_outage_fails_the_delivery_after_six_attempts(server, admin, graph, sour
     notify_leads(server, source, "1")
 
     assert (len(graph.requests), list_deliveries(admin, source, "status", "canRetry")) == (6, [("failed", True)])
+
+
+def test_rate_limit_is_retried_and_not_blamed_on_the_token(server, admin, graph, source):
+    graph.status, graph.body = 403, b'{"error": {"type": "OAuthException", "code": 4}}'
+
+    notify_leads(server, source, "1")
+
+    assert (len(graph.requests), list_deliveries(admin, source, "errorCode")) == (6, [("fetch_failed",)])
 
 
 def test_admin_retries_a_failed_delivery(server, admin, graph, source):

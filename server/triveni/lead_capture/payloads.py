@@ -46,42 +46,50 @@ def parse_fields(payload: str) -> dict[str, Any]:
     return fields
 
 
+def clean_text(text: str) -> str:
+    # PostgreSQL cannot store the NUL character, which JSON can escape.
+    return text.replace("\x00", "").strip()
+
+
 def get_text(fields: Mapping[str, Any], name: str) -> str:
     """Providers send numbers for ids and phones, and null for what is absent."""
     value = fields.get(name)
-    return str(value).replace("\x00", "").strip() if isinstance(value, str | int) else ""
+    return clean_text(str(value)) if isinstance(value, str | int) else ""
 
 
-def find_valid_address(normalize: Callable[[str], str], candidates: Sequence[str]) -> str | None:
+def choose_address(normalize: Callable[[str], str], candidates: Sequence[str]) -> tuple[str | None, list[str]]:
+    """Return the first valid candidate in its stored form, and the other candidates as they were sent."""
     for candidate in candidates:
         with suppress(ValueError):
-            return normalize(candidate)
-    return None
+            return normalize(candidate), [other for other in candidates if other != candidate]
+    return None, list(candidates)
 
 
-def build_enquiry(name: str, phones: Sequence[str], email: str, note_lines: Sequence[str]) -> Enquiry:
-    """One valid address is enough. An invalid one goes into the note, where a person can still read it."""
-    valid_phone = find_valid_address(normalize_phone, phones)
-    valid_email = find_valid_address(normalize_email, [email])
-    address = valid_phone or valid_email
+def build_enquiry(name: str, phones: Sequence[str], emails: Sequence[str], note_lines: Sequence[str]) -> Enquiry:
+    """One valid address is enough. Further and invalid ones go into the note, where a person can still read them."""
+    phone, other_phones = choose_address(normalize_phone, phones)
+    email, other_emails = choose_address(normalize_email, emails)
+    address = phone or email
     if address is None:
         raise CaptureError(CaptureErrorCode.CONTACT_MISSING)
-    lines = [*note_lines, *([] if valid_phone else phones), "" if valid_email else email]
-    note = "\n".join(filter(None, lines))[:MAX_NOTE_LENGTH]
-    return Enquiry((name or address)[:MAX_NAME_LENGTH], valid_phone, valid_email, note or None)
+    note = "\n".join(filter(None, [*note_lines, *other_phones, *other_emails]))[:MAX_NOTE_LENGTH]
+    return Enquiry((name or address)[:MAX_NAME_LENGTH], phone, email, note or None)
 
 
 def parse_indiamart_fields(payload: str) -> dict[str, Any]:
     response = parse_fields(payload).get("RESPONSE")
     if not isinstance(response, dict):
         raise CaptureError(CaptureErrorCode.UNREADABLE)
-    return response
+    return response | {"QUERY_MESSAGE": get_text(response, "QUERY_MESSAGE").replace("<br>", "\n")}
 
 
 def parse_justdial_fields(payload: str) -> dict[str, Any]:
     fields = parse_fields(payload)
-    is_do_not_call = get_text(fields, "dncmobile") == "1"
-    return fields | {"dncmobile": "This number is on the Do Not Call list." if is_do_not_call else ""}
+    for name in ("mobile", "phone"):
+        number = get_text(fields, name)
+        is_do_not_call = number and get_text(fields, f"dnc{name}") == "1"
+        fields[f"dnc{name}"] = f"{number} is on the Do Not Call list." if is_do_not_call else ""
+    return fields
 
 
 class PayloadFormat(NamedTuple):
@@ -91,7 +99,7 @@ class PayloadFormat(NamedTuple):
     external_id: str
     name: str
     phones: list[str]
-    email: str
+    emails: list[str]
     note_lines: list[str]
 
 
@@ -100,8 +108,8 @@ PAYLOAD_FORMATS = {
         parse_indiamart_fields,
         external_id="UNIQUE_QUERY_ID",
         name="SENDER_NAME",
-        phones=["SENDER_MOBILE"],
-        email="SENDER_EMAIL",
+        phones=["SENDER_MOBILE", "SENDER_MOBILE_ALT", "SENDER_PHONE", "SENDER_PHONE_ALT"],
+        emails=["SENDER_EMAIL", "SENDER_EMAIL_ALT"],
         note_lines=["QUERY_PRODUCT_NAME", "QUERY_MESSAGE", "SENDER_COMPANY", "SENDER_CITY"],
     ),
     CaptureKind.JUSTDIAL: PayloadFormat(
@@ -109,11 +117,11 @@ PAYLOAD_FORMATS = {
         external_id="leadid",
         name="name",
         phones=["mobile", "phone"],
-        email="email",
-        note_lines=["dncmobile", "category", "city"],
+        emails=["email"],
+        note_lines=["dncmobile", "dncphone", "category", "area", "city"],
     ),
     CaptureKind.WEBHOOK: PayloadFormat(
-        parse_fields, external_id="externalId", name="name", phones=["phone"], email="email", note_lines=["note"]
+        parse_fields, external_id="externalId", name="name", phones=["phone"], emails=["email"], note_lines=["note"]
     ),
 }
 
@@ -134,6 +142,6 @@ def parse_enquiry(kind: CaptureKind, payload: str) -> Enquiry:
     return build_enquiry(
         get_text(fields, payload_format.name),
         [get_text(fields, name) for name in payload_format.phones],
-        get_text(fields, payload_format.email),
+        [get_text(fields, name) for name in payload_format.emails],
         [get_text(fields, name) for name in payload_format.note_lines],
     )

@@ -12,8 +12,6 @@ import { TitledCard } from '@/ui/sections';
 import { Text } from '@/ui/text';
 import { useCommand } from '@/ui/use-command';
 
-const STEP_NAMES = ['step1', 'step2', 'step3'] as const;
-
 function CopyableValue({ label, hint, value }: { label: string; hint?: string; value: string }) {
   const { t } = useTranslation();
   const copying = useCommand(async () => {
@@ -61,11 +59,11 @@ export function SetupCards({ source: { kind, url, verifyToken } }: { source: Lea
         </Row>
       </Card>
       <TitledCard title={t('leadSources.steps')}>
-        {STEP_NAMES.map((name, index) => (
-          <Row key={name} accessible gap={10} align="flex-start">
+        {t(`leadSources.kinds.${kind}.steps`, { returnObjects: true }).map((step, index) => (
+          <Row key={step} accessible gap={10} align="flex-start">
             <Badge label={String(index + 1)} tone="info" />
             <Text grow size={14}>
-              {t(`leadSources.kinds.${kind}.${name}`)}
+              {step}
             </Text>
           </Row>
         ))}
