@@ -5,7 +5,7 @@ import { canImport } from '@/features/help/import-action';
 import { buildSampleSheet } from '@/features/imports/sample-sheets';
 import { buildWorkbookFile } from '@/lib/spreadsheet';
 import { addMember, createCompany, type ApiUser } from '../support/api-user';
-import { expectOnServer, expectText, launchApp, pressControl } from '../support/app-driver';
+import { expectOnServer, expectText, launchApp, pressControl, setSwitch } from '../support/app-driver';
 import { createLocalFile } from '../support/fake-files';
 import { POLICY_SHEET, uploadSheet } from '../support/imports';
 
@@ -50,6 +50,16 @@ test('a required column that is not matched is named', async () => {
   await pressControl('Continue');
 
   await expectText('Choose the column for: Invoice number');
+});
+
+test('dates that fit both orders are read as the user says', async () => {
+  await pickSheet('customers', 'Name,Mobile,DOB\nRohan Mehta,9000000001,03/04/1985');
+  await pressControl('Continue');
+
+  await setSwitch('Dates have the month first', true);
+  await pressControl('See the preview');
+
+  await expectText('4 Mar 1985', /a date like 05\/07 is read as 7 May/);
 });
 
 test('a file that is not a spreadsheet is refused with what to do', async () => {

@@ -1,13 +1,14 @@
 import datetime as dt
 from contextlib import suppress
 from decimal import Decimal
+from zoneinfo import ZoneInfo
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from triveni.imports.cells.choices import POLICY_TYPES, find_choice, parse_state
-from triveni.imports.cells.dates import detect_date_order, parse_date
+from triveni.imports.cells.dates import detect_date_order, parse_instant
 from triveni.imports.cells.numbers import parse_identifier, parse_money, parse_percentage, parse_phone
 from triveni.imports.files.tables import describe_column
 from triveni.imports.problems import CellError
@@ -20,6 +21,10 @@ def read_cell(parser, text):
         return parse_cell(parser, text)
     except CellError as error:
         return error.code
+
+
+def parse_date(text, order, max_year):
+    return parse_instant(text, order, max_year, ZoneInfo("Asia/Kolkata")).date()
 
 
 def read_dates(*texts, max_year=2036):
@@ -46,6 +51,11 @@ def test_spellings_of_one_date(text):
 @pytest.mark.parametrize("text", ["31/02/2027", "Mar-27", "31/03", "2027", "next week", "31/03/202"])
 def test_incomplete_or_impossible_date_is_refused(text):
     assert read_dates(text) == ["date_invalid"]
+
+
+@pytest.mark.parametrize("text", ["2027-03-30T18:30:00.000Z", "2027-03-31T00:00:00+08:00", "31/03/2027 23:00 IST"])
+def test_timestamp_with_a_zone_gives_the_companys_date(text):
+    assert read_dates(text) == ["2027-03-31"]
 
 
 def test_dates_are_day_first_without_proof():
@@ -119,6 +129,11 @@ def test_identifier_keeps_its_characters(text):
 )
 def test_destroyed_text_is_refused_with_its_cause(text, code):
     assert read_cell(str, text) == code
+
+
+@pytest.mark.parametrize("text", ["सुनीता", "રાજ", "D\u2019Souza", "₹500"])
+def test_utf_8_that_excel_opened_as_windows_1252_is_refused(text):
+    assert read_cell(str, text.encode().decode("cp1252", errors="ignore")) == "text_destroyed"
 
 
 def test_column_of_fractions_holds_percent_formatted_cells():

@@ -8,6 +8,7 @@ import pytest
 
 from tests.imports.builders import (
     CONTACT_ROW,
+    POLICY_ROW,
     build_xlsx,
     create_workbook,
     get_counts,
@@ -57,6 +58,26 @@ def test_file_as_people_save_it_gives_the_same_policy(admin, content):
 )
 def test_row_number_is_the_one_that_excel_shows(admin, content):
     assert list_problems(import_file(admin, "customers", content)) == [(5, "phone", "phone_invalid")]
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252", "utf-16"])
+def test_single_character_outside_ascii_is_kept(admin, encoding):
+    import_file(admin, "customers", "Name,Phone\r\nD\u2019Souza,9000000001\r\n".encode(encoding))
+
+    assert get_only_item(admin, "customers")["name"] == "D\u2019Souza"
+
+
+@pytest.mark.parametrize(("options", "expected"), [({}, "2026-07-05"), ({"readsMonthFirst": True}, "2026-05-07")])
+def test_option_decides_the_order_of_ambiguous_dates(admin, options, expected):
+    import_file(admin, "policies", [POLICY_ROW | {"Expiry": "05/07/2026"}], **options)
+
+    assert get_only_item(admin, "policies")["endDate"] == expected
+
+
+def test_ambiguous_dates_follow_a_column_that_is_month_first(admin):
+    import_file(admin, "policies", [POLICY_ROW | {"Start": "8/1/2025", "Expiry": "7/31/2026"}])
+
+    assert get_only_item(admin, "policies")["startDate"] == "2025-08-01"
 
 
 def test_policy_number_beyond_excels_precision_is_refused(admin):
@@ -124,6 +145,7 @@ def test_invisible_characters_are_ignored(admin):
     ("content", "code"),
     [
         pytest.param(b"Name,Phone\n", "sheet_empty", id="header only"),
+        pytest.param(b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR", "sheet_invalid", id="image"),
         pytest.param(b"<html><table></table></html>", "sheet_invalid", id="web page"),
         pytest.param(build_xlsx(Data=[HEADERS])[:-50], "sheet_invalid", id="truncated xlsx"),
         pytest.param(b"\xd0\xcf\x11\xe0" + bytes(600), "sheet_invalid", id="damaged xls"),

@@ -11,7 +11,7 @@ from triveni.imports.cells.numbers import parse_money
 from triveni.imports.cells.text import split_words
 from triveni.imports.fields import ImportField
 from triveni.imports.problems import CellError
-from triveni.imports.schemas import CellKind, ImportColumn, ImportOptions
+from triveni.imports.schemas import CellKind, DateOrder, ImportColumn, ImportOptions
 
 # Allows one wrong letter in a header of about eight.
 MIN_SIMILARITY = 87
@@ -124,4 +124,7 @@ def suggest_mapping(fields: Sequence[ImportField], columns: Sequence[ImportColum
 
 def suggest_options(mapping: dict[str, int], columns: Sequence[ImportColumn]) -> ImportOptions:
     premium_header = columns[mapping["premium"]].header if "premium" in mapping else ""
-    return ImportOptions(premium_includes_gst=bool(GROSS_WORDS.intersection(split_words(premium_header))))
+    return ImportOptions(
+        premium_includes_gst=bool(GROSS_WORDS.intersection(split_words(premium_header))),
+        reads_month_first=any(column.date_order == DateOrder.MONTH_FIRST for column in columns),
+    )

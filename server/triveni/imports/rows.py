@@ -14,20 +14,20 @@ from triveni.core.errors import FieldErrorCode
 from triveni.core.gstin import normalize_gstin
 from triveni.imports.cells import numbers
 from triveni.imports.cells.choices import parse_choice, parse_state
-from triveni.imports.cells.dates import find_time, parse_date
+from triveni.imports.cells.dates import parse_instant
 from triveni.imports.cells.members import MemberDirectory
 from triveni.imports.cells.text import build_text_key, check_text_intact, is_blank, split_list
 from triveni.imports.fields import ImportField, list_missing_keys
 from triveni.imports.files.sheets import SheetRow
 from triveni.imports.models import ImportEntity, RowOutcome
 from triveni.imports.problems import CellError, RefusedRowError, RowError, RowProblem, RowReason, SkippedRowError
-from triveni.imports.schemas import CellKind, ImportColumn, ImportOptions
+from triveni.imports.schemas import CellKind, DateOrder, ImportColumn, ImportOptions
 
 # Maps a field's key to its value. A blank cell has no entry.
 RowValues = dict[str, Any]
 CellParser = Callable[[str], Any]
 
-DEFAULT_FOLLOW_UP_TIME = dt.time(11)
+DEFAULT_FOLLOW_UP_HOUR = 11
 TOTAL_LABELS = {"total", "totals", "subtotal", "grandtotal", "कुल", "योग", "कुलयोग"}
 
 
@@ -66,16 +66,25 @@ PARSERS_BY_KIND: dict[CellKind, CellParser] = {
 }
 
 
+def fill_follow_up_hour(instant: dt.datetime) -> dt.datetime:
+    return instant if instant.hour or instant.minute else instant.replace(hour=DEFAULT_FOLLOW_UP_HOUR)
+
+
+def build_date_parser(context: CompanyContext, plan: ImportPlan, field: ImportField, order: DateOrder) -> CellParser:
+    if order == DateOrder.AMBIGUOUS:
+        order = DateOrder.MONTH_FIRST if plan.options.reads_month_first else DateOrder.DAY_FIRST
+    max_year = context.today.year + field.max_years_ahead
+    read_instant = partial(parse_instant, order=order, max_year=max_year, time_zone=context.time_zone)
+    if field.key == "nextFollowUp":
+        return lambda text: fill_follow_up_hour(read_instant(text))
+    return lambda text: read_instant(text).date()
+
+
 def build_parser(context: CompanyContext, plan: ImportPlan, field: ImportField) -> CellParser:
     column = plan.columns[plan.mapping[field.key]]
-    read_date = partial(parse_date, order=column.date_order, max_year=context.today.year + field.max_years_ahead)
-    if field.key == "nextFollowUp":
-        return lambda text: dt.datetime.combine(
-            read_date(text), find_time(text) or DEFAULT_FOLLOW_UP_TIME, context.time_zone
-        )
     match field.kind:
         case CellKind.DATE:
-            return read_date
+            return build_date_parser(context, plan, field, column.date_order)
         case CellKind.PERCENTAGE:
             return partial(numbers.parse_percentage, column=column, reads_fractions=plan.options.reads_fractions)
         case CellKind.CHOICE:

@@ -44,6 +44,8 @@ class DateOrder(StrEnum):
     DAY_FIRST = auto()
     MONTH_FIRST = auto()
     MIXED = auto()
+    # Every date of the column fits both orders, so the option `reads_month_first` decides.
+    AMBIGUOUS = auto()
     # Excel has read the day-first dates of the column as month first wherever it could.
     SWAPPED = auto()
 
@@ -63,6 +65,7 @@ class ImportOptions(Schema):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
     consent_channels: list[Channel] = Field(default_factory=list, description="Recorded on new contacts only.")
+    reads_month_first: bool = Field(default=False, description="Read 05/07 as 7 May in a column that fits both orders.")
     state_code: StateCode | None = None
     agent_id: UUID | None = Field(default=None, description="Defaults to the caller.")
 

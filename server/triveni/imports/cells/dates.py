@@ -4,6 +4,7 @@ import datetime as dt
 import re
 from collections.abc import Sequence
 
+import dateutil.parser
 from babel.dates import get_month_names
 
 from triveni.core.errors import FieldErrorCode
@@ -16,9 +17,8 @@ SERIAL_PATTERN = re.compile(r"(\d{5})(?:\.\d+)?")
 NUMERIC_DATE_PATTERN = re.compile(r"(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+(?:\d{4}|\d{2})(?!\d)")
 ISO_DATE_PATTERN = re.compile(r"\d{4}-(\d{2})-(\d{2})")
 COMPACT_DATE_PATTERN = re.compile(r"((?:19|20)\d{2})([01]\d)(\d{2})")
-TIME_PATTERN = re.compile(
-    r"[ t](\d{1,2}):(\d{2})(?::\d{2}(?:\.\d+)?)? ?([ap]m)? ?(?:z|ist|utc|[+-]\d{2}:?\d{2})?$", re.IGNORECASE
-)
+TIME_PATTERN = re.compile(r"[ T](\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)? ?(?:[AP]M)? ?(?:Z|IST|UTC|[+-]\d{2}:?\d{2})?)$")
+ZONE_OFFSET_SECONDS = {"IST": 19_800}
 FILLER_PATTERN = re.compile(r"(?<=\d)(?:st|nd|rd|th)\b|^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b")
 PART_PATTERN = re.compile(r"\d+|[^\d\s/.,'\u2013-]+")
 MONTHS_BY_NAME = {"sept": 9, "फरवरी": 2, "अक्टूबर": 10, "सितम्बर": 9, "नवम्बर": 11, "दिसम्बर": 12} | {
@@ -47,6 +47,8 @@ def detect_date_order(values: Sequence[str]) -> DateOrder:
     month_first_count = sum(first <= 12 < second <= 31 for first, second in pairs)
     if pairs and is_swapped_by_excel(values, [first for first, _ in pairs]):
         return DateOrder.SWAPPED
+    if day_first_count == month_first_count == 0 and any(first != second for first, second in pairs):
+        return DateOrder.AMBIGUOUS
     if day_first_count >= month_first_count * MAJORITY_FACTOR:
         return DateOrder.DAY_FIRST
     return DateOrder.MONTH_FIRST if month_first_count >= day_first_count * MAJORITY_FACTOR else DateOrder.MIXED
@@ -79,20 +81,14 @@ def build_date(text: str, order: DateOrder, max_year: int) -> dt.date:
     return dt.date(year, *resolve_month_and_day(first, second, order))
 
 
-def parse_date(text: str, order: DateOrder, max_year: int) -> dt.date:
-    """A year of two digits is the latest such year up to `max_year`."""
+def parse_instant(text: str, order: DateOrder, max_year: int, time_zone: dt.tzinfo) -> dt.datetime:
+    """Return the time in `time_zone`. A year of two digits is the latest such year up to `max_year`."""
+    date_text, *time_parts = TIME_PATTERN.split(text.upper())
     try:
-        return check_year(build_date(FILLER_PATTERN.sub("", TIME_PATTERN.sub("", text.lower())), order, max_year))
+        date = check_year(build_date(FILLER_PATTERN.sub("", date_text.lower()), order, max_year))
+        time = dateutil.parser.parse(time_parts[0], tzinfos=ZONE_OFFSET_SECONDS).timetz() if time_parts else dt.time.min
+        # Midnight is how a date without a time is written, so its offset means nothing.
+        written_zone = time.tzinfo if time.hour or time.minute else None
+        return dt.datetime.combine(date, time, written_zone or time_zone).astimezone(time_zone)
     except (ValueError, OverflowError):
         raise CellError(FieldErrorCode.DATE_INVALID) from None
-
-
-def find_time(text: str) -> dt.time | None:
-    """Return the time of day that follows a date. Midnight is how a date without a time is written."""
-    match = TIME_PATTERN.search(text.lower())
-    if match is None:
-        return None
-    hour, minute = int(match[1]), int(match[2])
-    if match[3]:
-        hour = hour % 12 + (12 if match[3] == "pm" else 0)
-    return dt.time(hour, minute) if (hour or minute) and hour < 24 and minute < 60 else None

@@ -13,6 +13,8 @@ HONORIFIC_PATTERN = re.compile(r"^(?:mr|mrs|ms|miss|shri|smt|dr|m s|messrs|рд╢ре
 ERROR_VALUE_PATTERN = re.compile(r"#{3,}|#(?:N/A|NAME\?|(?:DIV/0|NULL|NUM|REF|VALUE|SPILL|CALC)!)")
 # Saving in a Western encoding turns each Hindi letter into a question mark.
 LOST_LETTERS_PATTERN = re.compile(r"(?:^| )\?{3}|\ufffd")
+# Indian scripts, typographic quotes and the rupee sign, after Excel has opened UTF-8 as Windows-1252.
+MOJIBAKE_PATTERN = re.compile("\xe0[\xa4-\xb5]|\xe2\u20ac|\xe2\u201a\xb9")
 
 
 def split_words(text: str) -> list[str]:
@@ -41,7 +43,7 @@ def is_blank(text: str) -> bool:
 def check_text_intact(text: str) -> None:
     if ERROR_VALUE_PATTERN.fullmatch(text):
         raise CellError(RowReason.CELL_ERROR)
-    if LOST_LETTERS_PATTERN.search(text):
+    if LOST_LETTERS_PATTERN.search(text) or MOJIBAKE_PATTERN.search(text):
         raise CellError(RowReason.TEXT_DESTROYED)
 
 

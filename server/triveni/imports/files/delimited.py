@@ -2,18 +2,20 @@
 
 import csv
 import io
-import math
+import re
 from collections import Counter
 
-import charset_normalizer
+from bs4 import UnicodeDammit
 
 from triveni.core.errors import FieldErrorCode
 from triveni.imports.files.limits import MAX_CELL_COUNT, MAX_READ_ROW_COUNT
 from triveni.imports.files.sheets import Sheet, SheetRow, build_file_error, build_row
 
 DELIMITERS = ("\t", ";", ",", "|")
-# What Excel's "CSV UTF-8", "Unicode Text" and "CSV" write on an Indian or English Windows.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# The encodings of a file without a byte order mark. Excel's plain "CSV" is Windows-1252 in India.
+ENCODINGS = ["utf-8", "windows-1252", "latin-1"]
+# A web page, which some portals export under the name of a workbook; a PDF; a binary file such as a photo.
+OTHER_FORMAT_PATTERN = re.compile(r"\s*<|%PDF|.{0,12}\x00", re.DOTALL)
 SAMPLE_LENGTH = 20_000
 MAX_LINE_COUNT = 1_048_576
 
@@ -25,12 +27,10 @@ def score_delimiter(sample: str, delimiter: str) -> tuple[int, int]:
 
 
 def read_delimited_text(content: bytes) -> Sheet:
-    # The library's own ranking prefers mojibake to UTF-8 that has the direction marks of pasted phone numbers.
-    decodings = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
-    text = str(min(decodings, key=lambda decoding: ENCODINGS.index(decoding.encoding), default=""))
-    # Some portals export a web page under the name of a workbook.
-    if not text or text.lstrip().startswith(("<", "%PDF")):
+    text = UnicodeDammit(content, user_encodings=ENCODINGS).unicode_markup
+    if not text or OTHER_FORMAT_PATTERN.match(text):
         raise build_file_error(FieldErrorCode.SHEET_INVALID, "file is not an xlsx, xls or CSV file")
+    # `csv.Sniffer` fails on the lines that exports put above the table.
     delimiter = max(DELIMITERS, key=lambda delimiter: score_delimiter(text[:SAMPLE_LENGTH], delimiter))
     # Without `strict`, an unclosed quote would join all later rows into one cell.
     reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True)

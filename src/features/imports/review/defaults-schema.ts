@@ -3,12 +3,14 @@ import { z } from 'zod';
 import { Basis, LeadSource, LeadStage, PolicyType, type ImportColumn, type ImportRead } from '@/api/generated';
 import { percentage } from '@/features/insurance/form-values';
 import { allowBlank, createDecimalSchema, createRequiredText, optionalMoney, optionalText } from '@/ui/form/schemas';
+import { getFieldLabel } from '../formatting';
 
 function createIntegerSchema(min: string, max: string) {
   return createDecimalSchema({ decimalPlaces: 0, min, max }, 'number_invalid').transform(Number);
 }
 
 export const defaultsSchema = z.object({
+  readsMonthFirst: z.boolean(),
   stateCode: optionalText,
   agentId: optionalText,
   source: z.enum(LeadSource),
@@ -43,6 +45,14 @@ export function isOptionName(key: string): key is keyof DefaultsValues {
 
 export function findColumn({ columns, mapping }: ImportRead, fieldKey: string): ImportColumn | undefined {
   return columns[mapping[fieldKey] ?? -1];
+}
+
+/** The labels of the date fields whose column has `dateOrder`, separated by commas. */
+export function joinDateFieldLabels(record: ImportRead, dateOrder: ImportColumn['dateOrder']): string {
+  return record.fields
+    .filter(({ key, kind }) => kind === 'date' && findColumn(record, key)?.dateOrder === dateOrder)
+    .map(({ key }) => getFieldLabel(record, key))
+    .join(', ');
 }
 
 /** Whether a default can apply: none of `fieldKeys` has a column that is filled in every row. */

@@ -3,12 +3,14 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportEntity, ImportRead } from '@/api/generated';
 import { useMember } from '@/stores/membership';
+import { SwitchField } from '@/ui/form/switch-field';
 import { useAppForm } from '@/ui/form/use-app-form';
+import { Card } from '@/ui/layout';
 import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { saveSettings, useImport, useImportPath } from '../queries';
 import { AssetDefaults, CustomerDefaults, InvoiceDefaults, LeadDefaults, RentalDefaults } from './default-fields';
-import { defaultsSchema, getDefaultsValues, isOptionName, type DefaultFieldsProps } from './defaults-schema';
+import { defaultsSchema, getDefaultsValues, isOptionName, joinDateFieldLabels, type DefaultFieldsProps } from './defaults-schema';
 import { PolicyDefaults } from './policy-defaults';
 
 const FIELDS_BY_ENTITY: Record<ImportEntity, ComponentType<DefaultFieldsProps>> = {
@@ -43,6 +45,16 @@ function DefaultsForm({ record }: { record: ImportRead }) {
       submitLabel={t('imports.defaults.showPreview')}
       onSubmit={saveDefaults}
     >
+      {joinDateFieldLabels(record, 'ambiguous') ? (
+        <Card>
+          <SwitchField
+            control={control}
+            name="readsMonthFirst"
+            label={t('imports.defaults.monthFirst')}
+            hint={t('imports.defaults.monthFirstHint')}
+          />
+        </Card>
+      ) : null}
       <Fields record={record} control={control} />
     </FormScreen>
   );

@@ -55,7 +55,7 @@ export const scenes: Scene[] = [
   { name: 'import-lead-defaults', path: locateUpload('/defaults', 'leads', 'Name,Mobile\nRohan,9000000001'), getUser },
   {
     name: 'import-rental-defaults',
-    path: locateUpload('/defaults', 'rentals', 'Customer,Serial No,Start Date\nNimbus Labs,PF3K92,01/01/2026'),
+    path: locateUpload('/defaults', 'rentals', 'Customer,Serial No,Start Date\nNimbus Labs,PF3K92,01/04/2026'),
     getUser,
   },
   { name: 'import-preview', path: locateUpload('/preview'), getUser },
