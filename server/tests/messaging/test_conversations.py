@@ -1,4 +1,5 @@
-from tests.support.member import read_json
+from tests.support.insurance import create_policy
+from tests.support.member import read_field_errors, read_json
 from tests.support.messages import (
     CUSTOMER_PHONE,
     build_status_event,
@@ -54,11 +55,30 @@ def test_agent_sees_no_conversation_of_another_members_lead(server, admin):
 def test_message_about_a_hidden_record_is_not_the_preview(server, admin):
     customer = create_consenting_customer(admin)
     post_message(admin, customer, body="Visible")
-    post_message(admin, customer, body="Hidden", recordType="lead", recordId=create_lead(admin)["id"])
+    policy = create_policy(admin, customerId=customer["id"])
+    read_json(post_message(admin, customer, body="Hidden", recordType="policy", recordId=policy["id"]))
 
     [last_message] = server.add_member(admin, "agent").list_values("conversations", "lastMessage")
 
     assert last_message["body"] == "Visible"
+
+
+def test_message_about_an_unsupported_type_of_record_is_refused(admin):
+    response = post_message(
+        admin, create_consenting_customer(admin), recordType="lead", recordId=create_lead(admin)["id"]
+    )
+
+    assert read_field_errors(response) == {"recordType": "invalid"}
+
+
+def test_conversations_are_paged_newest_first(server, admin):
+    for phone, name in [("9000000008", "Kavita"), ("9000000009", "Imran")]:
+        receive_message(admin, **{"from": phone, "senderName": name})
+        server.clock.advance_time(minutes=1)
+
+    cursor = admin.get_json("conversations", limit=1)["nextCursor"]
+
+    assert admin.list_values("conversations", "contactName", cursor=cursor) == ["Kavita"]
 
 
 def test_customer_thread_includes_the_messages_of_its_lead(admin):

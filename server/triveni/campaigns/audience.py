@@ -2,7 +2,7 @@
 
 from collections import Counter
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, and_, func, select
 
 from triveni.campaigns.models import RecipientState
 from triveni.campaigns.ownership import get_owner_context
@@ -22,12 +22,21 @@ from triveni.core.channels import Channel
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record
 from triveni.customers.models import Contact
+from triveni.messaging.consent_sql import match_address, match_consent
+from triveni.messaging.unsubscribing import match_unsubscribed
 
-STATES_BY_GROUP = {
-    AudienceGroup.RECIPIENTS: [RecipientState.PENDING.value],
-    AudienceGroup.MISSING_CONSENT: [RecipientState.NO_CONSENT.value, RecipientState.UNSUBSCRIBED.value],
-    AudienceGroup.MISSING_ADDRESS: [RecipientState.NO_ADDRESS.value],
-}
+MISSING_CONSENT_STATES = [RecipientState.NO_CONSENT.value, RecipientState.UNSUBSCRIBED.value]
+
+
+def match_audience_group(query: AudienceQuery) -> ColumnElement[bool]:
+    model = CONTACT_MODELS[query.contact_type]
+    match query.group:
+        case AudienceGroup.RECIPIENTS:
+            return and_(match_consent(query.channel, model), ~match_unsubscribed(model))
+        case AudienceGroup.MISSING_ADDRESS:
+            return ~match_address(query.channel, model)
+        case AudienceGroup.MISSING_CONSENT:
+            return build_recipient_state(query, query.channel).in_(MISSING_CONSENT_STATES)
 
 
 def get_audience_context(context: CompanyContext, target: AudienceTarget) -> CompanyContext:
@@ -41,12 +50,11 @@ def count_audience(context: CompanyContext, segment: Segment, channel: Channel) 
     state = build_recipient_state(segment, channel).label("state")
     states = select_segment_contacts(context, segment).with_only_columns(state).subquery()
     rows = context.session.execute(select(states.c.state, func.count()).group_by(states.c.state))
-    state_counts = Counter(dict(rows.all()))
-    counts = {group: sum(state_counts[name] for name in names) for group, names in STATES_BY_GROUP.items()}
+    counts = Counter(dict(rows.all()))
     return AudiencePreview(
-        recipient_count=counts[AudienceGroup.RECIPIENTS],
-        missing_consent_count=counts[AudienceGroup.MISSING_CONSENT],
-        missing_address_count=counts[AudienceGroup.MISSING_ADDRESS],
+        recipient_count=counts[RecipientState.PENDING],
+        missing_consent_count=sum(counts[name] for name in MISSING_CONSENT_STATES),
+        missing_address_count=counts[RecipientState.NO_ADDRESS],
     )
 
 
@@ -60,7 +68,5 @@ def list_audience(context: CompanyContext, query: AudienceQuery) -> RowPage[Cont
     audience_context = get_audience_context(context, query)
     check_segment(query)
     model = CONTACT_MODELS[query.contact_type]
-    contacts = select_segment_contacts(audience_context, query).where(
-        build_recipient_state(query, query.channel).in_(STATES_BY_GROUP[query.group])
-    )
+    contacts = select_segment_contacts(audience_context, query).where(match_audience_group(query))
     return fetch_page(context.session, contacts, SortOrder(model.sort_name, model.id), query)

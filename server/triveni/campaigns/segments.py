@@ -12,7 +12,6 @@ from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.channels import Channel
 from triveni.core.errors import FieldErrorCode, InvalidInputError
-from triveni.customers.consent import ConsentState
 from triveni.customers.models import Contact, Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.insurance.models import Policy, PolicyType, ReminderKind
@@ -20,7 +19,7 @@ from triveni.insurance.renewals import match_remindable
 from triveni.insurance.visibility import select_visible_policies
 from triveni.leads.models import Lead
 from triveni.leads.visibility import select_visible_leads
-from triveni.messaging.consent_sql import build_consent_state
+from triveni.messaging.consent_sql import match_address, match_consent
 from triveni.messaging.unsubscribing import match_unsubscribed
 
 CONTACT_MODELS: dict[ContactType, type[Contact]] = {ContactType.CUSTOMER: Customer, ContactType.LEAD: Lead}
@@ -88,14 +87,9 @@ def select_segment_contacts(context: CompanyContext, segment: Segment) -> Select
 def build_recipient_state(segment: Segment, channel: Channel) -> ColumnElement[str]:
     """Return `pending`, or the reason to skip, for each row of `select_segment_contacts`."""
     model = CONTACT_MODELS[segment.contact_type]
-    state_with_consent = case(
-        (match_unsubscribed(model), RecipientState.UNSUBSCRIBED.value), else_=RecipientState.PENDING.value
-    )
     return case(
-        {
-            ConsentState.GRANTED.value: state_with_consent,
-            ConsentState.NO_ADDRESS.value: RecipientState.NO_ADDRESS.value,
-        },
-        value=build_consent_state(channel, model),
-        else_=RecipientState.NO_CONSENT.value,
+        (~match_address(channel, model), RecipientState.NO_ADDRESS.value),
+        (~match_consent(channel, model), RecipientState.NO_CONSENT.value),
+        (match_unsubscribed(model), RecipientState.UNSUBSCRIBED.value),
+        else_=RecipientState.PENDING.value,
     )

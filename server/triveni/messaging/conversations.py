@@ -1,13 +1,13 @@
 """The team's shared inbox. A message that one member has read is read for all."""
 
-from collections import Counter
-from uuid import UUID
+from typing import Any
 
-from sqlalchemy import ScalarSelect, Select, select, union_all
+from sqlalchemy import ColumnElement, Select, Uuid, and_, func, or_, select, true, type_coerce, union_all
 from sqlalchemy.orm import joinedload
 
 from triveni.companies.context import CompanyContext
-from triveni.core.pagination import Page, SortOrder, count_rows, fetch_page
+from triveni.core.bulk_sql import match_ids
+from triveni.core.pagination import Page, SortOrder, build_page, count_rows, select_page
 from triveni.core.text_search import match_search_results, match_search_text
 from triveni.customers.models import Customer
 from triveni.leads.models import Lead
@@ -21,75 +21,64 @@ from triveni.notifications.models import NotificationKind
 from triveni.notifications.schemas import UnreadCount
 
 RECENT_FIRST = SortOrder(Conversation.last_message_at, Conversation.id, descending=True)
+IS_UNREAD = and_(Message.direction == Direction.IN, Message.status == MessageStatus.DELIVERED)
 
 
 def select_unread_messages(context: CompanyContext) -> Select[Message]:
-    return select_visible_messages(context).where(
-        Message.direction == Direction.IN, Message.status == MessageStatus.DELIVERED
+    return select_visible_messages(context).where(IS_UNREAD)
+
+
+def match_contact_search(
+    context: CompanyContext, model: type[Customer | Lead], search_text: str
+) -> ColumnElement[bool]:
+    contact_id = type_coerce(Conversation.lead_id if model is Lead else Conversation.customer_id, Uuid)
+    matching_ids = select(model.id).where(
+        model.company_id == context.company.id, match_search_text(model.search_text, search_text)
     )
+    return and_(contact_id.is_not(None), match_search_results(context.session, contact_id, union_all(matching_ids)))
 
 
-def select_last_message_id(context: CompanyContext) -> ScalarSelect[UUID]:
-    """Return a subquery for the newest message of the enclosing query's conversation that the member can see."""
-    return (
-        select_visible_messages(context)
-        .with_only_columns(Message.id)
-        .where(Message.conversation_id == Conversation.id, Message.campaign_id.is_(None))
+def select_conversation_rows(context: CompanyContext, query: ConversationQuery) -> Select[Any]:
+    """Select the conversations in which the member can see a message, each with the newest such message's id."""
+    visible_messages = select_visible_messages(context)
+    thread_messages = visible_messages.where(Message.conversation_id == Conversation.id).correlate(Conversation)
+    last_message = (
+        thread_messages.with_only_columns(Message.id)
+        .where(Message.campaign_id.is_(None))
         .order_by(Message.created_at.desc(), Message.sequence.desc())
         .limit(1)
-        .scalar_subquery()
+        .lateral()
     )
-
-
-def select_conversations(context: CompanyContext, query: ConversationQuery) -> Select[Conversation]:
-    company_conversations = select(Conversation).where(
-        Conversation.company_id == context.company.id, Conversation.last_message_at.is_not(None)
-    )
-    conversations = company_conversations.where(select_last_message_id(context).is_not(None))
-    if query.q:
-        conversation_ids = company_conversations.with_only_columns(Conversation.id).correlate(None)
-        matches = [
-            conversation_ids.join(model).where(match_search_text(model.search_text, query.q))
-            for model in (Customer, Lead)
-        ]
-        conversations = conversations.where(match_search_results(context.session, Conversation.id, union_all(*matches)))
-    if query.unread:
-        conversations = conversations.where(
-            Conversation.id.in_(select_unread_messages(context).with_only_columns(Message.conversation_id))
+    rows: Select[Any] = (
+        select(Conversation.id)
+        .add_columns(
+            Conversation.last_message_at,
+            Conversation.customer_id,
+            Conversation.lead_id,
+            Conversation.contact_name.label("contact_name"),
+            last_message.c.id.label("last_message_id"),
+            thread_messages.with_only_columns(func.count()).where(IS_UNREAD).label("unread_count"),
         )
-    return conversations
+        .join_from(Conversation, last_message, true())
+        .where(Conversation.company_id == context.company.id, Conversation.last_message_at.is_not(None))
+    )
+    if query.q:
+        rows = rows.where(or_(*(match_contact_search(context, model, query.q) for model in (Customer, Lead))))
+    if query.unread:
+        unread_conversation_ids = visible_messages.with_only_columns(Message.conversation_id).where(IS_UNREAD)
+        rows = rows.where(Conversation.id.in_(unread_conversation_ids))
+    return rows
 
 
 def list_conversations(context: CompanyContext, query: ConversationQuery) -> Page[ConversationRead]:
-    page = fetch_page(context.session, select_conversations(context, query), RECENT_FIRST, query)
-    page_ids = [conversation.id for conversation in page.items]
-    last_message_ids = context.session.scalars(
-        select(select_last_message_id(context)).where(Conversation.id.in_(page_ids))
-    ).all()
-    last_messages = context.session.scalars(
-        select(Message).where(Message.id.in_(last_message_ids)).options(joinedload(Message.attachment))
-    )
-    last_message_by_conversation = {message.conversation_id: message for message in last_messages}
-    unread_counts = Counter(
-        context.session.scalars(
-            select_unread_messages(context)
-            .with_only_columns(Message.conversation_id)
-            .where(Message.conversation_id.in_(page_ids))
-        )
-    )
-    items = [
-        ConversationRead(
-            id=conversation.id,
-            customer_id=conversation.customer_id,
-            lead_id=conversation.lead_id,
-            contact_name=conversation.contact_name,
-            last_message=last_message_by_conversation[conversation.id],
-            unread_count=unread_counts[conversation.id],
-        )
-        for conversation in page.items
-        # A contact can be reassigned or deleted between the statements above.
-        if conversation.id in last_message_by_conversation
-    ]
+    rows = context.session.execute(select_page(select_conversation_rows(context, query), RECENT_FIRST, query)).all()
+    page = build_page(rows, RECENT_FIRST, query)
+    last_messages = select(Message).where(match_ids(Message.id, [row.last_message_id for row in page.items]))
+    messages_by_id = {
+        message.id: message
+        for message in context.session.scalars(last_messages.options(joinedload(Message.attachment)))
+    }
+    items = [ConversationRead(**row._asdict(), last_message=messages_by_id[row.last_message_id]) for row in page.items]
     return Page(items=items, next_cursor=page.next_cursor)
 
 

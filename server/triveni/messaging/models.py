@@ -14,6 +14,17 @@ from triveni.customers.models import Customer
 from triveni.leads.models import Lead
 from triveni.records.models import RecordType
 
+# The types of record that a message can be about.
+SUBJECT_RECORD_TYPES = (
+    RecordType.CHALLAN,
+    RecordType.CREDIT_NOTE,
+    RecordType.INVOICE,
+    RecordType.PAYMENT,
+    RecordType.POLICY,
+    RecordType.QUOTE,
+    RecordType.TICKET,
+)
+
 
 class Direction(StrEnum):
     IN = auto()

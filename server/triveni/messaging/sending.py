@@ -16,7 +16,7 @@ from triveni.core.records import Change, CreateResult, find_replay, lock_record
 from triveni.customers.models import Contact
 from triveni.gateways.protocols import RegisteredTemplate
 from triveni.messaging.channels import describe_contact, require_connected_channel, require_consent
-from triveni.messaging.models import Direction, Message, MessageStatus, MessageTemplate
+from triveni.messaging.models import SUBJECT_RECORD_TYPES, Direction, Message, MessageStatus, MessageTemplate
 from triveni.messaging.queries import select_messages_with_attachment
 from triveni.messaging.rendering import list_parameters, render_text
 from triveni.messaging.schemas import MessageContent, MessageCreate, MessageTarget
@@ -56,6 +56,9 @@ def fill_from_template(message: Message, template: MessageTemplate, values: Mapp
 def build_message(
     context: CompanyContext, contact: Contact, payload: MessageCreate, extra_values: Mapping[str, str]
 ) -> Message:
+    if payload.record_type and payload.record_type not in SUBJECT_RECORD_TYPES:
+        reason = f"recordType={payload.record_type} is not one of {', '.join(SUBJECT_RECORD_TYPES)}"
+        raise InvalidInputError({"recordType": FieldErrorCode.INVALID}, reason)
     check_subject_record(context, payload)
     message = Message(**payload.model_dump(), direction=Direction.OUT, status=MessageStatus.QUEUED)
     message.attachment = get_attachment(context, payload.attachment_id) if payload.attachment_id else None

@@ -6,7 +6,7 @@ from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.leads.models import Lead
 from triveni.leads.visibility import select_visible_leads
-from triveni.messaging.models import Message, MessageTemplate
+from triveni.messaging.models import SUBJECT_RECORD_TYPES, Message, MessageTemplate
 from triveni.records.visibility import is_record_visible
 
 
@@ -16,7 +16,8 @@ def select_visible_messages(context: CompanyContext) -> Select[Message]:
         has_row(select_visible_leads(context).where(Lead.id == Message.lead_id)),
     )
     has_visible_subject = or_(
-        Message.record_id.is_(None), is_record_visible(context, Message.record_type, Message.record_id)
+        Message.record_id.is_(None),
+        is_record_visible(context, Message.record_type, Message.record_id, SUBJECT_RECORD_TYPES),
     )
     return select(Message).where(Message.company_id == context.company.id, has_visible_contact, has_visible_subject)
 

@@ -1,10 +1,10 @@
 """Lets a row that refers to a record of any type take that record's visibility."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, false
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case
 
 from triveni.billing.visibility import (
     select_visible_advances,
@@ -17,7 +17,7 @@ from triveni.campaigns.visibility import select_visible_campaigns
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.errors import NotFoundError
-from triveni.core.records import get_record, get_selected_model, has_row
+from triveni.core.records import get_record, get_selected_model
 from triveni.customers.visibility import select_visible_customers
 from triveni.expenses.visibility import select_visible_expenses
 from triveni.insurance.visibility import select_visible_claims, select_visible_policies
@@ -78,11 +78,17 @@ def is_record_visible(
     context: CompanyContext,
     type_column: SQLColumnExpression[RecordType | None],
     id_column: SQLColumnExpression[UUID | None],
+    record_types: Iterable[RecordType] = VISIBLE_ROW_SELECTORS,
 ) -> ColumnElement[bool]:
-    """Return the condition that the record named by the two columns is visible to the member."""
-    conditions = []
-    for record_type, select_visible_rows in VISIBLE_ROW_SELECTORS.items():
-        visible_rows = select_visible_rows(context)
+    """Return the condition that the two columns name a record of `record_types` that the member can see.
+
+    Each type adds a subquery to build and to plan, so pass only those that `type_column` can hold.
+    """
+    visible_ids = {}
+    for record_type in record_types:
+        visible_rows = VISIBLE_ROW_SELECTORS[record_type](context)
         record_id = get_selected_model(visible_rows).id
-        conditions.append((type_column == record_type, has_row(visible_rows.where(record_id == id_column))))
-    return case(*conditions, else_=false())
+        visible_ids[record_type.value] = (
+            visible_rows.with_only_columns(record_id).where(record_id == id_column).scalar_subquery()
+        )
+    return case(visible_ids, value=type_column).is_not(None)
