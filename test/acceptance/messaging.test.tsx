@@ -43,6 +43,17 @@ test("a sent message's tick advances to Read", async () => {
   expect(screen.getAllByText('Hello Sunita')).toHaveLength(1);
 });
 
+test('a company without the sales mode answers an unknown number', async () => {
+  const agency = await createCompany({ modes: ['insurance'] });
+  await simulateInbound(agency, '+919000000077', 'Is my car covered?');
+  await launchApp({ user: agency, path: '/chats' });
+
+  await pressControl(/Is my car covered/);
+  await sendText('Yes, it is');
+
+  expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
+});
+
 test('a missing email address is added from the thread', async () => {
   await openThread();
   await pressControl('Email', 'radio');

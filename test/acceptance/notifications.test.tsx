@@ -1,6 +1,6 @@
-import { act } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addMember, createCompany, type ApiUser } from '../support/api-user';
-import { expectOnServer, expectText, launchApp, pressControl, setSwitch } from '../support/app-driver';
+import { expectOnServer, expectText, launchApp, pressControl, runBesideApp, setSwitch } from '../support/app-driver';
 import { waitForMessage } from '../support/dev-inbox';
 
 let admin: ApiUser;
@@ -44,4 +44,29 @@ test('a kind of notification is switched off', async () => {
   await setSwitch('New message', false);
 
   await expectOnServer(() => admin.get('notification-preferences'), { mutedKinds: ['message_received'] });
+});
+
+test('support staff are offered no switch for leads', async () => {
+  await launchApp({ user: await addMember(admin, 'support'), path: '/settings/notifications' });
+
+  await expectText('Ticket for you');
+
+  expect(screen.queryByText('New lead for you')).toBeNull();
+});
+
+test.each([
+  ['moved', { nextFollowUp: '2099-03-09T10:30:00Z' }, /^This reminder was moved: .*9 Mar 2099, 4:00 pm$/],
+  ['unassigned', { assigneeId: null }, 'This reminder no longer applies to you.'],
+])('a tapped reminder says that a colleague has %s its lead', async (_description, changes, expectedText) => {
+  const agent = await addMember(admin, 'agent');
+  const lead = await agent.post('leads', { name: 'Rohan', phone: '9000000001', nextFollowUp: '2099-03-02T05:30:00Z' });
+  const { push, reminders } = await launchApp({ user: agent });
+  await waitFor(() => expect(reminders.listScheduled()).toHaveLength(1));
+  const [reminder] = reminders.listScheduled();
+  await runBesideApp(admin.request('PATCH', `leads/${lead.id}`, changes));
+  const [openNotification] = push.addOpenListener.mock.lastCall!;
+
+  act(() => openNotification(reminder!.data));
+
+  await expectText(expectedText);
 });

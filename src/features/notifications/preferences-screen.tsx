@@ -4,15 +4,27 @@ import { queryClient } from '@/api/query-client';
 import { toggleItem } from '@/lib/collections';
 import { useRead } from '@/offline/read-state';
 import { useIsOnline } from '@/stores/connection';
-import { useCompanyPath } from '@/stores/membership';
+import { useCompanyPath, useMember, type Member } from '@/stores/membership';
 import { SwitchRow } from '@/ui/form/switch-field';
 import { Card } from '@/ui/layout';
 import { DividedList } from '@/ui/list-row';
 import { FallbackScreen, ScrollScreen } from '@/ui/screens/screen';
 import { useCommand } from '@/ui/use-command';
 
+const LEAD_KINDS: NotificationKind[] = ['lead_assigned', 'follow_up_due'];
+const POLICY_KINDS: NotificationKind[] = ['policy_expiring', 'premium_due'];
+
+function listReceivableKinds({ company, permissions }: Member): NotificationKind[] {
+  return Object.values(NotificationKind).filter((kind) => {
+    if (LEAD_KINDS.includes(kind)) return permissions.includes('lead_access');
+    if (POLICY_KINDS.includes(kind)) return company.modes.includes('insurance') && permissions.includes('policy_write');
+    return true;
+  });
+}
+
 export function NotificationPreferencesScreen() {
   const { t } = useTranslation();
+  const kinds = listReceivableKinds(useMember());
   const path = useCompanyPath();
   const options = getNotificationPreferencesOptions({ path });
   const preferences = useRead(options);
@@ -29,7 +41,7 @@ export function NotificationPreferencesScreen() {
     <ScrollScreen title={t('notifications.preferences')} subtitle={t('notifications.preferencesHint')}>
       <Card>
         <DividedList>
-          {Object.values(NotificationKind).map((kind) => (
+          {kinds.map((kind) => (
             <SwitchRow
               key={kind}
               label={t(`notifications.kinds.${kind}`)}

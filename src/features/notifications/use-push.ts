@@ -5,8 +5,9 @@ import { markNotificationsRead, registerPushToken } from '@/api/generated';
 import { invalidateServerData } from '@/api/query-client';
 import { useServices } from '@/services/device-services';
 import { useIsOnline } from '@/stores/connection';
-import { useMember } from '@/stores/membership';
+import { useMember, type Member } from '@/stores/membership';
 import { setPreferences, usePreferences } from '@/stores/preferences';
+import { warnIfReminderIsStale } from '../reminders/stale-reminder';
 import { getNotificationPath, notificationLinkSchema, type NotificationLink } from './links';
 
 /** A tapped notification waits here while the app switches to its company, which remounts every screen. */
@@ -26,10 +27,18 @@ export function usePushRegistration(): void {
   }, [isOnline, language, push]);
 }
 
+async function acknowledgeLink(
+  member: Member,
+  { id, companyId, remindAt, ...record }: NotificationLink,
+): Promise<void> {
+  if (id) await markNotificationsRead({ path: { companyId }, body: { ids: [id] } }).then(invalidateServerData);
+  else if (remindAt) await warnIfReminderIsStale(member, { ...record, remindAt });
+}
+
 /** Opens the record of a notification that the user tapped. */
 export function useNotificationLinks(): void {
   const { push } = useServices();
-  const { companyId, account } = useMember();
+  const member = useMember();
   const link = useOpenedLink((state) => state.link);
 
   useEffect(
@@ -39,14 +48,12 @@ export function useNotificationLinks(): void {
 
   useEffect(() => {
     if (!link) return;
-    const isMember = account.memberships.some((membership) => membership.companyId === link.companyId);
-    if (isMember && link.companyId !== companyId) return setPreferences({ companyId: link.companyId });
+    const isMember = member.account.memberships.some((membership) => membership.companyId === link.companyId);
+    if (isMember && link.companyId !== member.companyId) return setPreferences({ companyId: link.companyId });
     useOpenedLink.setState({ link: undefined });
     if (!isMember) return;
     router.push(getNotificationPath(link));
-    if (link.id)
-      void Promise.allSettled([
-        markNotificationsRead({ path: { companyId }, body: { ids: [link.id] } }).then(invalidateServerData),
-      ]);
-  }, [account, companyId, link]);
+    // Offline, the record still opens.
+    void Promise.allSettled([acknowledgeLink(member, link)]);
+  }, [member, link]);
 }

@@ -19,10 +19,10 @@ const REFETCH_INTERVAL_MS = 5 * 60_000;
 
 type CompanyReminder = UpcomingReminder & { companyId: string };
 
-function buildLocalReminder({ title, remindAt, ...link }: CompanyReminder): LocalReminder {
+function buildLocalReminder({ title, ...link }: CompanyReminder): LocalReminder {
   return {
-    id: `${link.recordId}:${Date.parse(remindAt)}`,
-    remindAt,
+    id: `${link.recordId}:${Date.parse(link.remindAt)}`,
+    remindAt: link.remindAt,
     title: i18n.t(`notifications.kinds.${link.kind}`),
     body: title,
     data: link,

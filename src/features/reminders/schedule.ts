@@ -6,7 +6,7 @@ import type { Member } from '@/stores/membership';
 import { leadEntity } from '../leads/queries';
 import { taskEntity } from '../tasks/queries';
 
-function findLeadReminder(lead: LeadRead, userId: string): UpcomingReminder | undefined {
+export function findLeadReminder(lead: LeadRead, userId: string): UpcomingReminder | undefined {
   if (!lead.nextFollowUp || lead.stage === 'lost' || lead.assigneeId !== userId) return undefined;
   return {
     kind: 'follow_up_due',
@@ -17,7 +17,7 @@ function findLeadReminder(lead: LeadRead, userId: string): UpcomingReminder | un
   };
 }
 
-function findTaskReminder(task: TaskRead, userId: string): UpcomingReminder | undefined {
+export function findTaskReminder(task: TaskRead, userId: string): UpcomingReminder | undefined {
   if (!task.remindAt || task.status === 'done' || task.assigneeId !== userId) return undefined;
   return { kind: 'task_due', recordType: 'task', recordId: task.id, remindAt: task.remindAt, title: task.title };
 }
