@@ -6,7 +6,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="theme-color" content="#0b1e3d" />
     <link rel="icon" href="data:," />
-    <title>{% block title %}{% endblock %}</title>
+    <title>{% block title %}{% endblock %}{% if business_name is defined %} · {{ business_name }}{% endif %}</title>
     <style>
       :root { color-scheme: light dark; --page: #f8fafc; --card: #fff; --inset: #f8fafc; --border: #e2e8f0; --text: #0f172a; --muted: #5b6b82; --info: #1d4ed8; --info-tint: #eff6ff; --success: #047857; --success-tint: #ecfdf5; --warning: #b45309; --warning-tint: #fffbeb; --danger: #b91c1c; --danger-tint: #fef2f2; }
       @media (prefers-color-scheme: dark) {
