@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import type { TemplateRead } from '@/api/generated';
 import { client } from '@/api/generated/client.gen';
-import { createCompany, SERVICE_LINE, type ApiUser } from '../support/api-user';
+import { createCompany, generateEmail, SERVICE_LINE, type ApiUser } from '../support/api-user';
 import {
   expectOnServer,
   expectText,
@@ -54,6 +55,22 @@ test('a company without the sales mode answers an unknown number', async () => {
   expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
 });
 
+test("a reply uses the customer's channel, not that of a later template", async () => {
+  await user.request('PATCH', `customers/${customerId}`, {
+    email: generateEmail(),
+    consentChannels: ['chat', 'email'],
+  });
+  await simulateInbound(user, PHONE, 'Please call me');
+  const templates: TemplateRead[] = await user.listItems('templates');
+  const templateId = templates.find(({ name }) => name === 'Greeting')!.id;
+  await user.post('messages', { customerId, channel: 'email', templateId });
+
+  await openThread();
+
+  await expectText('Please call me');
+  expect(screen.getByRole('radio', { name: 'Chat' })).toBeChecked();
+});
+
 test('a missing email address is added from the thread', async () => {
   await openThread();
   await pressControl('Email', 'radio');
@@ -100,7 +117,7 @@ test('a message written offline says that it will send when online, and then doe
 test('a failed message shows its reason and is sent again by Retry', async () => {
   await openThread();
   await sendText('Hello #fail');
-  await expectText('Not delivered · The provider refused it.');
+  await expectText('Not delivered', 'The provider refused it.');
   const [{ providerId }] = await runBesideApp(user.listItems('messages'));
 
   await pressControl('Retry');

@@ -52,6 +52,15 @@ def test_message_id_is_the_idempotency_key():
     assert gateway.requests[0][0]["Idempotency-Key"] == str(ENVELOPE.message_id)
 
 
+def test_only_a_repeat_of_the_same_code_has_the_same_idempotency_key():
+    with run_http_server(200, RECEIPT) as gateway:
+        for code in ("111111", "111111", "222222"):
+            HttpMessenger(SignedHttpClient(gateway.url, "secret")).send("sms", "+919000000005", code)
+
+    first_key, repeated_key, other_key = (headers["Idempotency-Key"] for headers, _ in gateway.requests)
+    assert first_key == repeated_key != other_key
+
+
 @pytest.mark.parametrize("status", [429, 503])
 def test_overloaded_gateway_is_a_temporary_failure(status):
     with run_http_server(status) as gateway, pytest.raises(TemporaryDeliveryError):

@@ -85,8 +85,9 @@ def test_stop_leaves_other_channels_open(admin):
     assert admin.list_values("channels", "consent", customerId=customer["id"]) == ["opted_out", "granted", "granted"]
 
 
-def test_stop_overrides_a_record_created_later(admin):
-    receive_message(admin, "STOP")
+@pytest.mark.parametrize("keyword", ["STOP", "Stop.", "बंद।"])
+def test_stop_overrides_a_record_created_later(admin, keyword):
+    receive_message(admin, keyword)
 
     assert read_error(post_message(admin, create_consenting_customer(admin))) == CONSENT_MISSING
 

@@ -26,6 +26,15 @@ def test_conversation_shows_its_last_message_and_unread_count(admin):
     )
 
 
+def test_unread_message_stays_the_preview_after_an_outbound_one(admin):
+    customer = create_consenting_customer(admin)
+    receive_message(admin, "Question")
+
+    read_json(post_message(admin, customer, body="Reminder"))
+
+    assert [message["body"] for message in admin.list_values("conversations", "lastMessage")] == ["Question"]
+
+
 def test_opening_a_thread_clears_only_its_unread_count(admin):
     customer = create_customer(admin)
     receive_message(admin)

@@ -21,7 +21,8 @@ from triveni.lead_capture.payloads import CaptureError, Enquiry, parse_enquiry
 from triveni.leads.models import Lead
 from triveni.leads.service import capture_lead
 from triveni.notifications.models import NotificationKind
-from triveni.notifications.service import list_user_ids_by_role, notify_user
+from triveni.notifications.recipients import list_user_ids_by_role
+from triveni.notifications.service import notify_user
 from triveni.records.models import RecordType
 
 MAX_ATTEMPT_COUNT = 6

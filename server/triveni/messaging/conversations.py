@@ -12,7 +12,7 @@ from triveni.core.text_search import match_search_results, match_search_text
 from triveni.customers.models import Customer
 from triveni.leads.models import Lead
 from triveni.messaging.models import Conversation, Direction, Message, MessageStatus
-from triveni.messaging.queries import list_thread_conversation_ids
+from triveni.messaging.queries import NEWEST_FIRST, list_thread_conversation_ids
 from triveni.messaging.schemas import ContactReference, ConversationQuery, ConversationRead
 from triveni.messaging.statuses import set_status
 from triveni.messaging.visibility import select_visible_messages
@@ -39,16 +39,17 @@ def match_contact_search(
 
 
 def select_conversation_rows(context: CompanyContext, query: ConversationQuery) -> Select[Any]:
-    """Select the conversations in which the member can see a message, each with the newest such message's id."""
+    """Select the conversations in which the member can see a message, with the ids of the last and the unread ones."""
     visible_messages = select_visible_messages(context)
     thread_messages = visible_messages.where(Message.conversation_id == Conversation.id).correlate(Conversation)
     last_message = (
         thread_messages.with_only_columns(Message.id)
         .where(Message.campaign_id.is_(None))
-        .order_by(Message.created_at.desc(), Message.sequence.desc())
+        .order_by(*NEWEST_FIRST.list_clauses())
         .limit(1)
         .lateral()
     )
+    message_ids = func.array_agg(Message.id).aggregate_order_by(*NEWEST_FIRST.list_clauses())
     rows: Select[Any] = (
         select(Conversation.id)
         .add_columns(
@@ -57,7 +58,7 @@ def select_conversation_rows(context: CompanyContext, query: ConversationQuery) 
             Conversation.lead_id,
             Conversation.contact_name.label("contact_name"),
             last_message.c.id.label("last_message_id"),
-            thread_messages.with_only_columns(func.count()).where(IS_UNREAD).label("unread_count"),
+            thread_messages.with_only_columns(message_ids).where(IS_UNREAD).label("unread_ids"),
         )
         .join_from(Conversation, last_message, true())
         .where(Conversation.company_id == context.company.id, Conversation.last_message_at.is_not(None))
@@ -73,12 +74,16 @@ def select_conversation_rows(context: CompanyContext, query: ConversationQuery) 
 def list_conversations(context: CompanyContext, query: ConversationQuery) -> Page[ConversationRead]:
     rows = context.session.execute(select_page(select_conversation_rows(context, query), RECENT_FIRST, query)).all()
     page = build_page(rows, RECENT_FIRST, query)
-    last_messages = select(Message).where(match_ids(Message.id, [row.last_message_id for row in page.items]))
-    messages_by_id = {
-        message.id: message
-        for message in context.session.scalars(last_messages.options(joinedload(Message.attachment)))
-    }
-    items = [ConversationRead(**row._asdict(), last_message=messages_by_id[row.last_message_id]) for row in page.items]
+    # An automatic reminder must not hide the question that it follows.
+    preview_ids = [row.unread_ids[0] if row.unread_ids else row.last_message_id for row in page.items]
+    previews = select(Message).where(match_ids(Message.id, preview_ids)).options(joinedload(Message.attachment))
+    messages_by_id = {message.id: message for message in context.session.scalars(previews)}
+    items = [
+        ConversationRead(
+            **row._asdict(), last_message=messages_by_id[preview_id], unread_count=len(row.unread_ids or [])
+        )
+        for row, preview_id in zip(page.items, preview_ids, strict=True)
+    ]
     return Page(items=items, next_cursor=page.next_cursor)
 
 

@@ -13,7 +13,8 @@ from triveni.leads.models import Lead
 from triveni.messaging.models import Message
 from triveni.messaging.threads import get_contact_reference
 from triveni.notifications.models import NotificationKind
-from triveni.notifications.service import list_user_ids_by_role, notify_user
+from triveni.notifications.recipients import list_user_ids_by_role
+from triveni.notifications.service import notify_user
 from triveni.records.links import find_link
 from triveni.tickets.models import UNRESOLVED_STATUSES, Ticket
 

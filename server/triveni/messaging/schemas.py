@@ -101,7 +101,7 @@ class ConversationQuery(SearchQuery):
 class ConversationRead(ContactReference):
     id: UUID
     contact_name: str
-    last_message: MessageRead
+    last_message: MessageRead = Field(description="The newest unread message, if there is one.")
     unread_count: int
 
 

@@ -1,10 +1,8 @@
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, select
 
 from triveni.companies.context import CompanyContext
-from triveni.companies.models import Membership, Role
 from triveni.core.context import Context
 from triveni.core.live_events import RecordReference, publish_event
 from triveni.core.outbox import enqueue_job
@@ -12,12 +10,6 @@ from triveni.notifications.models import MutedNotification, Notification, Notifi
 from triveni.notifications.schemas import NotificationNewEvent, NotificationRead
 
 PUSH_NOTIFICATION_JOB = "notifications.push"
-
-
-def list_user_ids_by_role(context: CompanyContext, roles: Sequence[Role]) -> Sequence[UUID]:
-    """Return the active members with one of `roles`, for an event that has no responsible member."""
-    user_ids = select(Membership.user_id).filter_by(company_id=context.company.id, active=True)
-    return context.session.scalars(user_ids.where(Membership.role.in_(roles))).all()
 
 
 def is_duplicate(context: CompanyContext, user_id: UUID, deduplication_key: str) -> bool:

@@ -66,6 +66,7 @@ function BubbleLink({ label, icon, isOnPrimary, onPress }: BubbleLinkProps) {
       <Text size={14} weight="medium" color={color} numberOfLines={2} style={styles.linkLabel}>
         {label}
       </Text>
+      <Icon name="chevron-forward" color={color} size={16} />
     </Touchable>
   );
 }
@@ -150,5 +151,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.chip,
     paddingHorizontal: 12,
   },
-  linkLabel: { flexShrink: 1 },
+  linkLabel: { flexGrow: 1, flexShrink: 1 },
 });

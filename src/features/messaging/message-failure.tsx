@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { describeErrorBody } from '@/api/errors';
 import { retryMessage, type MessageRead } from '@/api/generated';
-import { joinDetails } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
 import { clearRefusal } from '@/offline/queue-actions';
 import { isUnsynced } from '@/offline/queue-item';
 import { flushQueue } from '@/offline/queue-sender';
 import { useQueueStore } from '@/offline/queue-store';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useCommand } from '@/ui/use-command';
 
@@ -30,14 +29,16 @@ export function MessageFailure({
       : retryMessage({ path: { companyId: message.companyId, id: message.id } }),
   );
   const refusalText = queueItem?.error ? describeErrorBody(queueItem.error) : t('sync.blocked');
-  const text = queueItem
-    ? refusalText
-    : joinDetails(t('messaging.statuses.failed'), t(`messaging.failureReasons.${message.failureReason ?? 'rejected'}`));
   return (
     <Row gap={8}>
-      <Text grow size={13} weight="medium" color="danger" align="right">
-        {text}
-      </Text>
+      <Column grow>
+        <Text size={13} weight="bold" color="danger" align="right">
+          {t('messaging.statuses.failed')}
+        </Text>
+        <Text size={12} color="muted" align="right">
+          {queueItem ? refusalText : t(`messaging.failureReasons.${message.failureReason ?? 'rejected'}`)}
+        </Text>
+      </Column>
       {message.failureReason === 'template_required' ? (
         <Button variant="tinted" label={t('messaging.sendTemplate')} onPress={onChooseTemplate} />
       ) : (

@@ -1,4 +1,10 @@
-import { listChannelsOptions, type Channel, type ConsentState, type MessageCreate } from '@/api/generated';
+import {
+  listChannelsOptions,
+  type Channel,
+  type ConsentState,
+  type MessageCreate,
+  type MessageRead,
+} from '@/api/generated';
 import { createId } from '@/lib/ids';
 import { enqueueWrite } from '@/offline/queue-actions';
 import { flushQueue } from '@/offline/queue-sender';
@@ -36,6 +42,11 @@ export function getPreferredChannel(recipient: Recipient): Channel {
     (['chat', 'sms', 'email'] as const).find((channel) => getRecordedConsent(recipient, channel) === 'granted') ??
     'chat'
   );
+}
+
+/** A reminder goes out on several channels at once, so only a typed or received message sets the channel. */
+export function getReplyChannel(recipient: Recipient, newestFirst: MessageRead[]): Channel {
+  return newestFirst.find((message) => !message.templateId)?.channel ?? getPreferredChannel(recipient);
 }
 
 /** Works offline from the recipient's record. Only the server knows of a STOP, and it checks again before sending. */

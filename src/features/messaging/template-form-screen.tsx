@@ -23,7 +23,7 @@ import { PreviewBubble } from './message-bubble';
 import { useTemplates, useTemplateVariables } from './queries';
 import { describeSmsLength } from './sms';
 import { TemplateListScreen } from './template-list-screen';
-import { fillTemplate } from './template-text';
+import { fillTemplate, getVariableLabel } from './template-text';
 
 const templateSchema = z.object({
   name: createRequiredText(60),
@@ -61,10 +61,7 @@ function BodyCard({ form: { control, setValue } }: { form: TemplateForm }) {
       />
       <Field label={t('messaging.insertVariable')}>
         <ChipGroup
-          options={[...exampleValues.keys()].map((name) => ({
-            value: name,
-            label: t(`messaging.variables.${name}`, { defaultValue: name }),
-          }))}
+          options={[...exampleValues.keys()].map((name) => ({ value: name, label: getVariableLabel(name) }))}
           value={undefined}
           onChange={insertVariable}
         />

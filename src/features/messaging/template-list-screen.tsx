@@ -10,6 +10,7 @@ import { ListCard } from '@/ui/list-row';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { LANGUAGE_OPTIONS } from '../auth/language-chips';
 import { useTemplates } from './queries';
+import { labelVariables, PURPOSE_STYLES } from './template-text';
 
 export function TemplateListScreen() {
   const { t } = useTranslation();
@@ -32,9 +33,9 @@ export function TemplateListScreen() {
       renderItem={(template) => (
         <ListCard
           hasChevron
-          leading={<IconTile icon="flash" tone={template.isBuiltIn ? 'info' : 'insurance'} />}
+          leading={<IconTile {...PURPOSE_STYLES[template.purpose]} />}
           title={template.name}
-          subtitle={template.body}
+          subtitle={labelVariables(template.body)}
           onPress={() => router.push(`/templates/${template.id}`)}
         />
       )}

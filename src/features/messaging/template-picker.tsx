@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { InvoiceStatus, type Channel, type TemplatePurpose, type TemplateRead } from '@/api/generated';
 import { formatDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
+import { IconTile } from '@/ui/icon';
 import { DividedList, ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheets/sheet';
 import { EmptyState } from '@/ui/states/empty-state';
@@ -13,7 +14,7 @@ import { UNPAID_STATUSES, useInvoiceList } from '../billing/queries';
 import type { RecordReference } from '../records/record-types';
 import { useTemplates, type Recipient } from './queries';
 import { SendTemplateSheet } from './send-template-sheet';
-import { CONTACT_PURPOSES } from './template-text';
+import { CONTACT_PURPOSES, labelVariables, PURPOSE_STYLES } from './template-text';
 
 const INVOICE_PURPOSES: TemplatePurpose[] = ['invoice', 'payment_reminder'];
 
@@ -98,8 +99,9 @@ export function TemplatePicker({
             <ListRow
               key={option.id}
               hasChevron
+              leading={<IconTile {...PURPOSE_STYLES[option.purpose]} />}
               title={option.name}
-              subtitle={option.body}
+              subtitle={labelVariables(option.body)}
               onPress={() => setTemplate(option)}
             />
           ))}

@@ -20,7 +20,7 @@ import { createTicketAction } from '../tickets/chat-action';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
 import { getRecipientFields, useThreadMessages, type Recipient } from './queries';
-import { getPreferredChannel } from './sending';
+import { getReplyChannel } from './sending';
 import { TemplatePicker } from './template-picker';
 
 /** Marks the thread as read whenever it is on screen with an unread message. */
@@ -43,7 +43,7 @@ function Thread({ recipient }: { recipient: Recipient }) {
   const messages = useThreadMessages(recipient);
   const [chosenChannel, setChosenChannel] = useState<Channel>();
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
-  const channel = chosenChannel ?? messages.data?.[0]?.channel ?? getPreferredChannel(recipient);
+  const channel = chosenChannel ?? getReplyChannel(recipient, messages.data ?? []);
   const chooseTemplate = () => setIsChoosingTemplate(true);
   const { type, id, name, phone } = recipient;
   useReadMarker(recipient, messages.data ?? []);

@@ -6,7 +6,7 @@ const locateSentCampaign = (suffix = '') => locateRecord('campaigns?q=health', `
 
 async function openScheduleStep(app: AppPage) {
   await app.press('Choose the message');
-  await app.expectText('Preview');
+  await app.expectText(/^Preview/);
   await app.press('Choose the time');
 }
 

@@ -1,12 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import type { TemplateRead } from '@/api/generated';
+import { createCompany, type ApiUser } from '../../../support/api-user';
 import { locateRecord, type Scene } from '../scene';
 
-const threadPath = locateRecord('customers?q=sunita', '/chats/customer/:id');
+/** The demo company's threads end in whichever reminders the time of day has sent. */
+async function createThread(user: ApiUser) {
+  const { id: recordId, customerId } = await user.issueInvoice();
+  const templates: TemplateRead[] = await user.listItems('templates');
+  const templateId = templates.find(({ name }) => name === 'Invoice')!.id;
+  const target = { customerId, channel: 'chat' };
+  await user.post('consents', target);
+  await user.post('messages', { ...target, body: 'Hello Sunita, your motor policy ends soon. Shall we renew it?' });
+  await user.post('/dev/inbound', {
+    type: 'inbound',
+    companyId: user.companyId,
+    providerId: randomUUID(),
+    channel: 'chat',
+    from: '+919000000005',
+    body: 'Yes please. Send last month’s bill too.',
+  });
+  await user.post('messages', { ...target, templateId, recordType: 'invoice', recordId });
+  return `/chats/customer/${customerId}`;
+}
 
 export const scenes: Scene[] = [
   { name: 'chat-list', path: '/chats', hasDataStates: true },
   {
     name: 'chat-thread',
-    path: threadPath,
+    getUser: createCompany,
+    path: createThread,
     async prepare(app) {
       await app.expectText(/Yes please/);
       await app.page.context().setOffline(true);
@@ -16,6 +38,11 @@ export const scenes: Scene[] = [
   },
   { name: 'chat-failed', path: locateRecord('customers?q=patel', '/chats/customer/:id') },
   { name: 'chat-no-consent', path: locateRecord('customers?q=anand', '/chats/customer/:id') },
+  {
+    name: 'chat-template-picker',
+    path: locateRecord('leads?q=priya', '/chats/lead/:id'),
+    prepare: (app) => app.press('Templates'),
+  },
   {
     name: 'chat-template-sheet',
     path: locateRecord('leads?q=priya', '/chats/lead/:id'),
