@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { listAutomationRunsInfiniteOptions, type AutomationRead } from '@/api/generated';
 import { usePagedList } from '@/offline/read-state';
+import { useIsOnline } from '@/stores/connection';
 import { useCompanyPath } from '@/stores/membership';
 import { SwitchRow } from '@/ui/form/switch-field';
 import { HeaderButton } from '@/ui/header/header';
@@ -24,6 +25,7 @@ function AutomationDetail({ rule }: { rule: AutomationRead }) {
   const { t } = useTranslation();
   const lookup = useRuleLookup();
   const runs = usePagedList(listAutomationRunsInfiniteOptions({ path: { ...useCompanyPath(), id: rule.id } }));
+  const isOnline = useIsOnline();
   const setEnabled = useSetEnabled(rule.id);
   const deleteAction = useDeleteAction('automations', rule, { title: rule.name });
   return (
@@ -50,6 +52,7 @@ function AutomationDetail({ rule }: { rule: AutomationRead }) {
           label={t('automations.enabled')}
           hint={t(rule.enabled ? 'automations.newEventsOnly' : 'automations.disabledHint')}
           value={rule.enabled}
+          isDisabled={!isOnline}
           onChange={setEnabled.run}
         />
       </Card>

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '@/lib/text';
+import { useIsOnline } from '@/stores/connection';
 import type { Action } from '@/ui/action-grid';
 import { SwitchRow } from '@/ui/form/switch-field';
 import { Icon, IconTile, type IconName } from '@/ui/icon';
@@ -18,12 +19,13 @@ interface SwitchCardProps extends ComponentProps<typeof SwitchRow> {
 
 /** An automation in the list: its switch, what it does, and links to its details. */
 export function SwitchCard({ icon, tone, sentence, links, ...switchProps }: SwitchCardProps) {
+  const isOnline = useIsOnline();
   return (
     <Card gap={6} style={styles.card}>
       <Row>
         <IconTile icon={icon} tone={switchProps.value ? tone : 'muted'} />
         <Column grow>
-          <SwitchRow {...switchProps} />
+          <SwitchRow {...switchProps} isDisabled={!isOnline} />
         </Column>
       </Row>
       <Text size={14} color={switchProps.value ? 'text' : 'muted'}>

@@ -66,13 +66,15 @@ export function NewImportScreen() {
   const entities = listImportableEntities(useMember());
   const requestedEntity = getImportEntity(useLocalSearchParams<{ kind?: ImportKind }>().kind ?? 'customers');
   const [entity, setEntity] = useState(entities.includes(requestedEntity) ? requestedEntity : 'customers');
-  const [errorText, setErrorText] = useState('');
+  const [isTooLarge, setIsTooLarge] = useState(false);
+  const [uploadError, setUploadError] = useState<unknown>();
 
   const uploadFile = useCommand(async () => {
     const file = await files.pickFile('document');
     if (!file) return;
-    if (file.byteCount > MAX_UPLOAD_BYTES) return setErrorText(t('fieldErrors.sheet_too_large'));
-    setErrorText('');
+    setUploadError(undefined);
+    setIsTooLarge(file.byteCount > MAX_UPLOAD_BYTES);
+    if (file.byteCount > MAX_UPLOAD_BYTES) return;
     try {
       const { data } = await createImport({
         path,
@@ -82,7 +84,7 @@ export function NewImportScreen() {
       if (navigation.isFocused()) router.replace(`/imports/${data.id}`);
     } catch (error) {
       if (!isRequestError(error)) throw error;
-      setErrorText(describeError(error));
+      setUploadError(error);
     }
   });
 
@@ -92,7 +94,8 @@ export function NewImportScreen() {
       subtitle={t('imports.limits')}
       footer={
         <>
-          {errorText ? <Notice tone="danger" text={errorText} /> : null}
+          {isTooLarge && <Notice tone="danger" text={t('fieldErrors.sheet_too_large')} />}
+          {uploadError ? <Notice tone="danger" text={describeError(uploadError)} /> : null}
           <Button
             needsConnection
             icon="document-attach-outline"

@@ -24,6 +24,7 @@ import { InlineList } from '@/ui/states/inline-list';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
 import { useCommand } from '@/ui/use-command';
+import { formatPayload } from './payload-text';
 
 const VIEWS = ['all', 'failed'] as const;
 
@@ -43,9 +44,9 @@ function DeliverySheet({ delivery, onClose }: { delivery: LeadDeliveryRead; onCl
   const time = formatInstant(delivery.createdAt, useCompany().timeZone, useToday());
   const retry = useCommand(() => retryLeadDelivery({ path }).then(onClose));
 
-  function openLead() {
+  function openScreen(screenPath: string) {
     onClose();
-    router.push(`/leads/${delivery.leadId}`);
+    router.push(screenPath);
   }
 
   return (
@@ -57,7 +58,7 @@ function DeliverySheet({ delivery, onClose }: { delivery: LeadDeliveryRead; onCl
         <Inset>
           <Column grow>
             <Text selectable size={13}>
-              {delivery.payload}
+              {formatPayload(delivery.payload)}
             </Text>
           </Column>
         </Inset>
@@ -65,7 +66,12 @@ function DeliverySheet({ delivery, onClose }: { delivery: LeadDeliveryRead; onCl
       {delivery.canRetry && (
         <Button needsConnection label={t('common.retry')} isLoading={retry.isRunning} onPress={retry.run} />
       )}
-      {delivery.leadId ? <Button label={t('leadSources.openLead')} onPress={openLead} /> : null}
+      {delivery.leadId ? (
+        <Button label={t('leadSources.openLead')} onPress={() => openScreen(`/leads/${delivery.leadId}`)} />
+      ) : null}
+      {delivery.errorCode === 'contact_missing' && (
+        <Button icon="add" label={t('leads.add')} onPress={() => openScreen('/leads/new')} />
+      )}
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { LinkButton } from '@/ui/button';
 import { HeaderButton } from '@/ui/header/header';
 import { HeaderMenu } from '@/ui/header/header-menu';
 import { HeaderFigures } from '@/ui/header/header-parts';
+import { HeaderTitle } from '@/ui/header/header-title';
 import { IconTile } from '@/ui/icon';
 import { ListCard } from '@/ui/list-row';
 import { useRouteId } from '@/ui/navigation';
@@ -54,11 +55,11 @@ function LeadSourceDetail({ source }: { source: LeadSourceRead }) {
   const deleteAction = useDeleteAction('lead-sources', source, { title: source.name });
   const editSource = () => router.push(`/settings/lead-sources/${source.id}/edit`);
   const { lastDeliveryAt, lastErrorAt, lastErrorCode } = source;
+  const isFailing = lastErrorAt === lastDeliveryAt;
 
   return (
     <DetailScreen
-      title={source.name}
-      subtitle={t('records.types.lead_source')}
+      title={t('records.types.lead_source')}
       actions={
         <>
           <HeaderButton label={t('leadSources.edit')} icon="create-outline" onPress={editSource} />
@@ -78,15 +79,18 @@ function LeadSourceDetail({ source }: { source: LeadSourceRead }) {
         </>
       }
       summary={
-        <HeaderFigures
-          figures={[
-            { label: t('fields.status'), value: describeSourceStatus(source).label },
-            {
-              label: t('leadSources.lastDelivery'),
-              value: lastDeliveryAt ? formatTimeOrDate(lastDeliveryAt, timeZone, today) : t('leadSources.nothingYet'),
-            },
-          ]}
-        />
+        <>
+          <HeaderTitle title={source.name} />
+          <HeaderFigures
+            figures={[
+              { label: t('fields.status'), value: describeSourceStatus(source).label },
+              {
+                label: t('leadSources.lastDelivery'),
+                value: lastDeliveryAt ? formatTimeOrDate(lastDeliveryAt, timeZone, today) : t('leadSources.nothingYet'),
+              },
+            ]}
+          />
+        </>
       }
       tabs={
         <UnderlineTabs
@@ -101,9 +105,9 @@ function LeadSourceDetail({ source }: { source: LeadSourceRead }) {
           <LinkButton label={t('common.edit')} onPress={editSource} />
         </Notice>
       )}
-      {lastErrorAt && lastErrorCode ? (
+      {lastErrorAt && lastErrorCode && (isFailing || tab === 'deliveries') ? (
         <Notice
-          tone={lastErrorAt === lastDeliveryAt ? 'danger' : 'warning'}
+          tone={isFailing ? 'danger' : 'warning'}
           text={t('leadSources.lastError', {
             error: t(`leadSources.errors.${lastErrorCode}.title`),
             time: formatInstant(lastErrorAt, timeZone, today),

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { listNotificationsInfiniteOptions, markNotificationsRead, type NotificationRead } from '@/api/generated';
 import { formatRelativeDay, formatTime, getZonedDate } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
 import { usePagedList } from '@/offline/read-state';
 import { useIsOnline } from '@/stores/connection';
 import { useCompany, useCompanyPath, useToday } from '@/stores/membership';
@@ -12,8 +11,9 @@ import { IconTile } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
+import { Text } from '@/ui/text';
 import { useCommand } from '@/ui/use-command';
-import { RECORD_TYPES } from '../records/record-types';
+import { KIND_DETAILS } from './kinds';
 import { getNotificationPath } from './links';
 
 export function NotificationsScreen() {
@@ -34,10 +34,17 @@ export function NotificationsScreen() {
   function renderNotification(notification: NotificationRead) {
     return (
       <ListRow
-        leading={<IconTile {...RECORD_TYPES[notification.recordType]} />}
+        leading={<IconTile {...KIND_DETAILS[notification.kind].style} />}
         title={t(`notifications.kinds.${notification.kind}`)}
-        subtitle={joinDetails(notification.title, formatTime(notification.createdAt, timeZone))}
-        trailing={!notification.readAt && <Badge label={t('notifications.unread')} tone="info" />}
+        subtitle={notification.title}
+        trailing={
+          <>
+            <Text size={12} color="muted">
+              {formatTime(notification.createdAt, timeZone)}
+            </Text>
+            {!notification.readAt && <Badge label={t('notifications.unread')} tone="info" />}
+          </>
+        }
         onPress={() => openNotification(notification)}
       />
     );
@@ -48,7 +55,7 @@ export function NotificationsScreen() {
       title={t('notifications.title')}
       actions={
         <>
-          {hasUnread && (
+          {hasUnread && isOnline && (
             <HeaderButton
               label={t('notifications.markAllRead')}
               icon="checkmark-done"

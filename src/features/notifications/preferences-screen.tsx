@@ -1,26 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { getNotificationPreferencesOptions, NotificationKind, setNotificationPreferences } from '@/api/generated';
+import { getNotificationPreferencesOptions, setNotificationPreferences, type NotificationKind } from '@/api/generated';
 import { queryClient } from '@/api/query-client';
 import { toggleItem } from '@/lib/collections';
 import { useRead } from '@/offline/read-state';
 import { useIsOnline } from '@/stores/connection';
-import { useCompanyPath, useMember, type Member } from '@/stores/membership';
+import { useCompanyPath, useMember } from '@/stores/membership';
 import { SwitchRow } from '@/ui/form/switch-field';
-import { Card } from '@/ui/layout';
+import { IconTile } from '@/ui/icon';
+import { Card, Column, Row } from '@/ui/layout';
 import { DividedList } from '@/ui/list-row';
 import { FallbackScreen, ScrollScreen } from '@/ui/screens/screen';
 import { useCommand } from '@/ui/use-command';
-
-const LEAD_KINDS: NotificationKind[] = ['lead_assigned', 'follow_up_due'];
-const POLICY_KINDS: NotificationKind[] = ['policy_expiring', 'premium_due'];
-
-function listReceivableKinds({ company, permissions }: Member): NotificationKind[] {
-  return Object.values(NotificationKind).filter((kind) => {
-    if (LEAD_KINDS.includes(kind)) return permissions.includes('lead_access');
-    if (POLICY_KINDS.includes(kind)) return company.modes.includes('insurance') && permissions.includes('policy_write');
-    return true;
-  });
-}
+import { KIND_DETAILS, listReceivableKinds } from './kinds';
 
 export function NotificationPreferencesScreen() {
   const { t } = useTranslation();
@@ -42,13 +33,17 @@ export function NotificationPreferencesScreen() {
       <Card>
         <DividedList>
           {kinds.map((kind) => (
-            <SwitchRow
-              key={kind}
-              label={t(`notifications.kinds.${kind}`)}
-              value={!mutedKinds.includes(kind)}
-              isDisabled={!isOnline}
-              onChange={() => toggle.run(kind)}
-            />
+            <Row key={kind}>
+              <IconTile {...KIND_DETAILS[kind].style} />
+              <Column grow>
+                <SwitchRow
+                  label={t(`notifications.kinds.${kind}`)}
+                  value={!mutedKinds.includes(kind)}
+                  isDisabled={!isOnline}
+                  onChange={() => toggle.run(kind)}
+                />
+              </Column>
+            </Row>
           ))}
         </DividedList>
       </Card>

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import type { CampaignRead } from '@/api/generated';
+import { joinDetails } from '@/lib/text';
 import { Button } from '@/ui/button';
 import { useAppForm } from '@/ui/form/use-app-form';
 import { Row } from '@/ui/layout';
@@ -92,7 +93,10 @@ export function CampaignFormScreen({ campaign }: { campaign: Partial<CampaignRea
       key={step}
       control={form.control}
       title={t(campaign.id ? 'campaigns.edit' : 'campaigns.new')}
-      subtitle={t('campaigns.step', { number: STEPS.indexOf(step) + 1, name: t(`campaigns.steps.${step}`) })}
+      subtitle={joinDetails(
+        t('campaigns.step', { number: STEPS.indexOf(step) + 1, name: t(`campaigns.steps.${step}`) }),
+        recipientCount !== undefined && describeRecipientCount(audience.segment, recipientCount),
+      )}
       secondaryButton={
         previousStep && (
           <Button variant="outline" label={t('campaigns.previous')} onPress={() => setStep(previousStep)} />
