@@ -10,7 +10,13 @@ import { FormScreen } from '@/ui/screens/form-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
 import { saveSettings, useImport, useImportPath } from '../queries';
 import { AssetDefaults, CustomerDefaults, InvoiceDefaults, LeadDefaults, RentalDefaults } from './default-fields';
-import { defaultsSchema, getDefaultsValues, isOptionName, joinDateFieldLabels, type DefaultFieldsProps } from './defaults-schema';
+import {
+  defaultsSchema,
+  getDefaultsValues,
+  isOptionName,
+  joinDateFieldLabels,
+  type DefaultFieldsProps,
+} from './defaults-schema';
 import { PolicyDefaults } from './policy-defaults';
 
 const FIELDS_BY_ENTITY: Record<ImportEntity, ComponentType<DefaultFieldsProps>> = {
