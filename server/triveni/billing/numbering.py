@@ -21,8 +21,16 @@ def get_financial_year(date: dt.date) -> int:
     return date.year if date.month >= FINANCIAL_YEAR_START_MONTH else date.year - 1
 
 
+def get_financial_year_start(date: dt.date) -> dt.date:
+    return dt.date(get_financial_year(date), FINANCIAL_YEAR_START_MONTH, 1)
+
+
+def format_counter(counter: int) -> str:
+    return f"{counter:04d}"
+
+
 def format_number(prefix: str, financial_year: int, counter: int) -> str:
-    number = f"{prefix}/{financial_year % 100:02d}-{(financial_year + 1) % 100:02d}/{counter:04d}"
+    number = f"{prefix}/{financial_year % 100:02d}-{(financial_year + 1) % 100:02d}/{format_counter(counter)}"
     if len(number) > MAX_NUMBER_LENGTH:
         raise ConflictError(ErrorCode.NUMBER_TOO_LONG, f"number={number} exceeds {MAX_NUMBER_LENGTH} characters")
     return number
@@ -47,14 +55,15 @@ def allocate_number(context: CompanyContext, kind: str, prefix: str, date: dt.da
     return allocate_numbers(context, kind, prefix, date, count=1)[0]
 
 
-def get_next_counter(context: CompanyContext, kind: str) -> int:
-    counters = select(DocumentCounter.last_number).filter_by(
-        company_id=context.company.id, kind=kind, financial_year=get_financial_year(context.today)
+def load_last_counters(context: CompanyContext) -> dict[str, int]:
+    """Map each kind to its last counter in the current financial year. An unused series is absent."""
+    counters = select(DocumentCounter.kind, DocumentCounter.last_number).filter_by(
+        company_id=context.company.id, financial_year=get_financial_year(context.today)
     )
-    return (context.session.scalar(counters) or 0) + 1
+    return dict(context.session.execute(counters).all())
 
 
-def raise_next_counter(context: CompanyContext, kind: str, next_counter: int) -> None:
+def raise_next_counter(context: CompanyContext, kind: str, next_counter: int, field_name: str) -> None:
     """Skip ahead in the current financial year, for a business that has already issued numbers elsewhere."""
     last_number = next_counter - 1
     stored_number = context.session.scalar(
@@ -74,7 +83,7 @@ def raise_next_counter(context: CompanyContext, kind: str, next_counter: int) ->
     )
     if stored_number is None:
         raise InvalidInputError(
-            {"nextInvoiceNo": FieldErrorCode.NUMBER_TOO_LOW}, f"nextInvoiceNo={next_counter} is below the current one"
+            {field_name: FieldErrorCode.NUMBER_TOO_LOW}, f"{field_name}={next_counter} is below the current one"
         )
 
 

@@ -2,7 +2,7 @@ import datetime as dt
 
 from dateutil.relativedelta import relativedelta
 
-from triveni.billing.numbering import get_financial_year
+from triveni.billing.numbering import get_financial_year_start
 from triveni.datasets.schemas import RelativePeriod
 
 
@@ -10,7 +10,7 @@ def resolve_period(period: RelativePeriod, today: dt.date) -> tuple[dt.date, dt.
     """Return the first and last day of `period`."""
     month_start = today.replace(day=1)
     quarter_start = month_start - relativedelta(months=(today.month - 1) % 3)
-    year_start = dt.date(get_financial_year(today), 4, 1)
+    year_start = get_financial_year_start(today)
     start_date, month_count = {
         RelativePeriod.THIS_MONTH: (month_start, 1),
         RelativePeriod.LAST_MONTH: (month_start - relativedelta(months=1), 1),

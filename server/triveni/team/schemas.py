@@ -46,9 +46,19 @@ class AccountDeletion(Schema):
 
 class CompanySettings(CompanyRead):
     next_invoice_no: int
+    next_quote_no: int
+    next_credit_note_no: int
+    next_challan_no: int
+
+
+# A two-letter prefix leaves 7 of a document number's 16 characters for the counter.
+SeriesCounter = Annotated[int, Field(ge=1, le=9_999_999)]
 
 
 class CompanySettingsUpdate(CompanyUpdate):
-    """`nextInvoiceNo` applies to the current financial year. It can be raised and never lowered."""
+    """Each `next…No` applies to the current financial year. It can be raised and never lowered."""
 
-    next_invoice_no: Annotated[int, Field(ge=1, le=99_999_999)] = OMITTED
+    next_invoice_no: SeriesCounter = OMITTED
+    next_quote_no: SeriesCounter = OMITTED
+    next_credit_note_no: SeriesCounter = OMITTED
+    next_challan_no: SeriesCounter = OMITTED

@@ -24,13 +24,18 @@ const RATE_OPTIONS = ['0', '0.25', '3', '5', '12', '18', '28', '40'].map((rate) 
   label: `${rate}%`,
 }));
 
+const nextNumber = createPatternSchema(/^[1-9]\d{0,6}$/, 'number_invalid').transform(Number);
+
 const settingsSchema = z
   .object({
     ...gstProfileShape,
     gstRates: z.array(z.string()).min(1, 'choice_required'),
     roundsTotal: z.boolean(),
     invoicePrefix: createPatternSchema(/^[a-z1-9][a-z0-9/-]{0,4}$/i, 'prefix_invalid'),
-    nextInvoiceNo: createPatternSchema(/^[1-9]\d{0,7}$/, 'number_invalid').transform(Number),
+    nextInvoiceNo: nextNumber,
+    nextQuoteNo: nextNumber,
+    nextCreditNoteNo: nextNumber,
+    nextChallanNo: nextNumber,
     upiId: allowBlank(createPatternSchema(/^[\w.-]{2,}@[a-z0-9.]{2,}$/i, 'upi_invalid'), null),
     bankName: optionalText,
     bankAccountNo: allowBlank(createPatternSchema(/^[a-z0-9]{6,20}$/i, 'invalid'), null),
@@ -39,7 +44,7 @@ const settingsSchema = z
   })
   .check(gstinStateCheck);
 
-function InvoiceSettingsForm({ nextInvoiceNo }: Pick<CompanySettings, 'nextInvoiceNo'>) {
+function InvoiceSettingsForm({ settings }: { settings: CompanySettings }) {
   const { t } = useTranslation();
   const company = useCompany();
   const { control, createSubmitHandler, pickChangedFields } = useAppForm(settingsSchema, {
@@ -48,7 +53,10 @@ function InvoiceSettingsForm({ nextInvoiceNo }: Pick<CompanySettings, 'nextInvoi
     gstRates: company.gstRates.map(formatDecimal),
     roundsTotal: company.roundsTotal,
     invoicePrefix: company.invoicePrefix,
-    nextInvoiceNo: String(nextInvoiceNo),
+    nextInvoiceNo: String(settings.nextInvoiceNo),
+    nextQuoteNo: String(settings.nextQuoteNo),
+    nextCreditNoteNo: String(settings.nextCreditNoteNo),
+    nextChallanNo: String(settings.nextChallanNo),
     upiId: company.upiId ?? '',
     bankName: company.bankName ?? '',
     bankAccountNo: company.bankAccountNo ?? '',
@@ -84,6 +92,21 @@ function InvoiceSettingsForm({ nextInvoiceNo }: Pick<CompanySettings, 'nextInvoi
           {t('settings.numberingHint')}
         </Text>
       </TitledCard>
+      <TitledCard title={t('billing.otherSeries')}>
+        <Row align="flex-start">
+          <TextField grow control={control} name="nextQuoteNo" label={t('fields.nextQuoteNo')} kind="digits" />
+          <TextField
+            grow
+            control={control}
+            name="nextCreditNoteNo"
+            label={t('fields.nextCreditNoteNo')}
+            kind="digits"
+          />
+        </Row>
+        {company.modes.includes('rental') && (
+          <TextField control={control} name="nextChallanNo" label={t('fields.nextChallanNo')} kind="digits" />
+        )}
+      </TitledCard>
       <TitledCard title={t('settings.gettingPaid')}>
         <TextField control={control} name="upiId" label={t('fields.upiId')} kind="email" />
         <TextField control={control} name="bankName" label={t('fields.bankName')} kind="name" />
@@ -100,7 +123,7 @@ export function InvoiceSettingsScreen() {
   // A cached next number may be out of date, so this read is not kept.
   const settings = useRead({ ...getCompanySettingsOptions({ path: useCompanyPath() }), gcTime: 0 });
   return settings.data ? (
-    <InvoiceSettingsForm nextInvoiceNo={settings.data.nextInvoiceNo} />
+    <InvoiceSettingsForm settings={settings.data} />
   ) : (
     <FallbackScreen title={t('settings.invoicing')} state={settings} />
   );
