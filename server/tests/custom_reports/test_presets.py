@@ -1,6 +1,6 @@
 from tests.billing.builders import create_credit_note, post_opening_invoice
 from tests.custom_reports.builders import get_preset, get_values_by_key, list_groups
-from tests.rental.builders import create_asset, create_challan, generate_invoice
+from tests.rental.builders import apply_action, create_asset, create_challan, generate_invoice
 from tests.support.insurance import create_policy, post_renewal
 from tests.support.member import read_json
 from tests.support.records import create_draft, create_lead, issue_invoice, post_payment
@@ -81,3 +81,29 @@ def test_rent_leaves_out_cancelled_invoices(admin):
     read_json(admin.post(f"invoices/{admin.list_values('invoices', 'id')[0]}/cancel"))
 
     assert list_groups(admin, **get_preset(admin, "rent_by_category")) == []
+
+
+def test_manual_credit_note_reduces_the_rent_of_its_line_exactly(admin):
+    assets = [*(create_asset(admin) for _ in range(3)), create_asset(admin, category="printer", monthlyRate="900")]
+
+    create_credit_note(admin, generate_invoice(admin, create_challan(admin, assets)), "100")
+
+    assert list_groups(admin, **get_preset(admin, "rent_by_category")) == [("laptop", "8900.00"), ("printer", "900.00")]
+
+
+def test_credit_for_a_return_is_deducted_from_rent_once(admin):
+    challan = create_challan(admin)
+    create_credit_note(admin, generate_invoice(admin, challan), "100")
+
+    apply_action(admin, challan, "return", "2026-06-11")
+    generate_invoice(admin, challan)
+
+    assert list_groups(admin, **get_preset(admin, "rent_by_category")) == [("laptop", "900.00")]
+
+
+def test_cancelled_credit_note_does_not_reduce_rent(admin):
+    note = create_credit_note(admin, generate_invoice(admin, create_challan(admin)), "100")
+
+    read_json(admin.post(f"credit-notes/{note['id']}/cancel"))
+
+    assert list_groups(admin, **get_preset(admin, "rent_by_category")) == [("laptop", "3000.00")]

@@ -1,5 +1,7 @@
-from sqlalchemy import func, select
+from sqlalchemy import Subquery, func, select, tuple_
 
+from triveni.billing.models import CreditNote, CreditNoteLine, InvoiceLine
+from triveni.billing.proration import prorate_over_rows
 from triveni.companies.context import CompanyContext
 from triveni.core.pagination import SortOrder
 from triveni.custom_fields.models import CustomEntity
@@ -68,12 +70,37 @@ def build_challan_dataset(context: CompanyContext) -> Dataset:
     )
 
 
+def select_net_rents(context: CompanyContext) -> Subquery:
+    """Share what is left of each credited invoice line between its charges. A manual credit note names no charge."""
+    credits = (
+        select(CreditNote.invoice_id, CreditNoteLine.line_index, func.sum(CreditNoteLine.amount).label("amount"))
+        .join_from(CreditNote, CreditNoteLine)
+        .where(CreditNote.company_id == context.company.id, CreditNote.cancelled_at.is_(None))
+        .group_by(CreditNote.invoice_id, CreditNoteLine.line_index)
+        .subquery()
+    )
+    line_key = [credits.c.invoice_id, credits.c.line_index]
+    net_rent = prorate_over_rows(
+        InvoiceLine.amount - credits.c.amount, RentalCharge.amount, partition_by=line_key, order_by=RentalCharge.id
+    )
+    return (
+        select(RentalCharge.id, net_rent.label("amount"))
+        .select_from(credits)
+        .join(InvoiceLine, tuple_(InvoiceLine.invoice_id, InvoiceLine.line_index) == tuple_(*line_key))
+        .join(RentalCharge, tuple_(RentalCharge.invoice_id, RentalCharge.invoice_line_index) == tuple_(*line_key))
+        .where(IS_BILLED)
+        .subquery()
+    )
+
+
 def build_rental_charge_dataset(context: CompanyContext) -> Dataset:
-    """The rent that has been invoiced and neither cancelled nor credited, before GST."""
+    """The rent that has been invoiced, less credit notes and before GST."""
+    net_rents = select_net_rents(context)
     rows = (
         select_visible_lines(context)
         .join(RentalCharge, RentalCharge.line_id == ChallanLine.id)
         .join(Asset, Asset.id == ChallanLine.asset_id)
+        .outerjoin(net_rents, net_rents.c.id == RentalCharge.id)
         .where(RentalCharge.company_id == context.company.id, IS_BILLED)
     )
     return Dataset(
@@ -89,6 +116,6 @@ def build_rental_charge_dataset(context: CompanyContext) -> Dataset:
             define_customer(Challan.customer_id),
             define_category("basis", RentalCharge.basis, Vocabulary.RENTAL_BASIS),
             define_date("date", RentalCharge.first_day),
-            define_money("rent", RentalCharge.amount),
+            define_money("rent", func.coalesce(net_rents.c.amount, RentalCharge.amount)),
         ],
     )
