@@ -1,11 +1,11 @@
-"""Writes all of a company's data as a zip of `tables/<name>.xlsx`, `files/<attachment id>/<name>` and the logo."""
+"""Writes all of a company's data as a zip of `tables/`, `logs/`, `files/<attachment id>/<name>` and the logo."""
 
 import re
 import shutil
 import tempfile
 from contextlib import suppress
 from typing import IO
-from zipfile import ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile
 
 from sqlalchemy import Table, select
 from sqlalchemy.orm import Session
@@ -15,21 +15,28 @@ from triveni.companies.context import CompanyContext
 from triveni.companies.models import Company
 from triveni.core.database import create_database_engine
 from triveni.exports.company_tables import list_exported_tables, select_table_rows
+from triveni.exports.csv_file import write_csv
 from triveni.exports.workbook import write_workbook
 from triveni.gateways.protocols import FileStorage
 
 FETCH_BATCH_SIZE = 2000
+# These hold most of a company's rows, and CSV is many times faster to write than xlsx.
+LOG_TABLE_NAMES = {"activities", "conversations", "ledger_entries", "messages", "notifications"}
 # What a file name cannot hold on Windows. The upload has already removed directories and control characters.
 UNSAFE_NAME_PATTERN = re.compile(r'[:*?"<>|]')
 
 
 def add_table(archive: ZipFile, context: CompanyContext, snapshot: Session, table: Table) -> int:
     rows = snapshot.execute(select_table_rows(context, table).execution_options(yield_per=FETCH_BATCH_SIZE))
-    # The workbook is itself a zip, whose headers need a seekable file.
-    with tempfile.NamedTemporaryFile() as workbook_file:
-        row_count = write_workbook(workbook_file, list(rows.keys()), rows)
-        workbook_file.flush()
-        archive.write(workbook_file.name, f"tables/{table.name}.xlsx")
+    # A workbook is itself a zip, whose headers need a seekable file.
+    with tempfile.NamedTemporaryFile() as table_file:
+        if table.name in LOG_TABLE_NAMES:
+            row_count = write_csv(table_file, list(rows.keys()), rows)
+            archive.write(table_file.name, f"logs/{table.name}.csv", ZIP_DEFLATED)
+        else:
+            row_count = write_workbook(table_file, list(rows.keys()), rows)
+            table_file.flush()
+            archive.write(table_file.name, f"tables/{table.name}.xlsx")
     return row_count
 
 

@@ -56,11 +56,15 @@ def list_exported_tables() -> list[Table]:
 
 
 def list_exported_columns(table: Table) -> list[Column[Any]]:
-    """Generated columns, such as search and sort keys, repeat other columns and are left out."""
+    """`company_id` and generated columns, such as search and sort keys, add no information and are left out."""
     if table.name == "users":
         return [table.c[name] for name in EXPORTED_USER_COLUMNS]
     return [
-        column for column in table.c if column.computed is None and f"{table.name}.{column.name}" not in OMITTED_COLUMNS
+        column
+        for column in table.c
+        if column.name != "company_id"
+        and column.computed is None
+        and f"{table.name}.{column.name}" not in OMITTED_COLUMNS
     ]
 
 
