@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { createCompany } from '../support/api-user';
+import { createCompany, SERVICE_LINE } from '../support/api-user';
 import { expectNoText, expectOnServer, expectText, fillFields, launchApp, pressControl } from '../support/app-driver';
 
 test("a lead's quotation is issued and converted to an invoice", async () => {
@@ -138,4 +138,27 @@ test("an invoice offers the customer's advance", async () => {
   await pressControl('Apply');
 
   await expectText('Partly paid', '₹680.00');
+});
+
+test("a full credit's preview includes the invoice's round-off", async () => {
+  const user = await createCompany();
+  await user.request('PATCH', '', { roundsTotal: true });
+  const customer = await user.post('customers', { name: 'Sunita Deshpande', phone: '9000000005' });
+  const draft = await user.post('invoices', { customerId: customer.id, lines: [{ ...SERVICE_LINE, rate: '100.50' }] });
+  await user.post(`invoices/${draft.id}/issue`);
+  await launchApp({ user, path: `/credit-notes/new?invoiceId=${draft.id}` });
+
+  await pressControl('Credit all');
+
+  await expectText('Round-off', '₹119.00');
+});
+
+test('the challan series is raised in the invoice settings', async () => {
+  const user = await createCompany({ modes: ['rental'] });
+  await launchApp({ user, path: '/settings/invoicing' });
+
+  await fillFields({ 'Next challan': '42' });
+  await pressControl('Save');
+
+  await expectOnServer(() => user.get(''), { nextChallanNo: 42, nextInvoiceNo: 1 });
 });

@@ -22,17 +22,18 @@ test('an exported report keeps text as text, and dates and amounts as numbers', 
   expect(sheets.Report).toMatchObject({
     A9: { t: 'n', w: '15-Jun-26' },
     B9: { t: 's', v: '=1+1' },
-    G9: { t: 'n', v: 500 },
+    H9: { t: 'n', v: 500 },
   });
 });
 
-test('the GSTR-1 workbook has its headers in row 4', async () => {
+test('the GSTR-1 workbook has the layout of the template', async () => {
   const sheets = await exportWorkbook('/books/gst', 'GSTR-1 workbook');
 
   expect(sheets['b2b,sez,de']).toMatchObject({
+    L3: { v: 1000 },
     A4: { v: 'GSTIN/UIN of Recipient' },
     B5: { t: 's', v: '=1+1' },
-    L5: { v: 1000 },
+    L5: { v: 1000, w: '1000' },
   });
 });
 
@@ -71,4 +72,16 @@ test('the balance sheet opens as of today', async () => {
   await launchApp({ user: await createCompany(), path: '/books/balance-sheet' });
 
   await expectText(`As of ${formatDate(getZonedDate(new Date(), 'Asia/Kolkata'))}`);
+});
+
+test('a ledger names a refunded security deposit and opens it', async () => {
+  const user = await createCompany();
+  const { customerId, date } = await user.issueInvoice();
+  const deposit = await user.post('advances', { customerId, date, kind: 'deposit', amount: '500', mode: 'upi' });
+  await user.post(`advances/${deposit.id}/refund`, { date, amount: '200', mode: 'upi' });
+  await launchApp({ user, path: '/books/ledger' });
+
+  await pressControl(/^Deposit refunded/);
+
+  await expectText('Still held', '₹300.00');
 });

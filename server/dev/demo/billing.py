@@ -1,7 +1,7 @@
 from dev.demo.customers import get_demo_customer
 from dev.demo.team import DemoTeam
-from triveni.billing.advances.allocations import apply_advance
-from triveni.billing.advances.schemas import AdvanceApplication, AdvanceCreate
+from triveni.billing.advances.allocations import apply_advance, refund_advance
+from triveni.billing.advances.schemas import AdvanceApplication, AdvanceCreate, AdvanceRefund
 from triveni.billing.advances.service import record_advance
 from triveni.billing.credit_notes.schemas import CreditNoteCreate, CreditNoteLineWrite
 from triveni.billing.credit_notes.service import issue_credit_note
@@ -99,6 +99,7 @@ def load_adjustments(team: DemoTeam) -> None:
     receipt = {"date": context.today, "mode": "bank"}
     advance = record_advance(context, AdvanceCreate(customer_id=customer.id, amount=25000, **receipt)).record
     apply_advance(context, advance.id, AdvanceApplication(invoice_id=invoice.id, amount=10000))
+    refund_advance(context, advance.id, AdvanceRefund(amount=2000, **receipt))
     depositor = get_demo_customer(team, "Orbit Events")
     record_advance(context, AdvanceCreate(customer_id=depositor.id, kind="deposit", amount=15000, **receipt))
 

@@ -5,6 +5,7 @@ from tests.billing.builders import (
     get_gstr1_rows,
     post_opening_invoice,
 )
+from tests.rental.builders import create_challan
 from tests.support.member import read_json
 from tests.support.records import (
     KARNATAKA_GSTIN,
@@ -120,3 +121,54 @@ def test_quotations_drafts_and_opening_invoices_are_left_out(admin):
     read_json(post_opening_invoice(admin))
 
     assert get_gstr1_rows(admin)["docs"] == []
+
+
+def test_gap_in_a_series_starts_a_new_range(admin):
+    issue_invoice(admin)
+    read_json(admin.patch("", nextInvoiceNo=9999))
+    issue_invoice(admin)
+    issue_invoice(admin)
+
+    assert [row[1:4] for row in get_gstr1_rows(admin)["docs"]] == [
+        ["INV/26-27/0001", "INV/26-27/0001", "1"],
+        ["INV/26-27/9999", "INV/26-27/10000", "2"],
+    ]
+
+
+def test_challans_are_counted_as_documents_issued(admin):
+    create_challan(admin)
+
+    assert [row[1:] for row in get_gstr1_rows(admin)["docs"]] == [["DC/26-27/0001", "DC/26-27/0001", "1", "0"]]
+
+
+def test_credit_note_of_an_opening_invoice_appears_only_in_its_series(admin):
+    create_credit_note(admin, read_json(post_opening_invoice(admin)), "100")
+
+    rows = get_gstr1_rows(admin)
+
+    assert (rows["docs"], rows["hsn(b2c)"]) == ([["Credit Note", "CN/26-27/0001", "CN/26-27/0001", "1", "0"]], [])
+
+
+def test_invoice_has_one_row_per_rate(admin):
+    lines = [build_line(hsnSac="8471"), build_line(hsnSac="8443"), build_line(gstPct="5")]
+    issue_invoice(admin, customerId=create_customer(admin, gstin=KARNATAKA_GSTIN)["id"], lines=lines)
+
+    assert [row[-3:-1] for row in get_gstr1_rows(admin)["b2b,sez,de"]] == [["5.00", "1000.00"], ["18.00", "2000.00"]]
+
+
+def test_hsn_rows_share_the_tax_that_the_invoice_rounded(admin):
+    issue_invoice(admin, lines=[build_line(hsnSac=code, rate="7.60", gstPct="12") for code in ("8443", "8471")])
+
+    assert [row[8] for row in get_gstr1_rows(admin)["hsn(b2c)"]] == ["0.46", "0.45"]
+
+
+def test_hsn_description_is_one_line(admin):
+    issue_invoice(admin, lines=[build_line(desc="Rent: ThinkPad\n1 Jun to 30 Jun")])
+
+    assert get_gstr1_rows(admin)["hsn(b2c)"][0][1] == "Rent: ThinkPad"
+
+
+def test_place_of_supply_has_the_templates_spelling(admin):
+    issue_invoice(admin, placeOfSupply="01")
+
+    assert get_gstr1_rows(admin)["b2cs"][0][1] == "01-Jammu & Kashmir"

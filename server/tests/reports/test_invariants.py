@@ -13,6 +13,7 @@ from tests.billing.builders import (
     post_credit_note,
     post_refund,
 )
+from tests.reports.builders import get_figures
 from tests.support.member import read_json
 from tests.support.records import (
     KARNATAKA_GSTIN,
@@ -132,6 +133,10 @@ def sum_column(rows, column_index):
     return sum(Decimal(row[column_index]) for row in rows)
 
 
+def get_figure(admin, report_name, term):
+    return Decimal(get_figures(admin, report_name).get(term, 0))
+
+
 @pytest.mark.parametrize("seed", range(4))
 def test_books_agree_with_the_records_after_random_operations(server, seed):
     admin = server.create_company(gstin=MAHARASHTRA_GSTIN)
@@ -145,9 +150,11 @@ def test_books_agree_with_the_records_after_random_operations(server, seed):
 
     balances = defaultdict(Decimal, {account: Decimal(balance) for account, balance in get_balances(admin).items()})
     assert balances["receivables"] == sum(map(Decimal, admin.list_values("invoices", "amountDue", limit=200)))
-    assert balances["receivables"] == Decimal(admin.get_json("report-tables/dues")["figures"][0]["amount"])
+    assert balances["receivables"] == get_figure(admin, "dues", "to_collect")
     held_amount = sum(map(Decimal, admin.list_values("advances", "balance", limit=200)))
     assert balances["customer_advances"] + balances["deposits"] == -held_amount
+    money_in = get_figure(admin, "payments", "received") + get_figure(admin, "payments", "net_deposits")
+    assert balances["cash"] + balances["bank"] == money_in - get_figure(admin, "expenses", "spent")
 
     rows = get_gstr1_rows(admin)
     hsn_totals = [sum_column(rows["hsn(b2b)"] + rows["hsn(b2c)"], column_index) for column_index in (6, 7, 8, 9)]

@@ -1,6 +1,6 @@
 from sqlalchemy import func, select
 
-from triveni.billing.models import Invoice, InvoiceLine, InvoiceStatus
+from triveni.billing.models import ISSUED_STATUSES, Invoice, InvoiceLine
 from triveni.billing.schemas import BilledItem
 from triveni.billing.visibility import select_visible_invoices
 from triveni.companies.context import CompanyContext
@@ -15,7 +15,7 @@ def list_billed_items(context: CompanyContext) -> list[BilledItem]:
     recent_invoices = (
         select_visible_invoices(context)
         .with_only_columns(Invoice.id, Invoice.date, Invoice.created_at)
-        .where(Invoice.status.not_in([InvoiceStatus.DRAFT, InvoiceStatus.CANCELLED]), ~Invoice.is_opening)
+        .where(Invoice.status.in_(ISSUED_STATUSES), ~Invoice.is_opening)
         # A rental invoice's lines name one period, and cannot be billed again.
         .where(Invoice.income_account != Account.RENTAL_INCOME)
         .order_by(Invoice.date.desc(), Invoice.created_at.desc())

@@ -71,7 +71,6 @@ def calculate_totals(lines: Iterable[PricedLine], *, is_intra_state: bool, round
 
 
 def sum_tax_groups(groups: list[TaxGroup], *, rounds_total: bool = False) -> Totals:
-
     taxable = sum((group.taxable for group in groups), ZERO)
     cgst = sum((group.cgst for group in groups), ZERO)
     sgst = sum((group.sgst for group in groups), ZERO)

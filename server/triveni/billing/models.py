@@ -8,7 +8,14 @@ from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Numeric, Un
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
-from triveni.core.database import Base, CompanyRecord, DeletableRecord, build_company_foreign_key, build_trash_index
+from triveni.core.database import (
+    Base,
+    CompanyRecord,
+    DeletableRecord,
+    build_company_foreign_key,
+    build_summary_index,
+    build_trash_index,
+)
 from triveni.core.money import ZERO
 from triveni.core.text_search import build_search_index
 from triveni.customers.models import Customer
@@ -31,6 +38,7 @@ class InvoiceStatus(StrEnum):
 
 
 UNPAID_STATUSES = (InvoiceStatus.ISSUED, InvoiceStatus.PARTIAL)
+ISSUED_STATUSES = (*UNPAID_STATUSES, InvoiceStatus.PAID)
 
 
 class Unit(StrEnum):
@@ -67,8 +75,10 @@ class PublicLinkMixin:
 
 
 class NumberSearchMixin:
-    search_text: Mapped[str | None] = mapped_column(
+    search_text: Mapped[str] = mapped_column(
         Computed("lower(number || ' ' || regexp_replace(number, '[^A-Za-z0-9]', '', 'g'))", persisted=True),
+        # A draft has no number.
+        nullable=True,
         deferred=True,
     )
 
@@ -122,12 +132,17 @@ class Invoice(NumberSearchMixin, PublicLinkMixin, DeletableRecord):
             "id",
             postgresql_where=text("status IN ('issued', 'partial')"),
         ),
+        build_summary_index(
+            "ix_invoices_dues",
+            ["customer_id"],
+            ["due_date", "total", "paid", "credited"],
+            "kind = 'invoice' AND status IN ('issued', 'partial')",
+        ),
         Index(None, "customer_id"),
         Index(None, "lead_id", postgresql_where=text("lead_id IS NOT NULL")),
         Index(None, "converted_invoice_id", postgresql_where=text("converted_invoice_id IS NOT NULL")),
         build_search_index(),
         build_trash_index(),
-        Index(None, "number", postgresql_using="gin", postgresql_ops={"number": "gin_trgm_ops"}),
     )
 
     customer_id: Mapped[UUID | None] = mapped_column()
@@ -276,6 +291,7 @@ class AdvanceAllocation(CompanyRecord):
         build_company_foreign_key("invoice_id", "invoices"),
         CheckConstraint("amount > 0", name="positive"),
         CheckConstraint("num_nonnulls(invoice_id, mode) = 1", name="applied_or_refunded"),
+        Index(None, "company_id", "date", "created_at", "id"),
     )
 
     advance_id: Mapped[UUID] = mapped_column(index=True)

@@ -4,8 +4,7 @@ from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, Text, func, literal, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, or_, select
 
 from triveni.activity.bulk_logging import copy_logged_records
 from triveni.billing.drafts import check_due_date, describe_invoice, store_totals
@@ -18,7 +17,7 @@ from triveni.billing.schemas import OpeningInvoiceCreate, Party
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.bulk_copy import build_untracked_record, copy_rows
-from triveni.core.bulk_sql import match_ids
+from triveni.core.bulk_sql import match_ids, match_texts
 from triveni.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
 from triveni.core.money import ZERO
 from triveni.core.records import CreateResult, find_replay, get_record
@@ -31,12 +30,10 @@ from triveni.records.models import RecordType
 
 def select_numbered_invoices(context: CompanyContext, numbers: Iterable[str]) -> Select[Invoice]:
     """A cancelled opening invoice frees its number, so that a mistaken one can be entered again."""
-    number = func.unnest(literal(list(set(numbers)), ARRAY(Text))).column_valued("listed_number")
     return select(Invoice).where(
         Invoice.company_id == context.company.id,
         Invoice.kind == InvoiceKind.INVOICE,
-        # For `=`, the planner picks the trigram index, whose time per number grows with the invoice count.
-        Invoice.number.between(number, number),
+        match_texts(Invoice.number, set(numbers)),
         or_(~Invoice.is_opening, Invoice.status != InvoiceStatus.CANCELLED),
     )
 

@@ -2,11 +2,13 @@ import datetime as dt
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select, union_all
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import selectinload
 
 from triveni.billing.models import AMOUNT_DUE, UNPAID_STATUSES, Invoice, Payment
+from triveni.billing.receipts import sum_receipts
 from triveni.billing.schemas import Dues, InvoiceQuery, InvoiceSort, PaymentQuery
+from triveni.billing.search import build_invoice_search, match_invoice_search
 from triveni.billing.visibility import (
     select_visible_invoices,
     select_visible_invoices_and_quotes,
@@ -16,9 +18,6 @@ from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record, lock_record
-from triveni.core.text_search import match_search_results, match_search_text
-from triveni.customers.models import Customer
-from triveni.leads.models import Lead
 
 INVOICE_SORT_ORDERS = {
     InvoiceSort.NEWEST: SortOrder(Invoice.date, Invoice.created_at, Invoice.id, descending=True),
@@ -39,25 +38,12 @@ def lock_invoice(context: CompanyContext, invoice_id: UUID) -> Invoice:
     return lock_record(context, select_invoices_with_lines(context), invoice_id)
 
 
-def match_invoice_search(
-    context: CompanyContext, invoice_id: SQLColumnExpression[UUID], search_text: str
-) -> ColumnElement[bool]:
-    """Match by number, customer or lead. A union, unlike OR, lets each branch use its own index."""
-    invoice_ids = select(Invoice.id).where(Invoice.company_id == context.company.id)
-    matching_ids = union_all(
-        invoice_ids.where(Invoice.number.icontains(search_text, autoescape=True)),
-        invoice_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
-        invoice_ids.join(Lead).where(match_search_text(Lead.search_text, search_text)),
-    )
-    return match_search_results(context.session, invoice_id, matching_ids)
-
-
 def select_listed_invoices(context: CompanyContext, query: InvoiceQuery) -> Select[Invoice]:
     invoices = select_invoices_with_lines(context).where(Invoice.kind == query.kind)
     if query.lead_id:
         invoices = invoices.where(Invoice.lead_id == query.lead_id)
     if query.q:
-        invoices = invoices.where(match_invoice_search(context, Invoice.id, query.q))
+        invoices = invoices.where(build_invoice_search(context, query.kind, query.q).condition)
     if query.status:
         invoices = invoices.where(Invoice.status.in_(query.status))
     if query.customer_id:
@@ -106,7 +92,5 @@ def summarize_dues(context: CompanyContext, customer_id: UUID | None = None) -> 
 
 
 def sum_payments(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> Decimal:
-    payments = select_visible_payments(context).where(
-        Payment.date.between(start_date, end_date), Payment.reversed_at.is_(None)
-    )
-    return context.session.scalar(payments.with_only_columns(func.sum(Payment.amount))) or ZERO
+    """Return the invoice payments and advances received, less refunds."""
+    return sum_receipts(context, start_date, end_date).received

@@ -3,7 +3,7 @@
 import datetime as dt
 from decimal import Decimal
 
-from triveni.billing.models import Invoice, InvoiceStatus
+from triveni.billing.models import ISSUED_STATUSES, Invoice, InvoiceStatus
 from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError
 
 
@@ -37,7 +37,7 @@ def check_settlement_date(date: dt.date, min_date: dt.date) -> None:
 
 
 def is_issued(invoice: Invoice) -> bool:
-    return invoice.status not in (InvoiceStatus.DRAFT, InvoiceStatus.CANCELLED)
+    return invoice.status in ISSUED_STATUSES
 
 
 def require_issued(invoice: Invoice) -> None:

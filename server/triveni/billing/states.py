@@ -43,7 +43,7 @@ UTGST_STATE_CODES = {"04", "26", "31", "35", "38", "97"}
 
 
 def format_state(state_code: str) -> str:
-    """Return the form that the GST portal uses, such as `27-Maharashtra`."""
+    """Return the code and the name, such as `27-Maharashtra`."""
     return f"{state_code}-{STATE_NAMES[state_code]}"
 
 

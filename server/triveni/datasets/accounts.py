@@ -1,6 +1,6 @@
 from sqlalchemy import case, func, select
 
-from triveni.billing.models import AMOUNT_DUE, UNPAID_STATUSES, CreditNote, Invoice, InvoiceStatus, Payment
+from triveni.billing.models import AMOUNT_DUE, ISSUED_STATUSES, CreditNote, Invoice, InvoiceStatus, Payment
 from triveni.billing.visibility import select_visible_invoices, select_visible_payments, select_visible_quotes
 from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
@@ -31,7 +31,7 @@ def build_invoice_dataset(context: CompanyContext) -> Dataset:
         .scalar_subquery()
     )
     credited_ids = select(CreditNote.invoice_id).filter_by(company_id=context.company.id)
-    is_issued = Invoice.status.in_([*UNPAID_STATUSES, InvoiceStatus.PAID])
+    is_issued = Invoice.status.in_(ISSUED_STATUSES)
     net_sales = case(
         (Invoice.is_opening | ~is_issued, None),
         # One hashed set spares most invoices the subquery.

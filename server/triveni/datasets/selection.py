@@ -1,11 +1,14 @@
 """Turns a `RecordSelection` into conditions on its dataset's rows."""
 
+import datetime as dt
 from collections import defaultdict
 from collections.abc import Sequence
+from contextlib import suppress
 from typing import Any
 
+from dateutil.relativedelta import relativedelta
 from pydantic import ValidationError
-from sqlalchemy import ColumnElement, Date, Numeric, Select, cast, literal
+from sqlalchemy import ColumnElement, Date, Numeric, Select, cast, literal, or_
 
 from triveni.companies.context import CompanyContext
 from triveni.core.errors import FieldErrorCode, InvalidInputError
@@ -41,6 +44,15 @@ def match_bound(field: DatasetField, operator: str, text: str) -> ColumnElement[
     return field.value >= bound if operator == "min" else field.value <= bound
 
 
+def match_group(field: DatasetField, group_key: str) -> ColumnElement[bool]:
+    if field.type == FieldType.DATE:
+        # As a range, a month can use the date's index. The empty key is not a month.
+        with suppress(ValueError):
+            first_day = dt.date.fromisoformat(f"{group_key}-01")
+            return cast(field.value, Date).between(first_day, first_day + relativedelta(day=31))
+    return field.build_group_key(field.value) == group_key
+
+
 def match_filters(dataset: Dataset, filters: Sequence[str]) -> list[ColumnElement[bool]]:
     conditions = []
     group_keys_by_field: dict[str, list[str]] = defaultdict(list)
@@ -52,7 +64,7 @@ def match_filters(dataset: Dataset, filters: Sequence[str]) -> list[ColumnElemen
             conditions.append(match_bound(dataset.get_field(key, "filters"), operator, value))
     for key, group_keys in group_keys_by_field.items():
         field = get_groupable_field(dataset, key, "filters")
-        conditions.append(field.build_group_key(field.value).in_(group_keys))
+        conditions.append(or_(*(match_group(field, group_key) for group_key in group_keys)))
     return conditions
 
 

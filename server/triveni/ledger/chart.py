@@ -70,6 +70,10 @@ def get_account_type(account: str) -> AccountType:
     return AccountType.EXPENSES if account.startswith(EXPENSE_ACCOUNT_PREFIX) else TYPES_BY_ACCOUNT[account]
 
 
+def is_profit_and_loss_account(account: str) -> bool:
+    return get_account_type(account) in (AccountType.INCOME, AccountType.EXPENSES)
+
+
 def convert_to_balance(account: str, net_debit: Decimal) -> Decimal:
     """A balance is positive on the account's normal side: debit for assets and expenses, otherwise credit."""
     return net_debit if get_account_type(account) in (AccountType.ASSETS, AccountType.EXPENSES) else ZERO - net_debit

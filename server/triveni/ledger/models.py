@@ -52,6 +52,16 @@ class PaymentMode(StrEnum):
         return Account.CASH if self is PaymentMode.CASH else Account.BANK
 
 
+class EntryAction(StrEnum):
+    """What happened to an entry's source record after it was first posted."""
+
+    APPLIED = auto()
+    REFUNDED = auto()
+    # An application or a refund was undone, so the amount is held again.
+    RESTORED = auto()
+    REVERSED = auto()
+
+
 class LedgerEntry(Base):
     """Database triggers keep this table append-only and each `transaction_id` balanced."""
 
@@ -72,6 +82,7 @@ class LedgerEntry(Base):
     credit: Mapped[Decimal]
     source_type: Mapped[RecordType]
     source_id: Mapped[UUID] = mapped_column(index=True)
+    action: Mapped[EntryAction | None]
 
 
 class DailyTotal(Base):

@@ -11,7 +11,7 @@ from triveni.companies.book_lock import require_open_period
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_copy import copy_rows
 from triveni.core.money import ZERO
-from triveni.ledger.models import LedgerEntry
+from triveni.ledger.models import EntryAction, LedgerEntry
 from triveni.records.models import RecordType
 
 
@@ -31,6 +31,7 @@ class Transaction:
     source_id: UUID
     date: dt.date
     postings: Iterable[Posting]
+    action: EntryAction | None = None
 
 
 def build_entry_rows(company_id: UUID, transaction: Transaction) -> list[dict[str, object]]:
@@ -46,6 +47,7 @@ def build_entry_rows(company_id: UUID, transaction: Transaction) -> list[dict[st
             "credit": max(posting.credit - posting.debit, ZERO),
             "source_type": transaction.source_type,
             "source_id": transaction.source_id,
+            "action": transaction.action,
         }
         for posting in transaction.postings
         if posting.debit != posting.credit
@@ -85,5 +87,8 @@ def reverse_postings(context: CompanyContext, source_type: RecordType, source_id
     for date, account, customer_id, net_debit in balances:
         if net_debit:
             postings_by_date[date].append(Posting(account, credit=net_debit, customer_id=customer_id))
-    for date, postings in postings_by_date.items():
-        post_transaction(context, source_type, source_id, date, postings)
+    reversals = [
+        Transaction(source_type, source_id, date, postings, EntryAction.REVERSED)
+        for date, postings in postings_by_date.items()
+    ]
+    post_transactions(context, reversals)

@@ -1,20 +1,20 @@
 """Today's dues per customer, by days overdue."""
 
 import datetime as dt
-from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func, select
-from sqlalchemy.orm import Bundle
+from sqlalchemy import ColumnElement, func, select, true
 
 from triveni.billing.models import AMOUNT_DUE, UNPAID_STATUSES, Invoice
 from triveni.billing.visibility import select_visible_invoices
 from triveni.companies.context import CompanyContext
 from triveni.core.money import ZERO
-from triveni.core.pagination import SortOrder, fetch_page
+from triveni.core.pagination import build_page, select_page
 from triveni.customers.models import Customer
 from triveni.records.models import RecordType
 from triveni.reports.schemas import ReportQuery, ReportRow, ReportTable
-from triveni.reports.tables import build_cells, build_column, build_figures
+from triveni.reports.tables import build_cells, build_column, build_figures, build_sort_order
+
+SORT_KEYS = ("total", "customer_id")
 
 
 def build_ageing_conditions(today: dt.date) -> dict[str, ColumnElement[bool]]:
@@ -32,30 +32,35 @@ def build_ageing_conditions(today: dt.date) -> dict[str, ColumnElement[bool]]:
 
 def build_dues_report(context: CompanyContext, query: ReportQuery) -> ReportTable:
     invoices = select_visible_invoices(context).where(Invoice.status.in_(UNPAID_STATUSES))
-    buckets = [
-        func.sum(AMOUNT_DUE).filter(condition).label(term)
-        for term, condition in build_ageing_conditions(context.today).items()
-    ]
-    bucket_totals = context.session.execute(invoices.with_only_columns(*buckets)).mappings().one()
-    ageing = {bucket.name: bucket_totals[bucket.name] or ZERO for bucket in buckets}
-    total = sum(ageing.values(), ZERO)
+    conditions = build_ageing_conditions(context.today)
+    ageing = invoices.with_only_columns(
+        *(func.sum(AMOUNT_DUE).filter(condition).label(term) for term, condition in conditions.items())
+    )
+    amounts_by_age = {term: amount or ZERO for term, amount in context.session.execute(ageing).one()._asdict().items()}
+    total = sum(amounts_by_age.values(), ZERO)
 
     dues = (
-        invoices.with_only_columns(Invoice.customer_id, *buckets, func.sum(AMOUNT_DUE).label("total"))
+        invoices.with_only_columns(Invoice.customer_id, func.sum(AMOUNT_DUE).label("total"))
         .group_by(Invoice.customer_id)
         .subquery()
     )
-    customer_dues: Select[Any] = select(Bundle("dues", Customer.name, *dues.c)).join_from(
-        dues, Customer, Customer.id == dues.c.customer_id
-    )
-    sort_columns: list[Any] = [dues.c.total, dues.c.customer_id]
-    page = fetch_page(context.session, customer_dues, SortOrder(*sort_columns, descending=True), query)
+    # Only the page's customers are named and aged.
+    page_dues = select_page(select(dues), build_sort_order(dues, *SORT_KEYS, descending=True), query).subquery()
+    page_ageing = ageing.where(Invoice.customer_id == page_dues.c.customer_id).lateral()
+    order = build_sort_order(page_dues, *SORT_KEYS, descending=True)
+    rows = context.session.execute(
+        select(Customer.name, page_dues.c.customer_id, *page_ageing.c, page_dues.c.total)
+        .join_from(page_dues, Customer, Customer.id == page_dues.c.customer_id)
+        .join(page_ageing, true())
+        .order_by(*order.list_clauses())
+    ).all()
+    page = build_page(rows, order, query)
     return ReportTable(
-        figures=build_figures({"to_collect": total, "overdue": total - ageing["not_yet_due"]}),
-        breakdown=build_figures(ageing) if total else [],
+        figures=build_figures({"to_collect": total, "overdue": total - amounts_by_age["not_yet_due"]}),
+        breakdown=build_figures(amounts_by_age) if total else [],
         columns=[
             build_column("customer", "text", "title"),
-            *(build_column(term, "money") for term in ageing),
+            *(build_column(term, "money") for term in conditions),
             build_column("total", "money", "amount"),
         ],
         items=[

@@ -9,7 +9,14 @@ from sqlalchemy import ColumnElement, func, select
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.money import ZERO
-from triveni.ledger.chart import AccountType, convert_to_balance, get_account_type, is_known_account, sort_accounts
+from triveni.ledger.chart import (
+    AccountType,
+    convert_to_balance,
+    get_account_type,
+    is_known_account,
+    is_profit_and_loss_account,
+    sort_accounts,
+)
 from triveni.ledger.models import DailyTotal
 from triveni.reports.schemas import AccountBalance, BalanceSheet, ReportQuery, ReportRow, ReportTable
 from triveni.reports.tables import build_cells, build_column, build_figures, resolve_period
@@ -65,7 +72,7 @@ def build_balance_rows(balances: Sequence[AccountBalance], *account_types: Accou
 
 def calculate_balance_sheet(context: CompanyContext, as_of: dt.date) -> BalanceSheet:
     balances = list_balances(context, DailyTotal.date <= as_of)
-    accounts = [item for item in balances if item.type not in (AccountType.INCOME, AccountType.EXPENSES)]
+    accounts = [item for item in balances if not is_profit_and_loss_account(item.account)]
     if profit := sum_balances(balances, AccountType.INCOME) - sum_balances(balances, AccountType.EXPENSES):
         accounts.append(AccountBalance(account=PROFIT_TO_DATE, type=AccountType.EQUITY, balance=profit))
     return BalanceSheet(
@@ -90,10 +97,13 @@ def build_profit_and_loss(context: CompanyContext, query: ReportQuery) -> Report
     balances = list_balances(context, DailyTotal.date.between(*resolve_period(context, query)))
     income, expenses = sum_balances(balances, AccountType.INCOME), sum_balances(balances, AccountType.EXPENSES)
     result_term = "net_profit" if income >= expenses else "net_loss"
+    result = abs(income - expenses)
+    rows = build_balance_rows(balances, AccountType.INCOME, AccountType.EXPENSES)
+    rows.append(ReportRow(cells=build_cells(result_term, result), section="result", is_total=True))
     return ReportTable(
-        figures=build_figures({"income": income, "expenses": expenses, result_term: abs(income - expenses)}),
+        figures=build_figures({"income": income, "expenses": expenses, result_term: result}),
         columns=BALANCE_COLUMNS,
-        items=build_balance_rows(balances, AccountType.INCOME, AccountType.EXPENSES) if balances else [],
+        items=rows if any(is_profit_and_loss_account(item.account) for item in balances) else [],
         next_cursor=None,
     )
 
@@ -104,7 +114,7 @@ def build_trial_balance(context: CompanyContext, query: ReportQuery) -> ReportTa
     net_debits = sum_net_debits(context, DailyTotal.date <= period.end_date)
     earlier_loss = ZERO
     for account, net_debit in sum_net_debits(context, DailyTotal.date < period.start_date).items():
-        if get_account_type(account) in (AccountType.INCOME, AccountType.EXPENSES):
+        if is_profit_and_loss_account(account):
             net_debits[account] = net_debits.get(account, ZERO) - net_debit
             earlier_loss += net_debit
     rows = [
@@ -119,10 +129,12 @@ def build_trial_balance(context: CompanyContext, query: ReportQuery) -> ReportTa
             ReportRow(cells=build_side_cells("profit_brought_forward", earlier_loss), section="earlier_periods")
         )
     amounts = [*net_debits.values(), earlier_loss]
-    totals = {
-        "total_debit": sum((amount for amount in amounts if amount > 0), ZERO),
-        "total_credit": sum((-amount for amount in amounts if amount < 0), ZERO),
-    }
+    debit_total = sum((amount for amount in amounts if amount > 0), ZERO)
+    credit_total = sum((-amount for amount in amounts if amount < 0), ZERO)
+    if rows:
+        total_cells = [build_side_cells("total_debit", debit_total), build_side_cells("total_credit", -credit_total)]
+        rows += [ReportRow(cells=cells, section="total", is_total=True) for cells in total_cells]
+    totals = {"total_debit": debit_total, "total_credit": credit_total}
     return ReportTable(figures=build_figures(totals), columns=TRIAL_BALANCE_COLUMNS, items=rows, next_cursor=None)
 
 

@@ -97,6 +97,7 @@ class Gstr1Sheet(Schema):
     name: str
     headers: list[str]
     cell_types: list[CellType]
+    totals: list[str | None]
     rows: list[list[str | None]]
 
 

@@ -10,13 +10,15 @@ from triveni.companies.permissions import Permission
 from triveni.core.errors import ConflictError, ErrorCode
 from triveni.core.formatting import format_date
 from triveni.reports.dues import build_dues_report
+from triveni.reports.expenses import build_expense_report
 from triveni.reports.financial_statements import build_balance_sheet, build_profit_and_loss, build_trial_balance
 from triveni.reports.gst_summary import build_gst_summary
 from triveni.reports.ledgers import build_ledger, build_statement
-from triveni.reports.registers import build_expense_report, build_payment_report
+from triveni.reports.payments import build_payment_report
+from triveni.reports.printing import format_term, render_table
 from triveni.reports.rentals import build_equipment_report, build_pending_billing_report
 from triveni.reports.schemas import ReportFilter, ReportName, ReportQuery, ReportTable
-from triveni.reports.tables import format_term, render_table, resolve_period
+from triveni.reports.tables import resolve_period
 
 MAX_EXPORTED_ROW_COUNT = 20_000
 MAX_PRINTED_ROW_COUNT = 3_000
@@ -44,7 +46,7 @@ def build_whole_report(
         context.require_permission(Permission.BOOKS_MANAGE)
     query = ReportQuery(**report_filter.model_dump()).model_copy(update={"limit": max_row_count})
     table = REPORT_BUILDERS[name](context, query)
-    if table.next_cursor or (name == ReportName.PENDING_BILLING and len(table.items) > max_row_count):
+    if table.next_cursor or len(table.items) > max_row_count:
         raise ConflictError(ErrorCode.REPORT_TOO_LARGE, f"report name={name} exceeds max_row_count={max_row_count}")
     return table
 

@@ -1,23 +1,17 @@
-"""The parts from which reports build a `ReportTable`, and its printed form."""
+"""The parts from which reports build a `ReportTable`."""
 
 import datetime as dt
-from collections.abc import Callable, Mapping
+from collections.abc import Mapping
 from decimal import Decimal
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
-from fastapi.responses import HTMLResponse
+from sqlalchemy import Subquery
 
-from triveni.billing.documents.formats import format_amount, format_quantity
-from triveni.billing.documents.layout import Heading, render_document
-from triveni.billing.numbering import FINANCIAL_YEAR_START_MONTH, get_financial_year
+from triveni.billing.numbering import get_financial_year_start
 from triveni.companies.context import CompanyContext
-from triveni.companies.models import Company
 from triveni.core.errors import FieldErrorCode, InvalidInputError
-from triveni.core.formatting import format_date
-from triveni.ledger.chart import EXPENSE_ACCOUNT_PREFIX
-from triveni.reports.schemas import CellPosition, CellType, PeriodQuery, ReportColumn, ReportFigure, ReportTable
-
-ACRONYMS = {"cgst", "sgst", "igst", "gst", "gstin", "tds", "upi", "hsn"}
+from triveni.core.pagination import SortOrder
+from triveni.reports.schemas import CellPosition, CellType, PeriodQuery, ReportColumn, ReportFigure
 
 
 class Period(NamedTuple):
@@ -27,10 +21,10 @@ class Period(NamedTuple):
 
 def resolve_period(context: CompanyContext, query: PeriodQuery) -> Period:
     end_date = query.end_date or context.today
-    start_date = query.start_date or dt.date(get_financial_year(end_date), FINANCIAL_YEAR_START_MONTH, 1)
+    start_date = query.start_date or get_financial_year_start(end_date)
     if end_date < start_date:
         raise InvalidInputError(
-            {"endDate": FieldErrorCode.DATE_TOO_EARLY}, f"endDate={end_date} is before startDate={start_date}"
+            {"endDate": FieldErrorCode.END_DATE_TOO_EARLY}, f"endDate={end_date} is before startDate={start_date}"
         )
     return Period(start_date, end_date)
 
@@ -47,25 +41,6 @@ def build_figures(amounts_by_term: Mapping[str, Decimal]) -> list[ReportFigure]:
     return [ReportFigure(term=term, amount=amount) for term, amount in amounts_by_term.items()]
 
 
-def format_term(term: str) -> str:
-    """Return the English label of `term`: `output_cgst` becomes `Output CGST`."""
-    words = term.removeprefix(EXPENSE_ACCOUNT_PREFIX).split("_")
-    label = " ".join(word.upper() if word in ACRONYMS else word for word in words)
-    return label[:1].upper() + label[1:]
-
-
-def format_cell(value: str | None, cell_type: CellType) -> str:
-    formatters: dict[CellType, Callable[[str], str]] = {
-        "text": str,
-        "term": format_term,
-        "date": lambda text: format_date(dt.date.fromisoformat(text)),
-        "money": format_amount,
-        "number": format_quantity,
-    }
-    return "" if value is None else formatters[cell_type](value)
-
-
-def render_table(company: Company, heading: Heading, table: ReportTable) -> HTMLResponse:
-    return render_document(
-        company, "reports/templates/table.html", heading, table=table, format_term=format_term, format_cell=format_cell
-    )
+def build_sort_order(rows: Subquery, *column_names: str, descending: bool = False) -> SortOrder:
+    columns: list[Any] = [rows.c[name] for name in column_names]
+    return SortOrder(*columns, descending=descending)

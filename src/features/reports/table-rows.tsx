@@ -64,7 +64,7 @@ export function BreakdownBars({ figures }: { figures: ReportFigure[] }) {
       {figures.map(({ term, amount }) => (
         <Column key={term} gap={5}>
           <ValueRow label={translateTerm(term)} value={formatMoney(amount)} />
-          <ProgressBar fraction={maxAmount && Number(amount) / maxAmount} fillColor={colors.primary} />
+          <ProgressBar fraction={Number(amount) > 0 ? Number(amount) / maxAmount : 0} fillColor={colors.primary} />
         </Column>
       ))}
     </Column>

@@ -39,8 +39,13 @@ export function buildTableWorksheet(table: ReportTable, headings: string[]): Wor
   };
 }
 
-/** The portal's template has its headers in row 4. */
-export function buildGstr1Worksheet({ name, headers, cellTypes, rows }: Gstr1Sheet): Worksheet {
-  const dataRows = rows.map((cells) => cellTypes.map((type, index) => convertReportCell(cells[index], type)));
-  return { name, rows: [[`Summary For ${name.toUpperCase()}`], [], [], headers, ...dataRows] };
+/** The portal's template has its totals in row 3, its headers in row 4, and amounts without digit grouping. */
+export function buildGstr1Worksheet({ name, headers, cellTypes, totals, rows }: Gstr1Sheet): Worksheet {
+  const convertRow = (cells: (string | null)[]) =>
+    cellTypes.map((type, index) => convertReportCell(cells[index], type === 'money' ? 'number' : type));
+  const totalLabels = totals.map((total) => total && 'Total');
+  return {
+    name,
+    rows: [[`Summary For ${name.toUpperCase()}`], totalLabels, convertRow(totals), headers, ...rows.map(convertRow)],
+  };
 }

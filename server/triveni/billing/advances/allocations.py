@@ -16,8 +16,8 @@ from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError
 from triveni.core.records import find_replay, lock_record
-from triveni.ledger.models import Account
-from triveni.ledger.service import Posting, post_transaction
+from triveni.ledger.models import Account, EntryAction
+from triveni.ledger.service import Posting, Transaction, post_transactions
 from triveni.records.models import RecordType
 
 
@@ -37,10 +37,14 @@ def deduct_from_advance(
     advance.balance -= amount
     debit = Posting(advance.kind.account, debit=amount, customer_id=advance.customer_id)
     if allocation.mode:
+        action = EntryAction.REFUNDED
         credit = Posting(allocation.mode.account, credit=amount)
     else:
+        action = EntryAction.APPLIED
         credit = Posting(Account.RECEIVABLES, credit=amount, customer_id=advance.customer_id)
-    post_transaction(context, RecordType.ADVANCE, advance.id, allocation.date, [debit, credit])
+    if amount < 0:
+        action = EntryAction.RESTORED
+    post_transactions(context, [Transaction(RecordType.ADVANCE, advance.id, allocation.date, [debit, credit], action)])
 
 
 def apply_advance(context: CompanyContext, advance_id: UUID, payload: AdvanceApplication) -> Advance:

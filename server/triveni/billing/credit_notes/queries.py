@@ -1,18 +1,20 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, or_
+from sqlalchemy import Select
 from sqlalchemy.orm import selectinload
 
 from triveni.billing.credit_notes.calculation import calculate_uncredited_lines
 from triveni.billing.credit_notes.schemas import CreditNoteLineRead, CreditNoteQuery
 from triveni.billing.models import CreditNote
-from triveni.billing.queries import get_invoice, match_invoice_search
+from triveni.billing.queries import get_invoice
+from triveni.billing.search import match_invoice_search
 from triveni.billing.visibility import select_visible_credit_notes
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record
+from triveni.core.text_search import match_words_or_identifier
 
 CREDIT_NOTE_SORT_ORDER = SortOrder(CreditNote.date, CreditNote.created_at, CreditNote.id, descending=True)
 
@@ -31,8 +33,8 @@ def get_credit_note(context: CompanyContext, note_id: UUID) -> CreditNote:
 def list_credit_notes(context: CompanyContext, query: CreditNoteQuery) -> RowPage[CreditNote]:
     notes = select_credit_notes_with_lines(context)
     if query.q:
-        has_matching_invoice = match_invoice_search(context, CreditNote.invoice_id, query.q)
-        notes = notes.where(or_(CreditNote.number.icontains(query.q, autoescape=True), has_matching_invoice))
+        has_number = match_words_or_identifier(CreditNote.search_text, query.q)
+        notes = notes.where(has_number | match_invoice_search(context, CreditNote.invoice_id, query.q))
     if query.invoice_id:
         notes = notes.where(CreditNote.invoice_id == query.invoice_id)
     return fetch_page(context.session, notes, CREDIT_NOTE_SORT_ORDER, query)

@@ -9,7 +9,15 @@ import {
   type InvoiceRead,
 } from '@/api/generated';
 import { invalidateServerData } from '@/api/query-client';
-import { formatDecimal, formatExactMoney, formatMoney, isZero, parseDecimal, roundMoney } from '@/lib/money';
+import {
+  formatDecimal,
+  formatExactMoney,
+  formatMoney,
+  isZero,
+  parseDecimal,
+  roundMoney,
+  sumAmounts,
+} from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { useRead } from '@/offline/read-state';
 import { useCompanyPath, useToday } from '@/stores/membership';
@@ -90,14 +98,16 @@ interface CreditNoteFormProps {
 function CreditTotalsCard({ form: { control }, invoice, lines }: CreditNoteFormProps & { form: CreditNoteForm }) {
   const { t } = useTranslation();
   const credits = useWatch({ control, name: 'credits' });
-  const totals = calculateTotals(
-    lines.map(({ gstPct }, index) => ({
-      gstPct,
-      qty: 1,
-      rate: parseDecimal(credits[index]?.amount ?? '', 2)?.toFixed() ?? 0,
-    })),
-    { isIntraState: invoice.placeOfSupply === invoice.seller?.stateCode, roundsTotal: false },
-  );
+  const creditedLines = lines.map(({ gstPct }, index) => ({
+    gstPct,
+    qty: 1,
+    rate: parseDecimal(credits[index]?.amount ?? '', 2)?.toFixed() ?? 0,
+  }));
+  const creditsWholeInvoice = sumAmounts(creditedLines.map(({ rate }) => rate)).eq(invoice.taxable);
+  const totals = calculateTotals(creditedLines, {
+    isIntraState: invoice.placeOfSupply === invoice.seller?.stateCode,
+    roundsTotal: creditsWholeInvoice && !isZero(invoice.roundOff),
+  });
   return (
     <Card gap={9}>
       <TaxRows totals={totals} placeOfSupply={invoice.placeOfSupply} />

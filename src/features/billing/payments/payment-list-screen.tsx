@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeDay } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
-import { useToday } from '@/stores/membership';
+import { usePermission, useToday } from '@/stores/membership';
+import { Button } from '@/ui/button';
 import { SearchBar, useSearch } from '@/ui/header/search-bar';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
@@ -19,6 +20,14 @@ export function PaymentListScreen() {
   const payments = usePaymentList(query);
   const receivedThisMonth = useDashboard().data?.receivedThisMonth;
   const unpaidAction = { label: t('billing.viewUnpaid'), onPress: () => router.push('/invoices?view=unpaid') };
+  const reportButton = usePermission('books_manage') && Boolean(payments.data?.length) && (
+    <Button
+      variant="outline"
+      icon="stats-chart-outline"
+      label={t('billing.openPaymentReport')}
+      onPress={() => router.push('/books/payments')}
+    />
+  );
   return (
     <ListScreen
       title={t('billing.payments')}
@@ -29,6 +38,7 @@ export function PaymentListScreen() {
       sections={{ getTitle: (payment) => formatRelativeDay(payment.date, today) }}
       renderItem={(payment) => <PaymentRow payment={payment} title={payment.customerName} />}
       emptyState={<EmptyState icon="wallet" tone="success" message={t('billing.noPayments')} action={unpaidAction} />}
+      footer={reportButton}
       onClearFilters={Boolean(search.query) && (() => search.setText(''))}
     />
   );

@@ -1,9 +1,5 @@
-"""The payment and expense reports."""
-
 from sqlalchemy import func
 
-from triveni.billing.models import Payment
-from triveni.billing.visibility import select_visible_payments
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.money import ZERO
@@ -15,15 +11,6 @@ from triveni.records.models import RecordType
 from triveni.reports.schemas import ReportQuery, ReportRow, ReportTable
 from triveni.reports.tables import build_cells, build_column, build_figures, resolve_period
 
-PAYMENT_COLUMNS = [
-    build_column("date", "date"),
-    build_column("customer", "text", "title"),
-    build_column("invoice", "text"),
-    build_column("mode", "term", "footnote"),
-    build_column("reference", "text", "export_only"),
-    build_column("tds", "money"),
-    build_column("amount", "money", "amount"),
-]
 EXPENSE_COLUMNS = [
     build_column("date", "date"),
     build_column("category", "term", "title"),
@@ -34,41 +21,7 @@ EXPENSE_COLUMNS = [
     build_column("input_credit", "money", "export_only"),
     build_column("amount", "money", "amount"),
 ]
-PAYMENT_DATE_ORDER = SortOrder(Payment.date, Payment.created_at, Payment.id)
 EXPENSE_DATE_ORDER = SortOrder(Expense.date, Expense.created_at, Expense.id)
-
-
-def build_payment_report(context: CompanyContext, query: ReportQuery) -> ReportTable:
-    context.require_permission(Permission.BOOKS_MANAGE)
-    payments = select_visible_payments(context).where(
-        Payment.date.between(*resolve_period(context, query)), Payment.reversed_at.is_(None)
-    )
-    amount = func.sum(Payment.amount).label("amount")
-    totals = payments.with_only_columns(Payment.mode, amount, func.sum(Payment.tds_amount).label("tds"))
-    modes = context.session.execute(totals.group_by(Payment.mode).order_by(amount.desc())).all()
-    page = fetch_page(context.session, payments, PAYMENT_DATE_ORDER, query)
-    return ReportTable(
-        figures=build_figures(
-            {"received": sum((row.amount for row in modes), ZERO), "tds": sum((row.tds for row in modes), ZERO)}
-        ),
-        breakdown=build_figures({row.mode: row.amount for row in modes}),
-        columns=PAYMENT_COLUMNS,
-        items=[build_payment_row(payment) for payment in page.items],
-        next_cursor=page.next_cursor,
-    )
-
-
-def build_payment_row(payment: Payment) -> ReportRow:
-    cells = build_cells(
-        payment.date,
-        payment.customer_name,
-        payment.invoice_number,
-        payment.mode,
-        payment.ref,
-        payment.tds_amount or None,
-        payment.amount,
-    )
-    return ReportRow(cells=cells, record_type=RecordType.PAYMENT, record_id=payment.id)
 
 
 def build_expense_report(context: CompanyContext, query: ReportQuery) -> ReportTable:

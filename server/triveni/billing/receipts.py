@@ -1,0 +1,96 @@
+"""The money that customers paid into, or were refunded from, the cash and bank accounts."""
+
+import datetime as dt
+from collections import defaultdict
+from dataclasses import dataclass, field
+from decimal import Decimal
+from typing import Any
+
+from sqlalchemy import Select, Text, cast, func, literal, null, select, union_all
+
+from triveni.billing.models import Advance, AdvanceAllocation, AdvanceKind, Payment
+from triveni.billing.visibility import select_visible_advances, select_visible_payments
+from triveni.companies.context import CompanyContext
+from triveni.core.money import ZERO
+from triveni.records.models import RecordType
+
+ReceiptSelect = Select[*tuple[Any, ...]]
+
+
+@dataclass
+class ReceiptTotals:
+    """Each amount is net of refunds. Deposits are held for the customer, and do not count as received."""
+
+    received_by_mode: dict[str, Decimal] = field(default_factory=lambda: defaultdict(Decimal))
+    deposits: Decimal = ZERO
+    tds: Decimal = ZERO
+
+    @property
+    def received(self) -> Decimal:
+        return sum(self.received_by_mode.values(), ZERO)
+
+
+def select_payment_receipts(context: CompanyContext) -> ReceiptSelect:
+    payments = select_visible_payments(context).where(Payment.reversed_at.is_(None))
+    return payments.with_only_columns(
+        Payment.date,
+        Payment.created_at,
+        Payment.id,
+        Payment.mode,
+        Payment.amount,
+        Payment.tds_amount,
+        literal(RecordType.PAYMENT.value, Text).label("kind"),
+        Payment.id.label("record_id"),
+        Payment.customer_name.label("customer_name"),
+        Payment.invoice_number.label("invoice_number"),
+        Payment.ref,
+    )
+
+
+def select_advance_receipts(context: CompanyContext, model: type[Advance | AdvanceAllocation]) -> ReceiptSelect:
+    """Select the advances received or, with `model=AdvanceAllocation`, their refunds as negative amounts."""
+    advances = select_visible_advances(context)
+    is_refund = model is AdvanceAllocation
+    rows = advances.join(AdvanceAllocation) if is_refund else advances
+    # A credit note's excess and an application to an invoice move no money, and have no mode.
+    return rows.where(model.mode.is_not(None), model.reversed_at.is_(None)).with_only_columns(
+        model.date,
+        model.created_at,
+        model.id,
+        model.mode,
+        (-model.amount if is_refund else model.amount).label("amount"),
+        literal(ZERO).label("tds_amount"),
+        cast(Advance.kind, Text).label("kind"),
+        Advance.id.label("record_id"),
+        Advance.customer_name.label("customer_name"),
+        cast(null(), Text).label("invoice_number"),
+        Advance.ref,
+    )
+
+
+def list_receipt_selects(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> list[ReceiptSelect]:
+    """Return one statement per source table. All have the same columns."""
+    statements = [
+        select_payment_receipts(context),
+        select_advance_receipts(context, Advance),
+        select_advance_receipts(context, AdvanceAllocation),
+    ]
+    return [statement.where(statement.selected_columns.date.between(start_date, end_date)) for statement in statements]
+
+
+def select_sums(receipts: ReceiptSelect) -> ReceiptSelect:
+    columns = receipts.subquery().c
+    keys = [columns.kind, columns.mode]
+    return select(*keys, func.sum(columns.amount), func.sum(columns.tds_amount)).group_by(*keys)
+
+
+def sum_receipts(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> ReceiptTotals:
+    sums = union_all(*map(select_sums, list_receipt_selects(context, start_date, end_date)))
+    totals = ReceiptTotals()
+    for kind, mode, amount, tds_amount in context.session.execute(sums):
+        if kind == AdvanceKind.DEPOSIT:
+            totals.deposits += amount
+        else:
+            totals.received_by_mode[mode] += amount
+            totals.tds += tds_amount
+    return totals

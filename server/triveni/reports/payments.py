@@ -1,0 +1,71 @@
+"""The payments report: invoice payments, advances, deposits and refunds."""
+
+from typing import Any
+
+from sqlalchemy import Select, Subquery, select, union_all
+
+from triveni.billing.models import AdvanceKind
+from triveni.billing.receipts import list_receipt_selects, sum_receipts
+from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
+from triveni.core.pagination import build_page, select_page
+from triveni.ledger.models import EntryAction
+from triveni.records.models import RecordType
+from triveni.reports.schemas import ReportQuery, ReportRow, ReportTable
+from triveni.reports.tables import build_cells, build_column, build_figures, build_sort_order, resolve_period
+
+SORT_KEYS = ("date", "created_at", "id")
+PAYMENT_COLUMNS = [
+    build_column("date", "date"),
+    build_column("customer", "text", "title"),
+    build_column("entry", "term"),
+    build_column("invoice", "text"),
+    build_column("mode", "term", "footnote"),
+    build_column("reference", "text", "export_only"),
+    build_column("tds", "money"),
+    build_column("amount", "money", "amount"),
+    # A column of its own, so that each column of an export sums to its figure.
+    build_column("deposit", "money", "amount"),
+]
+
+
+def build_receipt_row(receipt: Any) -> ReportRow:
+    is_deposit = receipt.kind == AdvanceKind.DEPOSIT
+    cells = build_cells(
+        receipt.date,
+        receipt.customer_name,
+        f"{receipt.kind}_{EntryAction.REFUNDED}" if receipt.amount < 0 else receipt.kind,
+        receipt.invoice_number,
+        receipt.mode,
+        receipt.ref,
+        receipt.tds_amount or None,
+        None if is_deposit else receipt.amount,
+        receipt.amount if is_deposit else None,
+    )
+    record_type = RecordType.PAYMENT if receipt.kind == RecordType.PAYMENT else RecordType.ADVANCE
+    return ReportRow(cells=cells, record_type=record_type, record_id=receipt.record_id)
+
+
+def select_receipt_page(receipts: Subquery, query: ReportQuery) -> Select[Any]:
+    return select_page(select(receipts), build_sort_order(receipts, *SORT_KEYS), query)
+
+
+def build_payment_report(context: CompanyContext, query: ReportQuery) -> ReportTable:
+    context.require_permission(Permission.BOOKS_MANAGE)
+    period = resolve_period(context, query)
+    # Each table is paged by its own index first. PostgreSQL would otherwise sort the whole union.
+    table_pages = [select_receipt_page(rows.subquery(), query) for rows in list_receipt_selects(context, *period)]
+    receipts = union_all(*table_pages).subquery()
+    rows = context.session.execute(select_receipt_page(receipts, query)).all()
+    page = build_page(rows, build_sort_order(receipts, *SORT_KEYS), query)
+    totals = sum_receipts(context, *period)
+    figures = {"received": totals.received, "tds": totals.tds}
+    if totals.deposits:
+        figures["net_deposits"] = totals.deposits
+    return ReportTable(
+        figures=build_figures(figures),
+        breakdown=sorted(build_figures(totals.received_by_mode), key=lambda figure: figure.amount, reverse=True),
+        columns=PAYMENT_COLUMNS,
+        items=[build_receipt_row(receipt) for receipt in page.items],
+        next_cursor=page.next_cursor,
+    )
