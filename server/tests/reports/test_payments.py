@@ -2,6 +2,7 @@ import pytest
 
 from tests.billing.builders import create_credit_note, post_advance, post_application, post_refund
 from tests.reports.builders import get_figures, list_cells, list_second_page_cells
+from tests.support.insurance import create_policy, post_receipt
 from tests.support.member import read_json
 from tests.support.records import issue_invoice, post_payment
 
@@ -76,3 +77,32 @@ def test_received_this_month_counts_advances_and_not_deposits(admin, invoice, ad
     post_advance(admin, invoice["customerId"], kind="deposit")
 
     assert admin.get_json("dashboard")["receivedThisMonth"] == "600.00"
+
+
+def test_commission_is_listed_under_its_insurer(admin):
+    create_policy(admin)
+
+    post_receipt(admin, tdsAmount="30")
+
+    assert list_cells(admin, "payments") == [
+        ["2026-06-15", "Go Digit", "commission", None, "bank", "D104582231", "30.00", "1470.00", None]
+    ]
+
+
+def test_reversed_commission_is_left_out(admin):
+    create_policy(admin)
+    post_receipt(admin)
+
+    read_json(admin.post(f"commissions/{admin.list_values('commissions', 'id')[0]}/reverse-receipt"))
+
+    assert list_cells(admin, "payments") == []
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_amount"), [("accountant", "1500.00"), ("agent", "0.00"), ("support", "0.00")]
+)
+def test_only_bookkeepers_see_commission_in_the_months_total(server, admin, role, expected_amount):
+    create_policy(admin)
+    post_receipt(admin)
+
+    assert server.add_member(admin, role).get_json("dashboard")["receivedThisMonth"] == expected_amount

@@ -92,5 +92,5 @@ def summarize_dues(context: CompanyContext, customer_id: UUID | None = None) -> 
 
 
 def sum_payments(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> Decimal:
-    """Return the invoice payments and advances received, less refunds."""
+    """Return the invoice payments, advances and commission received, less refunds."""
     return sum_receipts(context, start_date, end_date).received

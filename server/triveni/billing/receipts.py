@@ -1,4 +1,4 @@
-"""The money that customers paid into, or were refunded from, the cash and bank accounts."""
+"""Every movement of the cash and bank accounts except expenses and journals."""
 
 import datetime as dt
 from collections import defaultdict
@@ -6,12 +6,15 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import Select, Text, cast, func, literal, null, select, union_all
+from sqlalchemy import DateTime, Select, Text, cast, func, literal, null, select, union_all
 
 from triveni.billing.models import Advance, AdvanceAllocation, AdvanceKind, Payment
 from triveni.billing.visibility import select_visible_advances, select_visible_payments
 from triveni.companies.context import CompanyContext
+from triveni.companies.permissions import Permission
 from triveni.core.money import ZERO
+from triveni.insurance.models import Commission, Policy
+from triveni.ledger.models import Account, LedgerEntry, PaymentMode
 from triveni.records.models import RecordType
 
 ReceiptSelect = Select[*tuple[Any, ...]]
@@ -41,7 +44,7 @@ def select_payment_receipts(context: CompanyContext) -> ReceiptSelect:
         Payment.tds_amount,
         literal(RecordType.PAYMENT.value, Text).label("kind"),
         Payment.id.label("record_id"),
-        Payment.customer_name.label("customer_name"),
+        Payment.customer_name.label("party_name"),
         Payment.invoice_number.label("invoice_number"),
         Payment.ref,
     )
@@ -62,9 +65,36 @@ def select_advance_receipts(context: CompanyContext, model: type[Advance | Advan
         literal(ZERO).label("tds_amount"),
         cast(Advance.kind, Text).label("kind"),
         Advance.id.label("record_id"),
-        Advance.customer_name.label("customer_name"),
+        Advance.customer_name.label("party_name"),
         cast(null(), Text).label("invoice_number"),
         Advance.ref,
+    )
+
+
+def select_commission_receipts(context: CompanyContext) -> ReceiptSelect:
+    """Only the ledger dates each part of a commission's receipt. An invoiced commission is a payment instead."""
+    net_debit = func.sum(LedgerEntry.debit - LedgerEntry.credit)
+    amount = func.coalesce(net_debit.filter(LedgerEntry.account == Account.BANK), ZERO)
+    tds_amount = func.coalesce(net_debit.filter(LedgerEntry.account == Account.TDS_RECEIVABLE), ZERO)
+    policy = select().join_from(Commission, Policy).where(Commission.id == LedgerEntry.source_id)
+    return (
+        select(
+            LedgerEntry.date,
+            cast(LedgerEntry.date, DateTime(timezone=True)).label("created_at"),
+            LedgerEntry.source_id.label("id"),
+            literal(PaymentMode.BANK.value).label("mode"),
+            amount.label("amount"),
+            tds_amount.label("tds_amount"),
+            literal(RecordType.COMMISSION.value, Text).label("kind"),
+            policy.add_columns(Policy.id).label("record_id"),
+            policy.add_columns(Policy.insurer).label("party_name"),
+            cast(null(), Text).label("invoice_number"),
+            policy.add_columns(Policy.policy_no).label("ref"),
+        )
+        .where(LedgerEntry.company_id == context.company.id, LedgerEntry.source_type == RecordType.COMMISSION)
+        .group_by(LedgerEntry.date, LedgerEntry.source_id)
+        # A reversed receipt sums to zero.
+        .having(amount + tds_amount > 0)
     )
 
 
@@ -75,6 +105,8 @@ def list_receipt_selects(context: CompanyContext, start_date: dt.date, end_date:
         select_advance_receipts(context, Advance),
         select_advance_receipts(context, AdvanceAllocation),
     ]
+    if context.has_permission(Permission.BOOKS_MANAGE):
+        statements.append(select_commission_receipts(context))
     return [statement.where(statement.selected_columns.date.between(start_date, end_date)) for statement in statements]
 
 

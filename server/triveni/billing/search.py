@@ -39,7 +39,9 @@ def build_invoice_search(context: CompanyContext, kind: InvoiceKind, search_text
     if not (search_text.isdigit() and len(search_text) < TRIGRAM_LENGTH):
         matching_ids = context.session.scalars(matches.limit(MAX_RARE_MATCH_COUNT + 1)).all()
         if len(matching_ids) <= MAX_RARE_MATCH_COUNT:
-            return InvoiceSearch(or_(*(match_ids(column, matching_ids) for column in [Invoice.id, *buyers])), is_rare=True)
+            return InvoiceSearch(
+                or_(*(match_ids(column, matching_ids) for column in [Invoice.id, *buyers])), is_rare=True
+            )
     buyer_conditions = [has_row(buyer_ids.filter_by(id=column)) for column, buyer_ids in buyers.items()]
     return InvoiceSearch(or_(has_number, *buyer_conditions), is_rare=False)
 

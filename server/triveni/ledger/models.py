@@ -70,6 +70,9 @@ class LedgerEntry(Base):
         build_company_foreign_key("customer_id", "customers"),
         CheckConstraint("(debit > 0 AND credit = 0) OR (credit > 0 AND debit = 0)", name="one_sided"),
         Index(None, "company_id", "account", "date", "id"),
+        Index(
+            "ix_ledger_entries_commission", "company_id", "date", postgresql_where=text("source_type = 'commission'")
+        ),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

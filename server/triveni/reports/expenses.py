@@ -12,8 +12,9 @@ from triveni.reports.schemas import ReportQuery, ReportRow, ReportTable
 from triveni.reports.tables import build_cells, build_column, build_figures, resolve_period
 
 EXPENSE_COLUMNS = [
-    build_column("date", "date"),
+    build_column("date", "date", "section"),
     build_column("category", "term", "title"),
+    build_column("particulars", "text"),
     build_column("supplier", "text"),
     build_column("gstin", "text", "export_only"),
     build_column("bill_number", "text", "export_only"),
@@ -51,6 +52,7 @@ def build_expense_row(expense: Expense) -> ReportRow:
     cells = build_cells(
         expense.date,
         get_expense_account(expense.category),
+        expense.note,
         expense.supplier_name,
         expense.supplier_gstin,
         expense.bill_no,

@@ -24,7 +24,7 @@ NET_DEBIT = LedgerEntry.debit - LedgerEntry.credit
 TRANSACTION_COLUMNS = (LedgerEntry.date, LedgerEntry.source_type, LedgerEntry.source_id, LedgerEntry.action)
 STATEMENT_ACCOUNTS = [Account.RECEIVABLES, Account.CUSTOMER_ADVANCES]
 LEDGER_COLUMNS = [
-    build_column("date", "date"),
+    build_column("date", "date", "section"),
     build_column("entry", "term", "title"),
     build_column("particulars", "text"),
     build_column("debit", "money", "amount"),

@@ -1,4 +1,4 @@
-"""The payments report: invoice payments, advances, deposits and refunds."""
+"""The payments report: invoice payments, advances, deposits, refunds and commission."""
 
 from typing import Any
 
@@ -15,9 +15,15 @@ from triveni.reports.schemas import ReportQuery, ReportRow, ReportTable
 from triveni.reports.tables import build_cells, build_column, build_figures, build_sort_order, resolve_period
 
 SORT_KEYS = ("date", "created_at", "id")
+RECORD_TYPES_BY_KIND = {
+    RecordType.PAYMENT: RecordType.PAYMENT,
+    AdvanceKind.ADVANCE: RecordType.ADVANCE,
+    AdvanceKind.DEPOSIT: RecordType.ADVANCE,
+    RecordType.COMMISSION: RecordType.POLICY,
+}
 PAYMENT_COLUMNS = [
-    build_column("date", "date"),
-    build_column("customer", "text", "title"),
+    build_column("date", "date", "section"),
+    build_column("party", "text", "title"),
     build_column("entry", "term"),
     build_column("invoice", "text"),
     build_column("mode", "term", "footnote"),
@@ -33,7 +39,7 @@ def build_receipt_row(receipt: Any) -> ReportRow:
     is_deposit = receipt.kind == AdvanceKind.DEPOSIT
     cells = build_cells(
         receipt.date,
-        receipt.customer_name,
+        receipt.party_name,
         f"{receipt.kind}_{EntryAction.REFUNDED}" if receipt.amount < 0 else receipt.kind,
         receipt.invoice_number,
         receipt.mode,
@@ -42,8 +48,7 @@ def build_receipt_row(receipt: Any) -> ReportRow:
         None if is_deposit else receipt.amount,
         receipt.amount if is_deposit else None,
     )
-    record_type = RecordType.PAYMENT if receipt.kind == RecordType.PAYMENT else RecordType.ADVANCE
-    return ReportRow(cells=cells, record_type=record_type, record_id=receipt.record_id)
+    return ReportRow(cells=cells, record_type=RECORD_TYPES_BY_KIND[receipt.kind], record_id=receipt.record_id)
 
 
 def select_receipt_page(receipts: Subquery, query: ReportQuery) -> Select[Any]:

@@ -44,8 +44,8 @@ class ReportQuery(ReportFilter, PageQuery):
 
 # A term is an identifier that the app translates, such as an account or a payment mode.
 CellType = Literal["text", "term", "date", "money", "number"]
-# Where a phone's list row shows the cell. Exports show every column.
-CellPosition = Literal["title", "detail", "amount", "footnote", "export_only"]
+# Where a phone's list shows the cell. A `section` cell is the date that heads its rows. Exports show every column.
+CellPosition = Literal["section", "title", "detail", "amount", "footnote", "export_only"]
 
 
 class ReportColumn(Schema):

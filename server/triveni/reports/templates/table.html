@@ -15,7 +15,7 @@
     </section>
   {% endfor %}
 
-  <table class="{{ 'dense' if table.columns | length >= 10 else '' }}">
+  <table class="{{ 'dense' if table.columns | length >= 9 else '' }}">
     <thead>
       <tr>
         {% for column in table.columns %}<th class="{{ column.type }}">{{ format_term(column.term) }}</th>{% endfor %}

@@ -180,7 +180,6 @@ dl.aside {
 .tax-summary {
   margin: 0 0 10px;
 }
-.tax-summary th,
 .dense th,
 .dense td {
   padding: 5px 4px;
