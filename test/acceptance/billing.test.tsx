@@ -162,3 +162,14 @@ test('the challan series is raised in the invoice settings', async () => {
 
   await expectOnServer(() => user.get(''), { nextChallanNo: 42, nextInvoiceNo: 1 });
 });
+
+test("an invoice's progress is measured against its total after credit notes", async () => {
+  const user = await createCompany();
+  const { id, date } = await user.issueInvoice();
+  await user.post('payments', { invoiceId: id, amount: '100', date, mode: 'upi' });
+  await user.post('credit-notes', { invoiceId: id, lines: [{ lineIndex: 0, amount: '500' }] });
+
+  await launchApp({ user, path: `/invoices/${id}` });
+
+  await expectText('₹100.00 received of ₹590.00 after credits');
+});

@@ -85,3 +85,24 @@ test('a ledger names a refunded security deposit and opens it', async () => {
 
   await expectText('Still held', '₹300.00');
 });
+
+test('a customer with dues opens their statement', async () => {
+  const user = await createCompany();
+  await user.issueInvoice();
+  await launchApp({ user, path: '/dues' });
+
+  await pressControl('Sunita Deshpande · Not yet due · ₹1,180');
+
+  await expectText('Closing balance');
+});
+
+test('the dues are printed from the header', async () => {
+  const user = await createCompany();
+  await user.issueInvoice();
+  const { sharePdf } = await launchApp({ user, path: '/dues' });
+
+  await pressControl('Export');
+  await pressControl('PDF');
+
+  await waitFor(() => expect(sharePdf.mock.lastCall[0].html).toContain('Sunita Deshpande'));
+});

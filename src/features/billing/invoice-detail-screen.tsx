@@ -1,3 +1,4 @@
+import { Big } from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { InvoiceRead } from '@/api/generated';
 import { formatDate } from '@/lib/dates';
@@ -25,6 +26,20 @@ import { InvoiceStatusBadge, isIssued, isUnpaid, useDueStatus } from './invoice-
 import { useInvoice } from './queries';
 import { ShareCard } from './sharing/share-card';
 
+function PaymentProgress({ invoice: { paid, credited, total } }: { invoice: InvoiceRead }) {
+  const { t } = useTranslation();
+  const netTotal = new Big(total).minus(credited);
+  const amounts = { paid: formatExactMoney(paid), total: formatExactMoney(netTotal) };
+  return (
+    <>
+      <ProgressBar fraction={Number(paid) / netTotal.toNumber()} trackColor="headerFill" />
+      <Text size={13} color="headerMuted">
+        {t(isZero(credited) ? 'billing.receivedOf' : 'billing.receivedOfCredited', amounts)}
+      </Text>
+    </>
+  );
+}
+
 function InvoiceSummary({ invoice }: { invoice: Synced<InvoiceRead> }) {
   const { t } = useTranslation();
   const due = useDueStatus(invoice.dueDate);
@@ -34,14 +49,7 @@ function InvoiceSummary({ invoice }: { invoice: Synced<InvoiceRead> }) {
       <HeaderAmount label={label} amount={formatExactMoney(amount)}>
         <InvoiceStatusBadge invoice={invoice} />
       </HeaderAmount>
-      {!isZero(invoice.paid) && (
-        <>
-          <ProgressBar fraction={1 - Number(invoice.amountDue) / Number(invoice.total)} trackColor="headerFill" />
-          <Text size={13} color="headerMuted">
-            {t('billing.receivedOf', { paid: formatExactMoney(invoice.paid), total: formatExactMoney(invoice.total) })}
-          </Text>
-        </>
-      )}
+      {!isZero(invoice.paid) && <PaymentProgress invoice={invoice} />}
     </>
   );
 }

@@ -20,6 +20,7 @@ import { translateTerm } from '../reports/terms';
 import { listJournalAccountOptions } from './accounts';
 
 const SIDES = ['debit', 'credit'] as const;
+const MIN_LINE_COUNTS: Record<JournalKind, number> = { manual: 2, opening: 1 };
 const MAX_LINE_COUNT = 100;
 
 const journalSchema = z.object({
@@ -37,7 +38,7 @@ const INITIAL_POSTINGS: Record<JournalKind, JournalValues['postings']> = {
   opening: ['bank', 'cash'].map((account) => ({ account, side: 'debit', amount: '' })),
 };
 
-function PostingCards({ control }: { control: JournalControl }) {
+function PostingCards({ control, kind }: { control: JournalControl; kind: JournalKind }) {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'postings' });
   const sideOptions = SIDES.map((value) => ({ value, label: translateTerm(value) }));
@@ -67,7 +68,7 @@ function PostingCards({ control }: { control: JournalControl }) {
               options={sideOptions}
             />
           </Row>
-          {fields.length > 1 && (
+          {fields.length > MIN_LINE_COUNTS[kind] && (
             <Row justify="flex-end">
               <LinkButton label={t('common.remove')} onPress={() => remove(index)} />
             </Row>
@@ -135,7 +136,7 @@ export function NewJournalScreen() {
         <DateField control={control} name="date" label={t('fields.date')} />
         {kind === 'manual' && <TextField control={control} name="note" label={t('fields.note')} />}
       </Card>
-      <PostingCards control={control} />
+      <PostingCards control={control} kind={kind} />
       <JournalTotals control={control} kind={kind} />
     </FormScreen>
   );

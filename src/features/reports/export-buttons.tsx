@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportTable } from '@/api/generated';
 import { buildWorkbookFile } from '@/lib/spreadsheet';
 import { useServices } from '@/services/device-services';
 import { useCompany } from '@/stores/membership';
 import { Button } from '@/ui/button';
+import { HeaderButton } from '@/ui/header/header';
 import { Row } from '@/ui/layout';
+import { Sheet } from '@/ui/sheets/sheet';
 import { useCommand } from '@/ui/use-command';
 import { buildTableWorksheet } from './worksheets';
 
@@ -45,5 +48,26 @@ export function ExportButtons({ title, fetchTable, fetchHtml }: ExportButtonsPro
         onPress={pdfExport.run}
       />
     </Row>
+  );
+}
+
+/** For a screen whose footer has another action. */
+export function HeaderExportButton(props: ExportButtonsProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <HeaderButton label={t('reports.export')} icon="download-outline" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet
+          title={t('reports.export')}
+          subtitle={props.title}
+          icon="download-outline"
+          onClose={() => setIsOpen(false)}
+        >
+          <ExportButtons {...props} />
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -1,31 +1,21 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  exportReportTable,
-  getReportDocument,
-  ReportName,
-  type ReportFigure,
-  type ReportRow,
-  type ReportTable,
-} from '@/api/generated';
+import { exportReportTable, getReportDocument, ReportName, type ReportRow, type ReportTable } from '@/api/generated';
 import { i18n } from '@/i18n';
 import type { DateRange } from '@/lib/date-ranges';
-import { formatDate } from '@/lib/dates';
-import { formatCompactMoney, formatMoney, isZero } from '@/lib/money';
+import { formatDate, formatRelativeDay } from '@/lib/dates';
+import { isZero } from '@/lib/money';
 import { useCompanyPath, usePermission, useToday } from '@/stores/membership';
 import { HeaderButton } from '@/ui/header/header';
-import { HeaderFigures } from '@/ui/header/header-parts';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
 import { getRecordPath } from '../records/record-types';
-import { ExportButtons } from './export-buttons';
+import { ExportButtons, HeaderExportButton } from './export-buttons';
+import { BreakdownBars, ReportFigures } from './figures';
 import { PeriodSheet } from './period-sheet';
 import { useReportTable, type ReportFilter, type ReportPeriod } from './queries';
-import { BreakdownBars, TableRow } from './table-rows';
+import { TableRow, type TableRowProps } from './table-rows';
 import { translateTerm } from './terms';
-
-// A longer amount does not fit a third of the header, and is shown in lakh or crore.
-const MAX_FIGURE_LENGTH = 10;
 
 interface ReportScreenProps {
   name: ReportName;
@@ -35,8 +25,9 @@ interface ReportScreenProps {
   filter?: ReportFilter;
   /** Further `HeaderButton`s. */
   actions?: ReactNode;
-  /** Shown under the export buttons. */
+  /** Takes the footer, and moves the export buttons to the header. */
   mainButton?: ReactNode;
+  RowComponent?: ComponentType<TableRowProps>;
 }
 
 /** An entry without a row stands for the breakdown. */
@@ -46,12 +37,14 @@ interface ListEntry {
   row?: ReportRow;
 }
 
-function listEntries(table: ReportTable, rows: ReportRow[]): ListEntry[] {
-  const entries = rows.map((row, id) => ({
-    id,
-    row,
-    section: row.section ? translateTerm(row.section) : i18n.t('common.details'),
-  }));
+function getSectionTitle({ columns }: ReportTable, row: ReportRow, today: string): string {
+  if (row.section) return translateTerm(row.section);
+  const date = row.cells[columns.findIndex(({ position }) => position === 'section')];
+  return date ? formatRelativeDay(date, today) : i18n.t('common.details');
+}
+
+function listEntries(table: ReportTable, rows: ReportRow[], today: string): ListEntry[] {
+  const entries = rows.map((row, id) => ({ id, row, section: getSectionTitle(table, row, today) }));
   return table.breakdown?.length ? [{ id: -1, section: i18n.t('reports.summary') }, ...entries] : entries;
 }
 
@@ -67,37 +60,24 @@ function getRowPath({ account, recordType, recordId }: ReportRow, range: DateRan
   return recordType && recordId ? getRecordPath({ recordType, recordId }) : undefined;
 }
 
-function formatFigure({ term, amount }: ReportFigure): { label: string; value: string } {
-  const exactText = formatMoney(amount);
-  return {
-    label: translateTerm(term),
-    value: exactText.length > MAX_FIGURE_LENGTH ? formatCompactMoney(amount) : exactText,
-  };
-}
-
-export function ReportScreen({ name, period, filter, actions, mainButton, ...props }: ReportScreenProps) {
+export function ReportScreen(props: ReportScreenProps) {
+  const { name, period, filter, actions, mainButton, RowComponent = TableRow } = props;
   const { t } = useTranslation();
+  const today = useToday();
   const request = { path: { ...useCompanyPath(), name }, query: { ...filter, ...period?.range } };
   const { table, rows } = useReportTable(name, request.query);
   const canExport = usePermission('books_manage') || Boolean(filter?.customerId);
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
   const title = props.title ?? t(`reports.names.${name}`);
-  const periodText = describePeriod(name, period?.range, useToday());
+  const periodText = describePeriod(name, period?.range, today);
   const periodAction = period && { label: t('reports.changePeriod'), onPress: () => setIsChoosingPeriod(true) };
   const hasContent = table && (table.items.length > 0 || table.figures.some(({ amount }) => !isZero(amount)));
-
-  const footer = (canExport || mainButton) && (
-    <>
-      {canExport && (
-        <ExportButtons
-          title={`${title}, ${periodText}`}
-          fetchTable={() => exportReportTable(request)}
-          fetchHtml={() => getReportDocument(request)}
-        />
-      )}
-      {mainButton}
-    </>
-  );
+  const exportProps = {
+    title: `${title}, ${periodText}`,
+    fetchTable: () => exportReportTable(request),
+    fetchHtml: () => getReportDocument(request),
+  };
+  const footer = mainButton || (canExport && <ExportButtons {...exportProps} />);
 
   return (
     <ListScreen
@@ -106,15 +86,16 @@ export function ReportScreen({ name, period, filter, actions, mainButton, ...pro
       actions={
         <>
           {actions}
+          {hasContent && canExport && mainButton && <HeaderExportButton {...exportProps} />}
           {periodAction && <HeaderButton icon="calendar-outline" {...periodAction} />}
         </>
       }
-      headerContent={table && <HeaderFigures figures={table.figures.map(formatFigure)} />}
-      list={{ ...rows, data: table && listEntries(table, rows.data ?? []) }}
+      headerContent={table && <ReportFigures figures={table.figures} />}
+      list={{ ...rows, data: table && listEntries(table, rows.data ?? [], today) }}
       sections={{ getTitle: (entry) => entry.section }}
       renderItem={({ row }) =>
         row ? (
-          <TableRow columns={table?.columns ?? []} row={row} path={getRowPath(row, period?.range)} />
+          <RowComponent columns={table?.columns ?? []} row={row} path={getRowPath(row, period?.range)} />
         ) : (
           <BreakdownBars figures={table?.breakdown ?? []} />
         )

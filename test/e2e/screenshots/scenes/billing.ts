@@ -28,6 +28,11 @@ export const scenes: Scene[] = [
   },
   { name: 'invoice-adjusted', path: locateRecord(creditedInvoiceQuery, '/invoices/:id') },
   { name: 'invoice-opening-form', path: '/invoices/opening' },
+  {
+    name: 'invoice-numbering',
+    path: '/settings/invoicing',
+    prepare: (app) => app.fillFields({ 'Next challan': '42' }),
+  },
   { name: 'quote-list', path: '/quotes', hasDataStates: true },
   { name: 'quote-detail', path: locateRecord('invoices?kind=quote', '/invoices/:id') },
   { name: 'quote-form', path: locateRecord('invoices?kind=quote', '/invoices/:id/duplicate') },

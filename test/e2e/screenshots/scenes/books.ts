@@ -13,6 +13,7 @@ export const scenes: Scene[] = [
   { name: 'books-gst', path: '/books/gst' },
   { name: 'books-statement', path: locateRecord('customers?q=nimbus', '/customers/:id/statement') },
   { name: 'dues', path: '/dues', hasDataStates: true },
+  { name: 'dues-export-sheet', path: '/dues', prepare: (app) => app.press('Export') },
   { name: 'dues-remind-sheet', path: '/dues', prepare: (app) => app.press('Remind all overdue') },
   { name: 'journal-list', path: '/journals', hasDataStates: true },
   { name: 'journal-detail', path: locateRecord('journals', '/journals/:id') },
