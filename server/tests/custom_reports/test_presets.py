@@ -55,6 +55,15 @@ def test_credit_notes_reduce_the_sales_of_unpaid_and_paid_invoices(admin):
     assert get_values_by_key(admin, **get_preset(admin, "sales_by_month")) == {"2026-06": "1600.00"}
 
 
+def test_credit_note_reduces_the_sales_of_its_own_month(admin):
+    create_credit_note(admin, issue_invoice(admin, date="2026-05-31"), "100")
+
+    assert get_values_by_key(admin, **get_preset(admin, "sales_by_month")) == {
+        "2026-05": "1000.00",
+        "2026-06": "-100.00",
+    }
+
+
 def test_renewal_rate_counts_only_policies_with_a_known_outcome(admin):
     read_json(post_renewal(admin, create_policy(admin, **ENDED_TERM)))
     create_policy(admin, **ENDED_TERM)

@@ -93,7 +93,7 @@ def test_reversed_commission_is_left_out(admin):
     create_policy(admin)
     post_receipt(admin)
 
-    read_json(admin.post(f"commissions/{admin.list_values('commissions', 'id')[0]}/reverse-receipt"))
+    admin.post(f"commissions/{admin.list_values('commissions', 'id')[0]}/reverse-receipt")
 
     assert list_cells(admin, "payments") == []
 

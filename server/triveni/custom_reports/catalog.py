@@ -31,8 +31,7 @@ PRESET_DEFINITIONS = {
         period=RelativePeriod.LAST_12_MONTHS,
     ),
     ReportPresetName.SALES_BY_MONTH: ReportDefinition(
-        dataset=DatasetName.INVOICES,
-        filters=["isOpening:is:false"],
+        dataset=DatasetName.SALES,
         group_by="date",
         aggregate=Aggregate.SUM,
         value_field="netSales",

@@ -12,6 +12,7 @@ class DatasetName(StrEnum):
     CHALLANS = auto()
     RENTAL_CHARGES = auto()
     INVOICES = auto()
+    SALES = auto()
     QUOTES = auto()
     PAYMENTS = auto()
     EXPENSES = auto()

@@ -7,7 +7,7 @@ from triveni.companies.context import CompanyContext
 from triveni.core.records import get_selected_model
 from triveni.custom_fields.definitions import list_fields
 from triveni.custom_fields.models import CustomField, CustomFieldType
-from triveni.datasets import accounts, contacts, insurance, rental, work
+from triveni.datasets import accounts, contacts, insurance, rental, sales, work
 from triveni.datasets.fields import Dataset, DatasetField
 from triveni.datasets.models import DatasetName
 from triveni.datasets.schemas import FieldType
@@ -24,6 +24,7 @@ DATASET_BUILDERS: dict[DatasetName, Callable[[CompanyContext], Dataset]] = {
     DatasetName.CHALLANS: rental.build_challan_dataset,
     DatasetName.RENTAL_CHARGES: rental.build_rental_charge_dataset,
     DatasetName.INVOICES: accounts.build_invoice_dataset,
+    DatasetName.SALES: sales.build_sales_dataset,
     DatasetName.QUOTES: accounts.build_quote_dataset,
     DatasetName.PAYMENTS: accounts.build_payment_dataset,
     DatasetName.EXPENSES: accounts.build_expense_dataset,

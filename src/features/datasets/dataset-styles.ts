@@ -13,6 +13,7 @@ export const DATASET_STYLES: Record<DatasetName, { icon: IconName; tone: Tone; m
   challans: { icon: 'document-text', tone: 'rental', mode: 'rental' },
   rental_charges: { icon: 'laptop', tone: 'rental', mode: 'rental' },
   invoices: { icon: 'receipt', tone: 'success' },
+  sales: { icon: 'trending-up', tone: 'success' },
   quotes: { icon: 'document-text', tone: 'success' },
   payments: { icon: 'wallet', tone: 'success' },
   expenses: { icon: 'card', tone: 'warning' },
