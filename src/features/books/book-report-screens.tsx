@@ -1,16 +1,25 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/lib/text';
 import { HeaderButton } from '@/ui/header/header';
 import { OptionSheet } from '@/ui/sheets/option-sheet';
+import { EmptyState } from '@/ui/states/empty-state';
 import { useReportPeriod } from '../reports/queries';
 import { ReportScreen } from '../reports/report-screen';
 import { translateTerm } from '../reports/terms';
 import { listAccountOptions } from './accounts';
 
 export function BalanceSheetScreen() {
-  return <ReportScreen name="balance_sheet" period={useReportPeriod('thisFinancialYear', { endsToday: true })} />;
+  const { t } = useTranslation();
+  const openingAction = { label: t('books.kinds.opening'), onPress: () => router.push('/journals/new?kind=opening') };
+  return (
+    <ReportScreen
+      name="balance_sheet"
+      period={useReportPeriod('thisFinancialYear', { endsToday: true })}
+      emptyState={<EmptyState icon="book" message={t('books.noBalances')} action={openingAction} />}
+    />
+  );
 }
 
 export function ProfitAndLossScreen() {

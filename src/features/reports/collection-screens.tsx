@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { Avatar } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { useRouteId } from '@/ui/navigation';
+import { EmptyState } from '@/ui/states/empty-state';
 import { RemindAllSheet } from '../billing/remind-all-sheet';
 import { useCustomer } from '../customers/queries';
 import { useReportPeriod } from './queries';
@@ -36,6 +37,7 @@ function DuesRow({ columns, row, path }: TableRowProps) {
 export function DuesScreen() {
   const { t } = useTranslation();
   const [isReminding, setIsReminding] = useState(false);
+  const invoicesAction = { label: t('billing.creditNotes.viewInvoices'), onPress: () => router.push('/invoices') };
   const remindButton = usePermission('invoice_write') && (
     <Button
       icon="notifications-outline"
@@ -45,7 +47,14 @@ export function DuesScreen() {
   );
   return (
     <>
-      <ReportScreen name="dues" mainButton={remindButton} RowComponent={DuesRow} />
+      <ReportScreen
+        name="dues"
+        mainButton={remindButton}
+        RowComponent={DuesRow}
+        emptyState={
+          <EmptyState icon="checkmark-done" tone="success" message={t('reports.noDues')} action={invoicesAction} />
+        }
+      />
       {isReminding && <RemindAllSheet onClose={() => setIsReminding(false)} />}
     </>
   );

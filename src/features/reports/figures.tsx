@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ReportFigure } from '@/api/generated';
 import { formatCompactMoney, formatMoney } from '@/lib/money';
 import { HeaderFigures } from '@/ui/header/header-parts';
@@ -8,19 +8,25 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { translateTerm } from './terms';
 
-// The characters that fit across the header of a 360-point screen.
-const HEADER_CHARACTER_COUNT = 28;
+// The screen width that each character of a figure needs, with its share of the padding.
+const POINTS_PER_CHARACTER = 13;
 
-/** If one amount does not fit its share of the header, all are shown in lakh or crore. */
+/** When three exact amounts do not fit one row, the first takes a row of its own. */
 export function ReportFigures({ figures }: { figures: ReportFigure[] }) {
-  const maxLength = HEADER_CHARACTER_COUNT / figures.length;
-  const isCompact = figures.some(({ amount }) => formatMoney(amount).length > maxLength);
-  const formatAmount = (amount: string) =>
-    isCompact ? formatCompactMoney(Math.trunc(Number(amount))) : formatMoney(amount);
+  const rowLength = useWindowDimensions().width / POINTS_PER_CHARACTER;
+  const texts = figures.map(({ term, amount }) => {
+    const exactText = formatMoney(amount);
+    return {
+      label: translateTerm(term),
+      value: exactText.length > rowLength / 2 ? formatCompactMoney(amount) : exactText,
+    };
+  });
+  if (texts.every(({ value }) => value.length <= rowLength / texts.length)) return <HeaderFigures figures={texts} />;
   return (
-    <HeaderFigures
-      figures={figures.map(({ term, amount }) => ({ label: translateTerm(term), value: formatAmount(amount) }))}
-    />
+    <Column gap={8}>
+      <HeaderFigures figures={texts.slice(0, 1)} />
+      <HeaderFigures figures={texts.slice(1)} />
+    </Column>
   );
 }
 

@@ -28,6 +28,7 @@ interface ReportScreenProps {
   /** Takes the footer, and moves the export buttons to the header. */
   mainButton?: ReactNode;
   RowComponent?: ComponentType<TableRowProps>;
+  emptyState?: ReactNode;
 }
 
 /** An entry without a row stands for the breakdown. */
@@ -100,13 +101,7 @@ export function ReportScreen(props: ReportScreenProps) {
           <BreakdownBars figures={table?.breakdown ?? []} />
         )
       }
-      emptyState={
-        periodAction ? (
-          <EmptyState icon="book" message={t('reports.empty')} action={periodAction} />
-        ) : (
-          <EmptyState icon="checkmark-done" tone="success" message={t('reports.noDues')} />
-        )
-      }
+      emptyState={props.emptyState ?? <EmptyState icon="book" message={t('reports.empty')} action={periodAction} />}
       footer={hasContent && footer}
     >
       {period && isChoosingPeriod && (
