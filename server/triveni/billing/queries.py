@@ -6,7 +6,7 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.orm import selectinload
 
 from triveni.billing.models import AMOUNT_DUE, UNPAID_STATUSES, Invoice, Payment
-from triveni.billing.receipts import sum_receipts
+from triveni.billing.receipts import list_receipt_sources, sum_receipts
 from triveni.billing.schemas import Dues, InvoiceQuery, InvoiceSort, PaymentQuery
 from triveni.billing.search import build_invoice_search, match_invoice_search
 from triveni.billing.visibility import (
@@ -93,4 +93,4 @@ def summarize_dues(context: CompanyContext, customer_id: UUID | None = None) -> 
 
 def sum_payments(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> Decimal:
     """Return the invoice payments, advances and commission received, less refunds."""
-    return sum_receipts(context, start_date, end_date).received
+    return sum_receipts(context, list_receipt_sources(context, start_date, end_date)).received

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import DateTime, Select, Text, cast, func, literal, null, select, union_all
+from sqlalchemy import DateTime, Select, Subquery, Text, cast, func, literal, null, select, union_all
 
 from triveni.billing.models import Advance, AdvanceAllocation, AdvanceKind, Payment
 from triveni.billing.visibility import select_visible_advances, select_visible_payments
@@ -98,8 +98,8 @@ def select_commission_receipts(context: CompanyContext) -> ReceiptSelect:
     )
 
 
-def list_receipt_selects(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> list[ReceiptSelect]:
-    """Return one statement per source table. All have the same columns."""
+def list_receipt_sources(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> list[Subquery]:
+    """Return one subquery per source table. All have the same columns."""
     statements = [
         select_payment_receipts(context),
         select_advance_receipts(context, Advance),
@@ -107,17 +107,16 @@ def list_receipt_selects(context: CompanyContext, start_date: dt.date, end_date:
     ]
     if context.has_permission(Permission.BOOKS_MANAGE):
         statements.append(select_commission_receipts(context))
-    return [statement.where(statement.selected_columns.date.between(start_date, end_date)) for statement in statements]
+    return [rows.where(rows.selected_columns.date.between(start_date, end_date)).subquery() for rows in statements]
 
 
-def select_sums(receipts: ReceiptSelect) -> ReceiptSelect:
-    columns = receipts.subquery().c
-    keys = [columns.kind, columns.mode]
-    return select(*keys, func.sum(columns.amount), func.sum(columns.tds_amount)).group_by(*keys)
+def select_sums(source: Subquery) -> ReceiptSelect:
+    keys = [source.c.kind, source.c.mode]
+    return select(*keys, func.sum(source.c.amount), func.sum(source.c.tds_amount)).group_by(*keys)
 
 
-def sum_receipts(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> ReceiptTotals:
-    sums = union_all(*map(select_sums, list_receipt_selects(context, start_date, end_date)))
+def sum_receipts(context: CompanyContext, sources: list[Subquery]) -> ReceiptTotals:
+    sums = union_all(*map(select_sums, sources))
     totals = ReceiptTotals()
     for kind, mode, amount, tds_amount in context.session.execute(sums):
         if kind == AdvanceKind.DEPOSIT:

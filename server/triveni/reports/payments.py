@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import Select, Subquery, select, union_all
 
 from triveni.billing.models import AdvanceKind
-from triveni.billing.receipts import list_receipt_selects, sum_receipts
+from triveni.billing.receipts import list_receipt_sources, sum_receipts
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.pagination import build_page, select_page
@@ -57,13 +57,12 @@ def select_receipt_page(receipts: Subquery, query: ReportQuery) -> Select[Any]:
 
 def build_payment_report(context: CompanyContext, query: ReportQuery) -> ReportTable:
     context.require_permission(Permission.BOOKS_MANAGE)
-    period = resolve_period(context, query)
+    sources = list_receipt_sources(context, *resolve_period(context, query))
     # Each table is paged by its own index first. PostgreSQL would otherwise sort the whole union.
-    table_pages = [select_receipt_page(rows.subquery(), query) for rows in list_receipt_selects(context, *period)]
-    receipts = union_all(*table_pages).subquery()
+    receipts = union_all(*(select_receipt_page(source, query) for source in sources)).subquery()
     rows = context.session.execute(select_receipt_page(receipts, query)).all()
     page = build_page(rows, build_sort_order(receipts, *SORT_KEYS), query)
-    totals = sum_receipts(context, *period)
+    totals = sum_receipts(context, sources)
     figures = {"received": totals.received, "tds": totals.tds}
     if totals.deposits:
         figures["net_deposits"] = totals.deposits
