@@ -27,10 +27,12 @@ async function importPolicies(user: ApiUser) {
 /** Holds the screen in a state that a real import passes in a moment. */
 function overrideImport(changes: object, expectedText: string) {
   return async (app: AppPage) => {
+    // Fetched once: the screen polls, and a fetch that is in flight when the page closes fails the test.
+    let storedImport: object | undefined;
     await app.page.route('**/companies/*/imports/*', async (route) => {
-      const response = await route.fetch();
+      storedImport ??= await (await route.fetch()).json();
       const counts = { rowCount: 12_480, createdCount: 7912, skippedCount: 88 };
-      await route.fulfill({ response, json: { ...(await response.json()), ...counts, ...changes } });
+      await route.fulfill({ json: { ...storedImport, ...counts, ...changes } });
     });
     await app.page.reload();
     await app.expectText(expectedText);
