@@ -1,12 +1,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, func, select, union_all
+from sqlalchemy import ColumnElement, Select, func, or_, select
 
 from triveni.companies.context import CompanyContext
+from triveni.core.bulk_sql import match_ids
 from triveni.core.pagination import Page, SortOrder, fetch_page
-from triveni.core.records import get_record, get_selected_model
-from triveni.core.text_search import match_search_results, match_search_text
+from triveni.core.records import get_record, get_selected_model, has_row
+from triveni.core.text_search import MAX_RARE_MATCH_COUNT, match_search_text
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import match_custom_filters
 from triveni.customers.models import Customer
@@ -53,13 +54,15 @@ def read_ticket(context: CompanyContext, ticket: Ticket) -> TicketRead:
     return read_tickets(context, [ticket])[0]
 
 
-def select_matching_ticket_ids(context: CompanyContext, search_text: str) -> CompoundSelect[UUID]:
-    """Match by number, subject or customer. A union lets each table use its own trigram index."""
-    ticket_ids = select(Ticket.id).where(Ticket.company_id == context.company.id).correlate(None)
-    return union_all(
-        ticket_ids.where(match_search_text(Ticket.search_text, search_text)),
-        ticket_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
+def match_customer_text(context: CompanyContext, search_text: str) -> ColumnElement[bool]:
+    """A rare term's customers are matched by id. A common term is tested on each ticket, until the page is full."""
+    customer_ids = select(Customer.id).where(
+        Customer.company_id == context.company.id, match_search_text(Customer.search_text, search_text)
     )
+    first_ids = context.session.scalars(customer_ids.limit(MAX_RARE_MATCH_COUNT + 1)).all()
+    if len(first_ids) <= MAX_RARE_MATCH_COUNT:
+        return match_ids(Ticket.customer_id, first_ids)
+    return has_row(customer_ids.where(Customer.id == Ticket.customer_id).correlate(Ticket))
 
 
 def select_listed_tickets(context: CompanyContext, query: TicketQuery) -> Select[Ticket]:
@@ -69,8 +72,9 @@ def select_listed_tickets(context: CompanyContext, query: TicketQuery) -> Select
         .where(*match_custom_filters(context, CustomEntity.TICKET, Ticket, query.custom))
     )
     if query.q:
-        matching_ids = select_matching_ticket_ids(context, query.q)
-        tickets = tickets.where(match_search_results(context.session, Ticket.id, matching_ids))
+        tickets = tickets.where(
+            or_(match_search_text(Ticket.search_text, query.q), match_customer_text(context, query.q))
+        )
     if query.status:
         tickets = tickets.where(Ticket.status.in_(query.status))
     if query.priority:
