@@ -3,6 +3,7 @@ from uuid import UUID
 import pytest
 from sqlalchemy import select
 
+from tests.support.insurance import create_policy, post_claim
 from tests.support.member import read_error, read_json
 from tests.support.records import (
     create_customer,
@@ -15,8 +16,10 @@ from tests.support.records import (
     upload_attachment,
 )
 from tests.support.server import run_concurrently
+from tests.support.work import create_note, create_ticket
 from triveni.customers.models import Customer
 from triveni.leads.models import Lead
+from triveni.notes.models import Note
 from triveni.soft_deletion.jobs import purge_deleted_records
 
 parametrize_collections = pytest.mark.parametrize(
@@ -148,6 +151,27 @@ def test_purge_removes_the_records_files(server, admin):
 
     with pytest.raises(FileNotFoundError):
         server.runtime.gateways.file_storage.read_file(f"{admin.company_id}/attachments/{attachment['id']}")
+
+
+def test_purging_a_policy_removes_the_files_of_its_claims(server, admin):
+    policy = create_policy(admin)
+    attachment = read_json(upload_attachment(admin, "claim", read_json(post_claim(admin, policy))))
+    admin.delete(f"policies/{policy['id']}")
+
+    purge_after(server, days=30)
+
+    with pytest.raises(FileNotFoundError):
+        server.runtime.gateways.file_storage.read_file(f"{admin.company_id}/attachments/{attachment['id']}")
+
+
+def test_purging_a_customer_removes_the_comments_of_its_tickets(server, admin):
+    ticket = create_ticket(admin)
+    note = create_note(admin, "ticket", ticket, body="Roller replaced")
+    admin.delete(f"customers/{ticket['customerId']}")
+
+    purge_after(server, days=30)
+
+    assert not is_stored(server, Note, note["id"])
 
 
 def test_customer_of_a_converted_lead_is_purged(server, admin):

@@ -1,7 +1,8 @@
+from itertools import compress
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, bindparam, exists, select
 
 from triveni.activity.deletion import DeletableT, DeletionPolicy
 from triveni.activity.models import Action
@@ -13,6 +14,14 @@ from triveni.core.pagination import Page, PageQuery, SortOrder, fetch_page
 from triveni.core.records import lock_record
 from triveni.soft_deletion.policies import DELETION_POLICIES, Collection
 from triveni.soft_deletion.schemas import TrashItem
+
+# One boolean for each collection. Building its subqueries takes longer than running them, so that is done once.
+SELECT_HAS_DELETED_ROWS = select(
+    *(
+        exists().where(policy.model.company_id == bindparam("company_id"), policy.model.match_deleted(True))
+        for policy in DELETION_POLICIES.values()
+    )
+)
 
 
 def select_rows(context: CompanyContext, policy: DeletionPolicy[DeletableT], deleted: bool) -> Select[DeletableT]:
@@ -78,12 +87,19 @@ def build_trash_item(collection: Collection, record: Any) -> TrashItem:
     )
 
 
+def list_collections_with_deletions(context: CompanyContext) -> list[Collection]:
+    """Return the collections in which the company has a deleted row, whoever may see it."""
+    flags = context.session.execute(SELECT_HAS_DELETED_ROWS, {"company_id": context.company.id}).one()
+    return list(compress(DELETION_POLICIES, flags))
+
+
 def list_trash(context: CompanyContext, query: PageQuery) -> Page[TrashItem]:
     """Merge one page of each collection. They all sort by `(deleted_at, id)`, so they share a cursor."""
     items: list[TrashItem] = []
     cursors_by_id: dict[UUID, str] = {}
     has_more_rows = False
-    for collection, policy in DELETION_POLICIES.items():
+    for collection in list_collections_with_deletions(context):
+        policy = DELETION_POLICIES[collection]
         rows = select_permitted_rows(context, policy, deleted=True)
         if rows is None:
             continue
