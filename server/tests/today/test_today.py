@@ -1,5 +1,6 @@
 import pytest
 
+from tests.rental.builders import create_asset
 from tests.support.insurance import create_life_policy, create_policy
 from tests.support.member import read_field_errors, read_json
 from tests.support.records import create_customer, create_lead, issue_invoice, pick_fields, post_payment
@@ -92,3 +93,9 @@ def test_leap_day_birthday_falls_on_28_february(server):
 
 def test_invalid_cursor_is_refused(admin):
     assert read_field_errors(admin.get("today", cursor="abc")) == {"cursor": "invalid"}
+
+
+def test_follow_up_on_a_record_without_a_contact_takes_the_title_of_its_task(admin):
+    create_task(admin, dueAt="2026-06-15T17:00:00+05:30", isFollowUp=True, **link_to("asset", create_asset(admin)))
+
+    assert admin.list_values("today", "title") == ["Send the contract"]

@@ -70,7 +70,8 @@ def build_call_task_source(context: CompanyContext) -> AgendaSource:
         {
             "record_type": Task.record_type,
             "record_id": Task.record_id,
-            "title": Task.contact_name,
+            # An asset, for one, has no contact.
+            "title": func.coalesce(Task.contact_name, Task.title),
             "detail": func.nullif(Task.record_title, Task.contact_name),
             "phone": Task.contact_phone,
         },
