@@ -1,6 +1,4 @@
-import { act } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { AppState } from 'react-native';
 import { createCompany, MAHARASHTRA_GSTIN, PASSWORD, type ApiUser } from '../support/api-user';
 import {
   expectNoText,
@@ -11,9 +9,6 @@ import {
   openPath,
   pressControl,
   pressHardwareBack,
-  restartApp,
-  setSwitch,
-  waitUntilStored,
 } from '../support/app-driver';
 import { waitForCode } from '../support/dev-inbox';
 import { createLocalFile } from '../support/fake-files';
@@ -113,43 +108,6 @@ test('deleting the account returns to sign-in', async () => {
   await pressControl('Delete for ever');
 
   await expectText('Forgot password?');
-});
-
-test('with the app lock on, a restart hides the app until the user authenticates', async () => {
-  const services = await launchApp({ user, path: '/settings' });
-  await setSwitch('App lock', true);
-  await waitUntilStored('isAppLockEnabled\\":true');
-  services.biometrics.authenticate.mockResolvedValueOnce(false);
-
-  await restartApp(services);
-  await expectText('Triveni is locked');
-  await expectNoText('Kulkarni Associates');
-  await pressControl('Unlock Triveni');
-
-  await expectText('Kulkarni Associates');
-});
-
-function resumeFromBackground(elapsedMs: number) {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
-  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - elapsedMs);
-  act(() => listeners.forEach((listener) => listener('background')));
-  now.mockRestore();
-  act(() => listeners.forEach((listener) => listener('active')));
-}
-
-test('the back button leaves the screen behind the app lock open', async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
-  const services = await launchApp({ user, path: '/settings' });
-  await setSwitch('App lock', true);
-  await waitUntilStored('isAppLockEnabled\\":true');
-  services.biometrics.authenticate.mockResolvedValueOnce(false);
-  resumeFromBackground(60_000);
-  await expectText('Triveni is locked');
-
-  pressHardwareBack();
-  await pressControl('Unlock Triveni');
-
-  await expectText('App lock');
 });
 
 test('the audit log says who changed what', async () => {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { AppState, BackHandler, Keyboard, StyleSheet, type NativeEventSubscription } from 'react-native';
 import { signOut } from '@/api/session';
 import { showToast } from '@/lib/toast';
 import { useServices } from '@/services/device-services';
@@ -35,6 +35,24 @@ export function AppLockSwitch() {
   );
 }
 
+/** Makes the back button leave the app. Otherwise it would close the screens and sheets behind the lock. */
+function useExitOnBackPress(): void {
+  useEffect(() => {
+    let subscription: NativeEventSubscription | undefined;
+    // The newest listener runs first. At launch the router adds its own after this effect, so this one is deferred.
+    const timer = setTimeout(() => {
+      subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        BackHandler.exitApp();
+        return true;
+      });
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription?.remove();
+    };
+  }, []);
+}
+
 function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   const { t } = useTranslation();
   const { biometrics } = useServices();
@@ -48,13 +66,8 @@ function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   useEffect(() => {
     Keyboard.dismiss();
     void requestUnlockOnce();
-    // Otherwise the back button would close the screens and sheets behind the lock.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
+  useExitOnBackPress();
 
   return (
     <Column
