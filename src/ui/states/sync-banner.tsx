@@ -1,23 +1,22 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { useSyncCount } from '@/offline/queue-store';
+import { useIsSyncDelayed } from '@/offline/use-is-sync-delayed';
 import { useIsOnline } from '@/stores/connection';
 import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
 import { PAGE_GUTTER, useTheme, type Tone } from '../theme';
 import { Touchable } from '../touchable';
 
-// An ordinary online save is pending for a moment, which must not flash a banner.
-const SLOW_SYNC_DELAY_MS = 3000;
-
 function Banner({ text, icon, tone }: { text: string; icon: IconName; tone: Tone }) {
   const { tints } = useTheme();
+  const isOnSyncScreen = usePathname() === '/sync';
   return (
     <Touchable
       label={text}
       aria-live="polite"
+      disabled={isOnSyncScreen}
       onPress={() => router.navigate('/sync')}
       style={[styles.banner, { backgroundColor: tints[tone] }]}
     >
@@ -25,7 +24,7 @@ function Banner({ text, icon, tone }: { text: string; icon: IconName; tone: Tone
       <Text grow size={14} weight="medium" color={tone}>
         {text}
       </Text>
-      <Icon name="chevron-forward" color={tone} size={16} />
+      {!isOnSyncScreen && <Icon name="chevron-forward" color={tone} size={16} />}
     </Touchable>
   );
 }
@@ -35,7 +34,7 @@ export function SyncBanner() {
   const isOnline = useIsOnline();
   const pendingCount = useSyncCount('pending');
   const refusedCount = useSyncCount('needsAttention');
-  const [isSyncSlow] = useDebounce(pendingCount > 0, SLOW_SYNC_DELAY_MS);
+  const isSyncDelayed = useIsSyncDelayed(pendingCount > 0);
   if (!isOnline) {
     const text = pendingCount > 0 ? t('sync.offlineWithChanges', { count: pendingCount }) : t('sync.offline');
     return <Banner text={text} icon="cloud-offline-outline" tone="warning" />;
@@ -44,7 +43,7 @@ export function SyncBanner() {
     return (
       <Banner text={t('sync.attentionCount', { count: refusedCount })} icon="alert-circle-outline" tone="danger" />
     );
-  if (pendingCount > 0 && isSyncSlow)
+  if (isSyncDelayed)
     return <Banner text={t('sync.syncingCount', { count: pendingCount })} icon="cloud-upload-outline" tone="info" />;
   return null;
 }
