@@ -20,6 +20,7 @@ import { PipelineCard } from './pipeline-card';
 import { SetupCard } from './setup-card';
 import { OpenTicketsCard, TicketFigureCard } from './ticket-cards';
 import { TodayCard } from './today-card';
+import { UnsyncedNotice } from './unsynced-notice';
 
 function HomeSkeleton() {
   return (
@@ -95,6 +96,7 @@ function HomeCards() {
   const visibleCards = resolveCards(layout.data?.cards ?? []).filter((card) => card.isVisible);
   return (
     <>
+      <UnsyncedNotice />
       {visibleCards.map(({ key }) => (
         <LayoutCard key={key} cardKey={key} dashboard={figures} checklist={checklist?.data} />
       ))}

@@ -2,12 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Pipeline } from '@/api/generated';
+import { joinDetails } from '@/lib/text';
 import { LinkButton } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { TitledCard } from '@/ui/sections';
 import { Text } from '@/ui/text';
 import { CHART_COLORS } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
 
 export function PipelineCard({ pipeline }: { pipeline: Pipeline }) {
   const { t } = useTranslation();
@@ -19,9 +22,14 @@ export function PipelineCard({ pipeline }: { pipeline: Pipeline }) {
       title={t('home.pipeline')}
       action={<LinkButton label={t('home.viewLeads')} onPress={() => router.push('/leads')} />}
     >
-      <Column gap={10}>
+      <Column style={styles.bars}>
         {stages.map(({ stage, count }, index) => (
-          <Row key={stage} accessible gap={8}>
+          <Touchable
+            key={stage}
+            label={joinDetails(t(`leads.stages.${stage}`), String(count))}
+            onPress={() => router.push(`/leads?stage=${stage}`)}
+            style={styles.bar}
+          >
             <Text size={13} color="muted" style={styles.stageName}>
               {t(`leads.stages.${stage}`)}
             </Text>
@@ -31,7 +39,8 @@ export function PipelineCard({ pipeline }: { pipeline: Pipeline }) {
             <Text size={14} weight="medium" align="right" style={{ minWidth: 8 + 10 * String(maxCount).length }}>
               {count}
             </Text>
-          </Row>
+            <Icon name="chevron-forward" size={16} />
+          </Touchable>
         ))}
       </Column>
     </TitledCard>
@@ -39,5 +48,8 @@ export function PipelineCard({ pipeline }: { pipeline: Pipeline }) {
 }
 
 const styles = StyleSheet.create({
-  stageName: { width: '26%' },
+  // Each bar sits in a 44-point target, which also spaces the rows.
+  bars: { marginVertical: -8 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stageName: { width: '28%' },
 });

@@ -35,7 +35,7 @@ import { FollowUpSheet } from './follow-up-sheet';
 import { LostSheet } from './lost-sheet';
 import { describeLead } from './options';
 import { useLead } from './queries';
-import { OPEN_STAGES } from './stages';
+import { hasPassedStage, OPEN_STAGES } from './stages';
 
 function LeadFacts({ lead }: { lead: LeadRead }) {
   const { t } = useTranslation();
@@ -107,7 +107,11 @@ function LeadDetail({ lead }: { lead: Synced<LeadRead> }) {
         <SyncBadge status={lead.syncStatus} />
       </HeaderIdentity>
       <StageArrows
-        stages={Object.values(LeadStage).map((stage) => ({ value: stage, label: t(`leads.stages.${stage}`) }))}
+        stages={Object.values(LeadStage).map((stage) => ({
+          value: stage,
+          label: t(`leads.stages.${stage}`),
+          isCompleted: hasPassedStage(lead.stage, stage),
+        }))}
         value={lead.stage}
         isDisabled={Boolean(lead.customerId)}
         onSelect={(stage) => (stage === 'lost' ? setOpenSheet('lost') : update.run({ stage }))}

@@ -54,16 +54,20 @@ export function useLead(id: string): ReadState<Synced<LeadRead>> {
   return useRecord(leadEntity, id, getLeadOptions({ path: { ...useCompanyPath(), id } }));
 }
 
+/** The working set has every open lead, so a single stage is filtered again on the phone. */
 export function useLeadList(query: LeadQuery): ListState<Synced<LeadRead>> {
   const options = {
     ...listLeadsInfiniteOptions({ path: useCompanyPath(), query }),
     enabled: usePermission('lead_access'),
   };
-  return useRecordList(leadEntity, options, {
-    matchesWorkingSet: hasSameFilters(query, WORKING_SET_QUERY),
+  const hasOnlyOpenStages = query.stage?.every((stage) => OPEN_STAGES.includes(stage));
+  const list = useRecordList(leadEntity, options, {
+    matchesWorkingSet: hasOnlyOpenStages && hasSameFilters({ ...query, stage: OPEN_STAGES }, WORKING_SET_QUERY),
     isUnfiltered: hasSameFilters(query, { sort: query.sort }),
     includesCreated: () => !query.customerId,
   });
+  const onlyStage = query.stage?.length === 1 && query.stage[0];
+  return onlyStage ? { ...list, data: list.data?.filter((lead) => lead.stage === onlyStage) } : list;
 }
 
 /** The visible leads with exactly this E.164 phone. */

@@ -11,3 +11,9 @@ export const STAGE_TONES: Record<LeadStage, Tone> = {
   won: 'success',
   lost: 'muted',
 };
+
+/** A lost lead has passed none, because the stage at which it was lost is not stored. */
+export function hasPassedStage(currentStage: LeadStage, stage: LeadStage): boolean {
+  if (!OPEN_STAGES.includes(stage)) return false;
+  return currentStage === 'won' || OPEN_STAGES.indexOf(stage) < OPEN_STAGES.indexOf(currentStage);
+}

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Polygon, Svg } from 'react-native-svg';
 import { joinDetails } from '@/lib/text';
 import { playSelectionHaptic } from '@/services/haptics';
+import { Icon } from '../icon';
 import { Column } from '../layout';
 import { Text } from '../text';
 import { MAX_FONT_SCALE, useTheme } from '../theme';
@@ -13,7 +14,7 @@ const ARROW_HEIGHT = 46;
 const ARROW_POINTS = '0,0 88,0 98,23 88,46 0,46 10,23';
 
 interface StageArrowsProps<Value> {
-  stages: { value: Value; label: string; count?: number }[];
+  stages: { value: Value; label: string; count?: number; isCompleted?: boolean }[];
   value: Value | undefined;
   onSelect: (value: Value) => void;
   isDisabled?: boolean;
@@ -22,14 +23,17 @@ interface StageArrowsProps<Value> {
 /** Interlocking arrows that filter a list or show a record's progress. */
 export function StageArrows<Value extends string>({ stages, value, onSelect, isDisabled }: StageArrowsProps<Value>) {
   const { colors } = useTheme();
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const size = { width: ARROW_WIDTH * scale, height: ARROW_HEIGHT * scale };
+  // Brings the selected arrow and half of the next one into view.
+  const initialOffset = (stages.findIndex((stage) => stage.value === value) + 1.5) * size.width - windowWidth;
   function selectStage(stage: Value) {
     playSelectionHaptic();
     onSelect(stage);
   }
   return (
-    <HeaderScroller gap={0}>
+    <HeaderScroller gap={0} initialOffset={initialOffset}>
       {stages.map((stage) => (
         <Touchable
           key={stage.value}
@@ -44,6 +48,7 @@ export function StageArrows<Value extends string>({ stages, value, onSelect, isD
             <Polygon points={ARROW_POINTS} fill={stage.value === value ? colors.primary : colors.headerFill} />
           </Svg>
           <Column align="center">
+            {stage.isCompleted && <Icon name="checkmark-circle" color="progress" size={14} />}
             {stage.count !== undefined && (
               <Text weight="bold" color="onHeader">
                 {stage.count}
