@@ -1,19 +1,14 @@
 /** Stores text of any length in AsyncStorage, where Android cannot read a value above about 2 MB. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSerialExecutor } from '@/lib/serial-executor';
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 1 MB.
 const MAX_CHUNK_LENGTH = 300_000;
 // Stored keys are `<key>#<chunkIndex>`. The first chunk starts with `<chunkCount>:`.
 const FIRST_CHUNK_SUFFIX = '#0';
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Runs operations one at a time, in call order, so that a slow write cannot overtake a later removal. */
-function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
+// Keeps a slow write from finishing after a later removal.
+const runInOrder = createSerialExecutor();
 
 function splitText(text: string): string[] {
   const chunks = [];

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { createSerialExecutor } from '@/lib/serial-executor';
 import { ANDROID_CHANNEL_ID, enableNotifications } from './native-push';
 import type { LocalReminder, ReminderService } from './reminders';
 
@@ -6,14 +7,8 @@ import type { LocalReminder, ReminderService } from './reminders';
 // Android can delay an alarm. Cancelling such a reminder would lose it, because no push is sent for it.
 const MIN_CANCELLATION_LEAD_MS = 30_000;
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-/** Keeps a schedule that is still being written from outliving a later cancellation. */
-function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
+// Keeps a schedule that is still being written from outliving a later cancellation.
+const runInOrder = createSerialExecutor();
 
 async function replaceSchedule(reminders: LocalReminder[]): Promise<boolean> {
   const ids = new Set(reminders.map((reminder) => reminder.id));

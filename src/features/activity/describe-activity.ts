@@ -1,8 +1,8 @@
 import {
-  ClaimStatus,
   type Action,
   type ActivityRead,
   type CallOutcome,
+  type ClaimStatus,
   type FieldChange,
   type LeadStage,
   type RecordType,

@@ -1,13 +1,11 @@
 import { get, useController, useFormState, type Control, type FieldError, type FieldPath } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { CustomEntity, CustomFieldRead } from '@/api/generated';
 import { formatDate } from '@/lib/dates';
-import { IconButton } from '@/ui/button';
 import { ChipGroup } from '@/ui/chips';
+import { ClearableInput } from '@/ui/form/clearable-input';
 import { DateInput } from '@/ui/form/date-input';
 import { Field } from '@/ui/form/field';
 import { Input } from '@/ui/form/input';
-import { Column, Row } from '@/ui/layout';
 import { ValueRow } from '@/ui/sections';
 import { useCustomFields } from './queries';
 import type { CustomValues } from './values';
@@ -20,7 +18,6 @@ interface CustomInputProps {
 }
 
 function CustomInput({ field: { label, type, options }, value, hasError, onChange }: CustomInputProps) {
-  const { t } = useTranslation();
   const tone = hasError ? 'danger' : undefined;
   if (type === 'select') {
     // A stored value stays on offer after its option is removed. Pressing the chosen option clears it.
@@ -35,18 +32,9 @@ function CustomInput({ field: { label, type, options }, value, hasError, onChang
   }
   if (type === 'date') {
     return (
-      <Row gap={0}>
-        <Column grow>
-          <DateInput label={label} tone={tone} value={value} onChange={onChange} />
-        </Column>
-        {value ? (
-          <IconButton
-            label={t('common.clearField', { label })}
-            icon="close-circle-outline"
-            onPress={() => onChange('')}
-          />
-        ) : null}
-      </Row>
+      <ClearableInput label={label} canClear={Boolean(value)} onClear={() => onChange('')}>
+        <DateInput label={label} tone={tone} value={value} onChange={onChange} />
+      </ClearableInput>
     );
   }
   return (

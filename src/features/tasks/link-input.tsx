@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RecordType, SearchResult } from '@/api/generated';
-import { IconButton } from '@/ui/button';
+import { groupItems } from '@/lib/collections';
+import { ClearableInput } from '@/ui/form/clearable-input';
 import { Field } from '@/ui/form/field';
 import { Input, PickerBox } from '@/ui/form/input';
 import { useSearch } from '@/ui/header/search-bar';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { DividedList } from '@/ui/list-row';
 import { SectionLabel } from '@/ui/sections';
-import { groupItems } from '@/lib/collections';
 import { Sheet } from '@/ui/sheets/sheet';
 import { EmptyState, NoResults } from '@/ui/states/empty-state';
 import { ReadFallback } from '@/ui/states/read-fallback';
@@ -62,24 +62,19 @@ export function LinkInput({ link, onChange }: { link: RecordLink; onChange: (lin
 
   return (
     <Field label={label}>
-      <Row gap={0}>
-        <Column grow>
-          <PickerBox
-            label={label}
-            text={title}
-            placeholder={t('common.choose')}
-            icon="search"
-            onPress={() => setIsOpen(true)}
-          />
-        </Column>
-        {title ? (
-          <IconButton
-            label={t('common.clearField', { label })}
-            icon="close-circle-outline"
-            onPress={() => onChange({ recordType: null, recordId: null })}
-          />
-        ) : null}
-      </Row>
+      <ClearableInput
+        label={label}
+        canClear={Boolean(title)}
+        onClear={() => onChange({ recordType: null, recordId: null })}
+      >
+        <PickerBox
+          label={label}
+          text={title}
+          placeholder={t('common.choose')}
+          icon="search"
+          onPress={() => setIsOpen(true)}
+        />
+      </ClearableInput>
       {isOpen && <RecordPickerSheet onPick={pickRecord} onClose={() => setIsOpen(false)} />}
     </Field>
   );

@@ -5,8 +5,8 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatTime, getZonedDate } from '@/lib/dates';
 import { useCompany } from '@/stores/membership';
-import { IconButton } from '../button';
 import { Column, Row } from '../layout';
+import { ClearableInput } from './clearable-input';
 import { DateInput, ThemedDatePicker } from './date-input';
 import { Field, type ControlledProps } from './field';
 import { PickerBox } from './input';
@@ -15,11 +15,6 @@ const DEFAULT_TIME = '11:00';
 
 interface DateFieldProps<Values extends FieldValues, Output> extends ControlledProps<Values, Output> {
   isClearable?: boolean;
-}
-
-function ClearButton({ label, onPress }: { label: string; onPress: () => void }) {
-  const { t } = useTranslation();
-  return <IconButton label={t('common.clearField', { label })} icon="close-circle-outline" onPress={onPress} />;
 }
 
 /** The value is `YYYY-MM-DD`, or empty. */
@@ -35,12 +30,9 @@ export function DateField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   return (
     <Field {...fieldProps} error={error} focusRef={ref}>
-      <Row gap={0}>
-        <Column grow>
-          <DateInput label={fieldProps.label} tone={error && 'danger'} value={value} onChange={onChange} />
-        </Column>
-        {isClearable && value ? <ClearButton label={fieldProps.label} onPress={() => onChange('')} /> : null}
-      </Row>
+      <ClearableInput label={fieldProps.label} canClear={Boolean(isClearable && value)} onClear={() => onChange('')}>
+        <DateInput label={fieldProps.label} tone={error && 'danger'} value={value} onChange={onChange} />
+      </ClearableInput>
     </Field>
   );
 }
@@ -79,8 +71,8 @@ export function InstantField<Values extends FieldValues, Output>({
           />
         </Column>
         {value ? (
-          <Row grow gap={0} style={{ minWidth: isClearable ? 164 : 120 }}>
-            <Column grow>
+          <Column grow style={{ minWidth: isClearable ? 164 : 120 }}>
+            <ClearableInput label={fieldProps.label} canClear={Boolean(isClearable)} onClear={() => onChange('')}>
               <PickerBox
                 label={t('common.time')}
                 text={formatTime(value, timeZone)}
@@ -88,9 +80,8 @@ export function InstantField<Values extends FieldValues, Output>({
                 icon="time-outline"
                 onPress={() => setIsPickingTime(true)}
               />
-            </Column>
-            {isClearable && <ClearButton label={fieldProps.label} onPress={() => onChange('')} />}
-          </Row>
+            </ClearableInput>
+          </Column>
         ) : null}
       </Row>
       {isPickingTime && (
