@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { DownloadError, PermissionDeniedError } from './files';
 import { nativeFiles } from './native-files';
@@ -18,6 +18,13 @@ function createCachedFile(name = 'bill.jpg') {
 
 test('a denied camera permission is reported as such', async () => {
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
+
+  await expect(nativeFiles.pickFile('camera')).rejects.toThrow(PermissionDeniedError);
+});
+
+test('a storage permission that is denied before Android 10 is reported as a denied permission', async () => {
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true } as never);
+  jest.mocked(launchCameraAsync).mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   await expect(nativeFiles.pickFile('camera')).rejects.toThrow(PermissionDeniedError);
 });

@@ -7,6 +7,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerAsset,
   type ImagePickerOptions,
+  type ImagePickerResult,
 } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { DownloadError, PermissionDeniedError, type FileService, type LocalFile } from './files';
@@ -33,10 +34,17 @@ function describeImage({ uri, fileName, mimeType }: ImagePickerAsset): LocalFile
   return describeFile(uri, fileName, mimeType);
 }
 
+async function launchCamera(options: ImagePickerOptions): Promise<ImagePickerResult> {
+  if (!(await requestCameraPermissionsAsync()).granted) throw new PermissionDeniedError('Camera permission was denied');
+  return launchCameraAsync(options).catch((error: { code?: string }) => {
+    // Before Android 10, the library also asks for the storage permission at this point.
+    const isDenied = error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+    throw isDenied ? new PermissionDeniedError('Storage permission was denied') : error;
+  });
+}
+
 async function pickImage(source: 'camera' | 'gallery'): Promise<LocalFile | null> {
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
-    throw new PermissionDeniedError('Camera permission was denied');
-  const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const launchPicker = source === 'camera' ? launchCamera : launchImageLibraryAsync;
   const asset = (await launchPicker(IMAGE_OPTIONS)).assets?.[0];
   return asset ? describeImage(asset) : null;
 }
