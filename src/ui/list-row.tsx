@@ -37,7 +37,7 @@ function RowContent({ title, subtitle, subtitleColor = 'muted', leading, amount,
       {amount || trailing ? (
         <Column gap={2} align="flex-end">
           {amount ? (
-            <Text size={16} weight="bold">
+            <Text size={amount.length > 11 ? 14 : 16} weight="bold">
               {amount}
             </Text>
           ) : null}

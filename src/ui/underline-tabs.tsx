@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { SingleChoiceProps } from './chips';
 import { Text } from './text';
@@ -21,9 +21,22 @@ export function UnderlineTabs<Value extends string>({ options, value, onChange }
     left: withTiming(x, SLIDE_TIMING),
     width: withTiming(width, SLIDE_TIMING),
   }));
+
+  const scrollRef = useRef<ScrollView>(null);
+  const centeringOffset = Math.max(0, x + (width - useWindowDimensions().width) / 2);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: centeringOffset });
+  }, [centeringOffset]);
+
   return (
     <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}>
-      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

@@ -1,15 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusOrderProvider } from '@/ui/form/focus-order';
 import { HeaderSurface } from '@/ui/header/header';
-import { Card, Column } from '@/ui/layout';
+import { Card, Column, Row } from '@/ui/layout';
 import { Logo } from '@/ui/logo';
 import { Text } from '@/ui/text';
 import { PAGE_GUTTER, RADII, useTheme } from '@/ui/theme';
 import { LanguageChips } from './language-chips';
+
+// On a shorter screen, the stacked logo would push the sign-up link and the language choice out of view.
+const MIN_STACKED_BRAND_HEIGHT = 800;
+
+function Brand() {
+  const { t } = useTranslation();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_BRAND_HEIGHT;
+  if (isStacked) {
+    return (
+      <Column align="center" style={styles.stackedBrand}>
+        <Logo size={76} />
+        <Text size={28} weight="bold" color="onHeader" style={styles.name}>
+          {t('common.appName')}
+        </Text>
+        <Text color="headerMuted" align="center">
+          {t('auth.tagline')}
+        </Text>
+      </Column>
+    );
+  }
+  return (
+    <Row style={styles.inlineBrand}>
+      <Logo size={48} />
+      <Column grow>
+        <Text size={22} weight="bold" color="onHeader">
+          {t('common.appName')}
+        </Text>
+        <Text size={13} color="headerMuted">
+          {t('auth.tagline')}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
 
 interface AuthScreenProps {
   title: string;
@@ -33,15 +67,7 @@ export function AuthScreen({ title, description, footer, children }: AuthScreenP
         contentContainerStyle={styles.content}
       >
         <HeaderSurface>
-          <Column align="center" style={styles.brand}>
-            <Logo size={76} />
-            <Text size={28} weight="bold" color="onHeader" style={styles.name}>
-              {t('common.appName')}
-            </Text>
-            <Text color="headerMuted" align="center">
-              {t('auth.tagline')}
-            </Text>
-          </Column>
+          <Brand />
         </HeaderSurface>
         <Card gap={16} style={styles.card}>
           <Column gap={4}>
@@ -75,7 +101,8 @@ export function AuthScreen({ title, description, footer, children }: AuthScreenP
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  brand: { paddingTop: 28, paddingBottom: 62 },
+  stackedBrand: { paddingTop: 28, paddingBottom: 62 },
+  inlineBrand: { paddingTop: 4, paddingBottom: 46 },
   name: { marginTop: 10 },
   card: { marginTop: -44, marginHorizontal: PAGE_GUTTER, padding: 22, borderRadius: RADII.sheet },
   footer: { flexGrow: 1, paddingTop: 22, paddingHorizontal: PAGE_GUTTER },

@@ -75,7 +75,6 @@ const MENU_SECTIONS: MenuSection[] = [
       { labelKey: 'campaigns.title', icon: 'megaphone', path: '/campaigns', permission: 'campaign_access' },
       { labelKey: 'automations.title', icon: 'flash', path: '/automations', permission: 'company_manage' },
       { labelKey: 'imports.title', icon: 'cloud-upload', path: '/imports' },
-      { labelKey: 'sync.title', icon: 'cloud-done', path: '/sync' },
     ],
   },
   {
@@ -84,14 +83,19 @@ const MENU_SECTIONS: MenuSection[] = [
     entries: [
       { labelKey: 'customReports.title', icon: 'bar-chart', path: '/reports' },
       { labelKey: 'dataExports.title', icon: 'download', path: '/exports', permission: 'bulk_export' },
+      { labelKey: 'sync.title', icon: 'cloud-done', path: '/sync' },
       { labelKey: 'help.title', icon: 'help-circle', path: '/help' },
     ],
   },
 ];
 
-/** The sections and entries that the member's role and the company's modes allow. */
-export function listMenuSections({ company, permissions }: Member): MenuSection[] {
-  return MENU_SECTIONS.filter(({ mode }) => !mode || company.modes.includes(mode))
+/** What the member's role and the company's modes allow: the current mode's section first, and other modes' last. */
+export function listMenuSections({ company, permissions }: Member, currentMode: Mode): MenuSection[] {
+  return [
+    ...MENU_SECTIONS.filter(({ mode }) => mode === currentMode),
+    ...MENU_SECTIONS.filter(({ mode }) => !mode),
+    ...MENU_SECTIONS.filter(({ mode }) => mode && mode !== currentMode && company.modes.includes(mode)),
+  ]
     .map((section) => ({
       ...section,
       entries: section.entries.filter(({ permission }) => !permission || permissions.includes(permission)),

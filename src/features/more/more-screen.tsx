@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/lib/text';
-import { useMember } from '@/stores/membership';
+import { useMember, useMode } from '@/stores/membership';
 import { ActionGrid } from '@/ui/action-grid';
 import { HeaderButton } from '@/ui/header/header';
 import { Card } from '@/ui/layout';
@@ -12,6 +12,7 @@ import { listMenuSections } from './menu';
 export function MoreScreen() {
   const { t } = useTranslation();
   const member = useMember();
+  const sections = listMenuSections(member, useMode());
   return (
     <ScrollScreen
       actions={
@@ -20,7 +21,7 @@ export function MoreScreen() {
       title={t('more.title')}
       subtitle={joinDetails(member.company.name, t(`team.roles.${member.role}`))}
     >
-      {listMenuSections(member).map(({ titleKey, tone, entries }) => (
+      {sections.map(({ titleKey, tone, entries }) => (
         <Card key={titleKey}>
           <SectionLabel title={t(titleKey)} />
           <ActionGrid

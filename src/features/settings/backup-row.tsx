@@ -12,13 +12,12 @@ export function BackupRow() {
   const today = useToday();
   const status = useRead(getBackupStatusOptions({ path: useCompanyPath() })).data;
   const isMissing = status?.lastBackupAt === null;
+  const backupTime = status?.lastBackupAt ? formatInstant(status.lastBackupAt, timeZone, today) : '—';
   return (
     <ListRow
       leading={<IconTile icon="cloud-done" tone={isMissing ? 'warning' : 'success'} />}
       title={t('settings.lastBackup')}
-      subtitle={
-        isMissing ? t('settings.noBackup') : status?.lastBackupAt && formatInstant(status.lastBackupAt, timeZone, today)
-      }
+      subtitle={isMissing ? t('settings.noBackup') : backupTime}
     />
   );
 }

@@ -6,10 +6,15 @@ import { fetchAllPages, prefetchRead } from '@/offline/working-set';
 import { useMember, type Member } from '@/stores/membership';
 import type { Option } from '@/ui/chips';
 
+async function fetchSortedMembers(companyId: string): Promise<MemberRead[]> {
+  const members = await fetchAllPages((query) => listMembers({ path: { companyId }, query }));
+  return members.sort((left, right) => left.user.name.localeCompare(right.user.name));
+}
+
 function getMembersOptions({ companyId }: Member) {
   return queryOptions({
     queryKey: listMembersQueryKey({ path: { companyId } }),
-    queryFn: () => fetchAllPages((query) => listMembers({ path: { companyId }, query })),
+    queryFn: () => fetchSortedMembers(companyId),
   });
 }
 

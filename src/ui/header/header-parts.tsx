@@ -15,7 +15,7 @@ export function HeaderIdentity({ name, subtitle, children }: { name: string; sub
     <Row>
       <Avatar name={name} size={56} />
       <Column grow gap={2} align="flex-start">
-        <Text role="heading" size={22} weight="bold" color="onHeader" numberOfLines={3}>
+        <Text role="heading" size={name.length > 28 ? 18 : 22} weight="bold" color="onHeader" numberOfLines={4}>
           {name}
         </Text>
         <Text size={13} color="headerMuted">

@@ -1,4 +1,5 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, type RefreshControlProps } from 'react-native';
 import { invalidateServerData } from '@/api/query-client';
 import type { ReadState } from '@/offline/read-state';
@@ -6,6 +7,7 @@ import { useConnectionStore } from '@/stores/connection';
 import { MemberContext } from '@/stores/membership';
 import { Header, type HeaderProps } from '../header/header';
 import { Column } from '../layout';
+import { goBack } from '../navigation';
 import { ReadFallback } from '../states/read-fallback';
 import { SyncBanner } from '../states/sync-banner';
 import { useBottomPadding } from '../tab-bar';
@@ -86,9 +88,10 @@ export function ScrollScreen({ headerContent, footer, children, ...header }: Scr
 
 /** The whole screen for a record that is loading or cannot be shown. */
 export function FallbackScreen({ title, state }: { title: string; state: ReadState<unknown> }) {
+  const { t } = useTranslation();
   return (
     <ScrollScreen title={title}>
-      <ReadFallback state={state} />
+      <ReadFallback state={state} exitAction={{ label: t('common.goBack'), onPress: goBack }} />
     </ScrollScreen>
   );
 }

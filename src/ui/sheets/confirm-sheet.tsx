@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hideToast } from '@/lib/toast';
 import { Button } from '../button';
 import { Row } from '../layout';
 import { Text } from '../text';
@@ -25,6 +27,8 @@ export function ConfirmSheet({
   onClose,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
+  // An earlier toast would cover the message.
+  useEffect(hideToast, []);
   return (
     <Sheet title={title} icon="alert-circle-outline" tone="danger" onClose={onClose}>
       <Text>{message}</Text>

@@ -21,8 +21,12 @@ export function EmptyState({ icon, tone, message, action, secondaryAction }: Emp
       <Text color="muted" align="center">
         {message}
       </Text>
-      {action && <Button label={action.label} onPress={action.onPress} />}
-      {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+      {(action || secondaryAction) && (
+        <Column gap={12} style={styles.buttons}>
+          {action && <Button label={action.label} onPress={action.onPress} />}
+          {secondaryAction && <Button variant="outline" {...secondaryAction} />}
+        </Column>
+      )}
     </Column>
   );
 }
@@ -41,4 +45,5 @@ export function NoResults({ onClear }: { onClear?: () => void }) {
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: 24, paddingVertical: 40 },
+  buttons: { minWidth: 180, maxWidth: '100%' },
 });

@@ -7,7 +7,9 @@ import { useTheme } from '../theme';
 
 export function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }) {
   return (
-    <View style={{ width, height, borderRadius: Math.min(height / 2, 14), backgroundColor: useTheme().colors.track }} />
+    <View
+      style={{ width, height, borderRadius: Math.min(height / 2, 14), backgroundColor: useTheme().colors.border }}
+    />
   );
 }
 
