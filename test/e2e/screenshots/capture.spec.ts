@@ -24,8 +24,16 @@ async function openScene(app: AppPage, { path: scenePath, getUser = signInToDemo
   await prepare?.(app);
 }
 
-async function waitUntilLoaded({ page }: AppPage) {
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+/** Whether the page has a skeleton only in the loading variant, and a Retry button in the error variant. */
+async function isShowingVariant({ page }: AppPage, variant: string): Promise<boolean> {
+  const hasSkeleton = (await page.getByRole('progressbar', { name: 'Loading' }).count()) > 0;
+  if (variant === 'loading') return hasSkeleton;
+  if (variant === 'error') return !hasSkeleton && (await page.getByRole('button', { name: 'Retry' }).count()) > 0;
+  return !hasSkeleton;
+}
+
+async function waitForVariant(app: AppPage, variant: string) {
+  await expect.poll(() => isShowingVariant(app, variant), `the page reaches variant=${variant}`).toBe(true);
 }
 
 const COMPANY_ROUTES = '**/companies/*/**';
@@ -71,9 +79,12 @@ function recordConsoleProblems({ page }: AppPage): string[] {
 }
 
 async function captureAndAudit(app: AppPage, scene: Scene, variant: string) {
-  if (variant !== 'loading') await waitUntilLoaded(app);
-  await app.page.waitForTimeout(ANIMATION_DURATION_MS);
-  await app.page.screenshot({ path: `screenshots/${variant}/${scene.name}.png` });
+  // A refetch can bring the skeleton back during the capture, which is then repeated.
+  do {
+    await waitForVariant(app, variant);
+    await app.page.waitForTimeout(ANIMATION_DURATION_MS);
+    await app.page.screenshot({ path: `screenshots/${variant}/${scene.name}.png` });
+  } while (!(await isShowingVariant(app, variant)));
   expect.soft(await auditPage(app.page), variant).toEqual([]);
 }
 
@@ -82,7 +93,6 @@ for (const scene of scenes) {
     const consoleProblems = recordConsoleProblems(app);
     await openScene(app, scene);
     for (const [variant, appearance] of Object.entries(APPEARANCES)) {
-      await waitUntilLoaded(app);
       await setAppearance(app, appearance);
       await captureAndAudit(app, scene, variant);
     }

@@ -18,3 +18,10 @@ export interface Scene {
 export function locateRecord(listPath: string, screenPath: string) {
   return async (user: ApiUser) => screenPath.replace(':id', await user.findId(listPath));
 }
+
+/** Returns a `prepare` function that presses each of the buttons. */
+export function pressInOrder(...names: (string | RegExp)[]) {
+  return async (app: AppPage) => {
+    for (const name of names) await app.press(name);
+  };
+}

@@ -1,4 +1,4 @@
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 const customerPath = locateRecord('customers?q=sunita', '/customers/:id');
 
@@ -11,5 +11,16 @@ export const scenes: Scene[] = [
   { name: 'customer-tickets', path: customerPath, prepare: (app) => app.press(/^Tickets/, 'tab') },
   { name: 'customer-chats', path: customerPath, prepare: (app) => app.press('Chats', 'tab') },
   { name: 'customer-tasks', path: customerPath, prepare: (app) => app.press(/^Tasks/, 'tab') },
-  { name: 'customer-form', path: '/customers/new', prepare: (app) => app.fillFields({ Phone: '9000000100' }) },
+  { name: 'customer-facts', path: customerPath, prepare: (app) => app.press('Details', 'tab') },
+  { name: 'customer-menu', path: customerPath, prepare: (app) => app.press('More actions') },
+  { name: 'customer-sort-sheet', path: '/customers', prepare: (app) => app.press('Sort') },
+  { name: 'customer-new-sheet', path: '/invoices/new', prepare: pressInOrder('Choose customer', 'New customer') },
+  {
+    name: 'customer-form',
+    path: '/customers/new',
+    async prepare(app) {
+      await app.fillFields({ Phone: '9000000100' });
+      await app.expectText(/has this number too/);
+    },
+  },
 ];

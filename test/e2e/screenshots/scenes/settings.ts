@@ -1,9 +1,12 @@
 import { signUp } from '../../../support/api-user';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 export const scenes: Scene[] = [
   { name: 'settings', path: '/settings' },
   { name: 'settings-profile', path: '/settings/profile' },
+  { name: 'settings-name-sheet', path: '/settings/profile', prepare: (app) => app.press(/^Name/) },
+  { name: 'settings-email-sheet', path: '/settings/profile', prepare: (app) => app.press(/^Email/) },
+  { name: 'settings-password-sheet', path: '/settings/profile', prepare: (app) => app.press(/^Password/) },
   { name: 'settings-delete-account', path: '/settings/profile', prepare: (app) => app.press('Delete my account') },
   { name: 'settings-business', path: '/settings/business' },
   { name: 'settings-invoicing', path: '/settings/invoicing' },
@@ -12,6 +15,7 @@ export const scenes: Scene[] = [
   { name: 'settings-invite', path: '/settings/invite' },
   { name: 'settings-join', path: '/', getUser: signUp, prepare: (app) => app.press('Join a team') },
   { name: 'settings-companies', path: '/', prepare: (app) => app.press(/Switch company/) },
+  { name: 'settings-new-company', path: '/', prepare: pressInOrder(/Switch company/, 'New company') },
   { name: 'settings-custom-fields', path: '/settings/custom-fields', hasDataStates: true },
   {
     name: 'settings-custom-field-sheet',
@@ -19,6 +23,7 @@ export const scenes: Scene[] = [
     prepare: (app) => app.press(/^Interested in/),
   },
   { name: 'settings-audit-log', path: '/settings/audit-log', hasDataStates: true },
+  { name: 'settings-audit-filter-sheet', path: '/settings/audit-log', prepare: (app) => app.press('Filters') },
   { name: 'settings-trash', path: '/settings/trash', hasDataStates: true },
   {
     name: 'settings-file-picker',
