@@ -55,7 +55,6 @@ interface AuthScreenProps {
 
 /** The frame of every screen before Home: the logo, one card and the language choice. */
 export function AuthScreen({ title, description, footer, children }: AuthScreenProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
