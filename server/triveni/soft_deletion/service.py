@@ -8,13 +8,17 @@ from triveni.activity.deletion import DeletableT, DeletionPolicy
 from triveni.activity.models import Action
 from triveni.activity.service import log_activity
 from triveni.companies.context import CompanyContext
-from triveni.core.database import RESTORE_PERIOD
+from triveni.core.database import RESTORE_PERIOD, DeletableRecord
 from triveni.core.errors import ErrorCode, ForbiddenError
-from triveni.core.pagination import Page, PageQuery, SortOrder, fetch_page
+from triveni.core.pagination import Page, PageQuery, SortOrder, select_page
 from triveni.core.records import lock_record
 from triveni.soft_deletion.policies import DELETION_POLICIES, Collection
 from triveni.soft_deletion.schemas import TrashItem
 
+TRASH_ORDERS = {
+    collection: SortOrder(policy.model.deleted_at, policy.model.id, descending=True)
+    for collection, policy in DELETION_POLICIES.items()
+}
 # One boolean for each collection. Building its subqueries takes longer than running them, so that is done once.
 SELECT_HAS_DELETED_ROWS = select(
     *(
@@ -95,19 +99,14 @@ def list_collections_with_deletions(context: CompanyContext) -> list[Collection]
 
 def list_trash(context: CompanyContext, query: PageQuery) -> Page[TrashItem]:
     """Merge one page of each collection. They all sort by `(deleted_at, id)`, so they share a cursor."""
-    items: list[TrashItem] = []
-    cursors_by_id: dict[UUID, str] = {}
-    has_more_rows = False
+    collections_by_record: dict[DeletableRecord, Collection] = {}
     for collection in list_collections_with_deletions(context):
-        policy = DELETION_POLICIES[collection]
-        rows = select_permitted_rows(context, policy, deleted=True)
-        if rows is None:
-            continue
-        order = SortOrder(policy.model.deleted_at, policy.model.id, descending=True)
-        page = fetch_page(context.session, rows, order, query)
-        has_more_rows = has_more_rows or page.next_cursor is not None
-        items += [build_trash_item(collection, record) for record in page.items]
-        cursors_by_id |= {record.id: order.encode_cursor(record) for record in page.items}
-    page_items = sorted(items, key=lambda item: (item.deleted_at, item.id), reverse=True)[: query.limit]
-    has_next_page = has_more_rows or len(items) > query.limit
-    return Page(items=page_items, next_cursor=cursors_by_id[page_items[-1].id] if has_next_page else None)
+        rows = select_permitted_rows(context, DELETION_POLICIES[collection], deleted=True)
+        if rows is not None:
+            page_rows = select_page(rows, TRASH_ORDERS[collection], query)
+            collections_by_record |= dict.fromkeys(context.session.scalars(page_rows), collection)
+    records = sorted(collections_by_record, key=lambda record: (record.deleted_at, record.id), reverse=True)
+    items = [build_trash_item(collections_by_record[record], record) for record in records[: query.limit]]
+    if len(records) <= query.limit:
+        return Page(items=items, next_cursor=None)
+    return Page(items=items, next_cursor=TRASH_ORDERS[items[-1].collection].encode_cursor(items[-1]))
