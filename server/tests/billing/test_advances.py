@@ -75,3 +75,14 @@ def test_used_advance_cannot_be_reversed(admin, advance):
     post_refund(admin, advance, "1")
 
     assert read_error(admin.post(f"advances/{advance['id']}/reverse")) == (409, "advance_in_use")
+
+
+@pytest.mark.parametrize("kind", ["advance", "deposit"])
+def test_customers_timeline_names_the_kind(server, admin, kind):
+    customer_id = create_customer(admin)["id"]
+    post_advance(admin, customer_id, kind=kind)
+    agent = server.add_member(admin, "agent")
+
+    record_types = agent.list_values("activities", "recordType", recordType="customer", recordId=customer_id)
+
+    assert set(record_types) == {"customer", kind}

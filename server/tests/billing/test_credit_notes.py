@@ -88,3 +88,9 @@ def test_credit_note_whose_excess_was_refunded_cannot_be_cancelled(admin, invoic
     post_refund(admin, admin.get_json("advances")["items"][0], "1")
 
     assert read_error(admin.post(f"credit-notes/{note['id']}/cancel")) == (409, "advance_in_use")
+
+
+def test_customers_billed_amount_is_net_of_credit_notes(admin, invoice):
+    create_credit_note(admin, invoice, "250")
+
+    assert admin.get_json(f"customers/{invoice['customerId']}/overview")["billedAmount"] == "885.00"

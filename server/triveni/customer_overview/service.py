@@ -22,7 +22,9 @@ def build_overview(context: CompanyContext, customer_id: UUID) -> CustomerOvervi
     invoice_count, billed_amount, paid_amount = context.session.execute(
         select_visible_invoices(context)
         .where(Invoice.customer_id == customer.id)
-        .with_only_columns(func.count(), func.sum(Invoice.total).filter(is_billed), func.sum(Invoice.paid))
+        .with_only_columns(
+            func.count(), func.sum(Invoice.total - Invoice.credited).filter(is_billed), func.sum(Invoice.paid)
+        )
     ).one()
     tickets = select_unresolved_tickets(context).filter_by(customer_id=customer.id)
     tasks = select_open_tasks(context).where(match_customer_tasks(context, customer.id))

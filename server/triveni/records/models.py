@@ -16,6 +16,7 @@ class RecordType(StrEnum):
     CREDIT_NOTE = auto()
     CUSTOMER = auto()
     CUSTOM_FIELD = auto()
+    DEPOSIT = auto()
     EXPENSE = auto()
     INVITATION = auto()
     INVOICE = auto()

@@ -17,6 +17,7 @@ interface RecordTypeInfo {
 
 export const RECORD_TYPES: Record<RecordType, RecordTypeInfo> = {
   advance: { icon: 'cash', tone: 'success', basePath: '/advances' },
+  deposit: { icon: 'lock-closed', tone: 'rental', basePath: '/advances' },
   credit_note: { icon: 'return-down-back', tone: 'warning', basePath: '/credit-notes' },
   journal: { icon: 'create', tone: 'info', basePath: '/journals' },
   quote: { icon: 'document-text', tone: 'info', basePath: '/invoices' },

@@ -19,7 +19,7 @@ from triveni.records.models import RecordType
 
 
 def describe_advance(advance: Advance, amount: Decimal) -> Subject:
-    return Subject(RecordType.ADVANCE, advance.id, advance.customer_name, amount, customer_id=advance.customer_id)
+    return Subject(RecordType(advance.kind), advance.id, advance.customer_name, amount, customer_id=advance.customer_id)
 
 
 def record_advance(context: CompanyContext, payload: AdvanceCreate) -> CreateResult[Advance]:
