@@ -1,14 +1,15 @@
-"""Pages whose items PostgreSQL encodes as JSON, in a third of the time that ORM objects and schemas take."""
+"""Pages whose items PostgreSQL encodes as JSON, which is faster than building ORM objects and schemas."""
 
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, DateTime, Numeric, Select, Text, cast, func, literal_column, select
+from sqlalchemy import ColumnElement, DateTime, Numeric, Select, Text, bindparam, cast, func, literal_column, select, tuple_
 from sqlalchemy.dialects import postgresql
 from sqlalchemy.orm import Session
 
 from triveni.core.pagination import PageQuery, RowPage, SortOrder, build_page, select_page
+from triveni.core.records import get_selected_model
 from triveni.core.schemas import Schema
 
 INSTANT_FORMAT: ColumnElement[str] = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
@@ -35,11 +36,32 @@ def build_json_object(model: type, schema: type[Schema]) -> ColumnElement[Any]:
     return literal_column(sql.removeprefix("SELECT ").rpartition(" AS item")[0])
 
 
+# Keyed by the identity of `statement`. A list with no filter passes the same one in every request.
+@lru_cache(maxsize=128)
+def select_json_rows(
+    statement: Select[Any], order: SortOrder, json_object: ColumnElement[Any], has_cursor: bool
+) -> Select[*tuple[Any, ...]]:
+    if has_cursor:
+        last_values = tuple_(*(bindparam(f"last_{column.key}", type_=column.type) for column in order.columns))
+        statement = statement.where(order.match_rows_after(last_values))
+    table_name = get_selected_model(statement).__tablename__
+    rows = statement.with_only_columns(literal_column(f"{table_name}.*"), maintain_column_froms=True)
+    # Only the page is encoded, not every row that is sorted. `json_object` refers to the subquery by `table_name`.
+    page_rows = rows.order_by(*order.clauses).limit(bindparam("row_count")).subquery(table_name)
+    sort_columns = [literal_column(column.key, column.type) for column in order.columns]
+    sort_clauses = [column.desc() if order.descending else column.asc() for column in sort_columns]
+    return select(cast(json_object, Text), *sort_columns).select_from(page_rows).order_by(*sort_clauses)
+
+
 def fetch_json_page(
     session: Session, statement: Select[Any], order: SortOrder, query: PageQuery, json_object: ColumnElement[Any]
 ) -> RowPage[str]:
-    json_rows = select_page(statement, order, query).with_only_columns(cast(json_object, Text), *order.columns)
-    page = build_page(session.connection().execute(json_rows).all(), order, query)
+    parameters = {"row_count": query.limit + 1}
+    if query.cursor:
+        last_values = zip(order.columns, order.decode_cursor(query.cursor), strict=True)
+        parameters |= {f"last_{column.key}": value for column, value in last_values}
+    json_rows = select_json_rows(statement, order, json_object, bool(query.cursor))
+    page = build_page(session.connection().execute(json_rows, parameters).all(), order, query)
     return RowPage([row[0] for row in page.items], page.next_cursor)
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import Select, UnaryExpression, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, Tuple, UnaryExpression, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from triveni.core.errors import FieldErrorCode, InvalidInputError
@@ -42,11 +42,15 @@ class SortOrder:
         self.columns = columns
         self.descending = descending
         self.clauses = [column.desc() if descending else column.asc() for column in columns]
+        self.sort_key = tuple_(*columns)
         cursor_type: Any = tuple.__class_getitem__(tuple(column.type.python_type for column in columns))
         self.cursor_adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
 
     def list_clauses(self) -> list[UnaryExpression[Any]]:
         return self.clauses
+
+    def match_rows_after(self, last_values: Tuple | tuple[Any, ...]) -> ColumnElement[bool]:
+        return self.sort_key < last_values if self.descending else self.sort_key > last_values
 
     def encode_cursor(self, row: object) -> str:
         values = tuple(getattr(row, column.key) for column in self.columns)
@@ -66,8 +70,7 @@ class SortOrder:
 def select_page(statement: Select[ItemT], order: SortOrder, query: PageQuery) -> Select[ItemT]:
     """Select one row more than the page holds, which shows whether there is a next page."""
     if query.cursor:
-        sort_key, last_values = tuple_(*order.columns), order.decode_cursor(query.cursor)
-        statement = statement.where(sort_key < last_values if order.descending else sort_key > last_values)
+        statement = statement.where(order.match_rows_after(order.decode_cursor(query.cursor)))
     return statement.order_by(*order.clauses).limit(query.limit + 1)
 
 

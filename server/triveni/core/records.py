@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
@@ -28,6 +28,12 @@ class CreateResult(Generic[RecordT]):
 class Change(NamedTuple):
     old_value: Any
     new_value: Any
+
+
+@lru_cache(maxsize=512)
+def select_company_rows(model: Any, company_id: UUID, deleted: bool) -> Select[Any]:
+    """Select a company's rows of a `DeletableRecord`. Statements are immutable, so requests share one."""
+    return select(model).where(model.company_id == company_id, model.match_deleted(deleted))
 
 
 def get_selected_model(statement: Select[RecordT]) -> type[RecordT]:

@@ -59,7 +59,7 @@ def build_contact_constraints() -> tuple[SchemaItem, ...]:
     return (
         UniqueConstraint("id", "company_id"),
         CheckConstraint("num_nonnulls(phone, email, chat_id) > 0", name="reachable"),
-        Index(None, "company_id", "sort_name", "id"),
+        Index(None, "company_id", "sort_name", "id", postgresql_include=["search_text", "deleted_at"]),
         Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "phone"),
         Index(None, "company_id", "email", postgresql_where=text("email IS NOT NULL")),

@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpressio
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.models import Role
+from triveni.core.records import select_company_rows
 from triveni.customers.models import Customer
 from triveni.insurance.models import Policy
 from triveni.leads.models import Lead
@@ -29,8 +30,7 @@ def match_permitted_customer(
 
 
 def select_visible_customers(context: CompanyContext, *, deleted: bool = False) -> Select[Customer]:
-    return select(Customer).where(
-        Customer.company_id == context.company_id,
-        Customer.match_deleted(deleted),
-        match_permitted_customer(context, Customer.id),
-    )
+    customers = select_company_rows(Customer, context.company_id, deleted)
+    if is_limited_to_served_customers(context):
+        return customers.where(match_permitted_customer(context, Customer.id))
+    return customers

@@ -42,7 +42,9 @@ def list_customer_lead_ids(context: CompanyContext, customer_id: UUID) -> Sequen
 
 def select_listed_leads(context: CompanyContext, query: LeadQuery) -> Select[Lead]:
     context.require_permission(Permission.LEAD_ACCESS)
-    leads = select_visible_leads(context).where(*match_custom_filters(context, CustomEntity.LEAD, Lead, query.custom))
+    leads = select_visible_leads(context)
+    if query.custom:
+        leads = leads.where(*match_custom_filters(context, CustomEntity.LEAD, Lead, query.custom))
     if query.q:
         leads = leads.where(match_search_text(Lead.search_text, query.q))
     if query.stage:
