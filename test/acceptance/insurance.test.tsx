@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { read, utils } from 'xlsx';
 import { client } from '@/api/generated/client.gen';
+import { claims, help } from '@/i18n/en';
 import { createCompany, requestJson, type ApiUser } from '../support/api-user';
 import {
   expectOnServer,
@@ -13,6 +14,7 @@ import {
   pressControl,
   runBesideApp,
   setAirplaneMode,
+  setSwitch,
 } from '../support/app-driver';
 import { addPolicy, createAgency, getRelativeDate } from '../support/insurance';
 import { startPythonServer } from '../support/processes';
@@ -69,6 +71,37 @@ test('a policy typed offline with a new insurer syncs with a one-year term', asy
     () => user.listItems('policies'),
     [{ policyNo: '0012', insurer: 'Deccan Union', endDate: '2027-04-04' }],
   );
+});
+
+describe('the first commission of a typed policy', () => {
+  async function fillPolicyForm(startDate: string) {
+    const customer = await user.post('customers', { name: 'Meera Iyer', phone: '9000000007' });
+    await launchApp({ user, path: `/policies/new?customerId=${customer.id}` });
+    await pressControl('Insurer');
+    await pressControl('Acko');
+    await pickDate('Starts', startDate);
+    await fillFields({ 'Policy number': '0012', 'Premium before GST': '10,000', 'Commission %': '15' });
+  }
+
+  test.each([
+    [400, true],
+    [300, false],
+  ])('that started %i days ago is saved with received=%s', async (dayCount, received) => {
+    await fillPolicyForm(getRelativeDate(-dayCount));
+
+    await pressControl('Save policy');
+
+    await expectOnServer(() => user.listItems('commissions'), [{ received }]);
+  });
+
+  test('stays outstanding when the user says that it is still owed', async () => {
+    await fillPolicyForm(getRelativeDate(-400));
+
+    await setSwitch('First commission received', false);
+    await pressControl('Save policy');
+
+    await expectOnServer(() => user.listItems('commissions'), [{ received: false }]);
+  });
 });
 
 test('a repeated policy number gets a warning', async () => {
@@ -162,6 +195,18 @@ test('a bulk receipt shows each commission’s shortfall', async () => {
   await expectText('₹100 short');
 });
 
+test('a commission can be marked as received before Triveni', async () => {
+  await addPolicy(user);
+  await launchApp({ user, path: '/commissions/list' });
+
+  await pressControl(/^Sunita Deshpande/);
+  await pressControl('Record receipt');
+  await setSwitch('Received before Triveni', true);
+  await pressControl('Save receipt');
+
+  await expectOnServer(() => user.listItems('commissions'), [{ received: true, isOpening: true }]);
+});
+
 describe('a commission that was paid ₹500 short', () => {
   beforeEach(async () => {
     await addPolicy(user);
@@ -210,4 +255,18 @@ test('the export has the month’s commissions', async () => {
   await waitFor(() => expect(files.shareContent).toHaveBeenCalled());
   const workbook = read(files.shareContent.mock.calls[0][0].content);
   expect(utils.sheet_to_json(workbook.Sheets.Commissions!)).toMatchObject([{ 'Policy number': '0012', Earned: 1500 }]);
+});
+
+test.each([
+  [help.guides.policy.title, 'Scan policy'],
+  [help.guides.renewal.title, 'No policy needs renewing in the next 30 days.'],
+  [help.guides.claim.title, claims.empty],
+  [help.guides.commission.title, 'All agents'],
+])('the guide "%s" opens its screen', async (guideTitle, expectedText) => {
+  await launchApp({ user, path: '/help' });
+
+  await pressControl(guideTitle);
+  await pressControl(help.openScreen);
+
+  await expectText(expectedText);
 });

@@ -88,6 +88,7 @@ def add_life_policy(team: DemoTeam, customer_name: str, policy_no: str, days_unt
         premium_frequency=PremiumFrequency.HALF_YEARLY,
         renewal_commission_pct=5,
         premiums_paid_through=paid_date - dt.timedelta(days=1),
+        is_commission_received=True,
     )
     policy = create_policy(context, payload).record
     record_premium_payment(

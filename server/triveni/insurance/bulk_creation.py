@@ -10,7 +10,7 @@ from triveni.activity.bulk_logging import copy_logged_records
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.bulk_copy import build_untracked_record, copy_rows
-from triveni.insurance.commissions.earning import calculate_first_commission
+from triveni.insurance.commissions.earning import build_first_commission_values
 from triveni.insurance.models import Commission, Policy
 from triveni.insurance.policies import check_agent, check_terms, describe_policy, initialize_schedule
 from triveni.insurance.schemas import PolicyCreate
@@ -27,20 +27,14 @@ def build_policy(context: CompanyContext, payload: PolicyCreate, custom_values: 
 def build_commission_row(
     context: CompanyContext, policy: Policy, received_through: dt.date | None
 ) -> dict[str, object]:
-    """A commission that was received before Triveni posts nothing to the ledger."""
-    row: dict[str, object] = {
+    is_opening = received_through is not None and policy.start_date <= received_through
+    return build_first_commission_values(policy, is_opening=is_opening) | {
         "company_id": context.company.id,
         "created_by_id": context.user_id,
         "created_at": context.now,
         "policy_id": policy.id,
         "agent_id": policy.agent_id,
-        "date": policy.start_date,
-        "premium": policy.premium,
-        "amount": calculate_first_commission(policy),
     }
-    if received_through and policy.start_date <= received_through:
-        row |= {"received_date": policy.start_date, "received_amount": row["amount"]}
-    return row
 
 
 def insert_policies(context: CompanyContext, policies: Sequence[Policy], settled_up_to: dt.date | None) -> None:

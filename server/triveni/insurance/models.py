@@ -80,6 +80,7 @@ LIVE_STATUSES = (PolicyStatus.ACTIVE, PolicyStatus.DUE)
 CLOSED_CLAIM_STATUSES = (ClaimStatus.SETTLED, ClaimStatus.REJECTED)
 NUMBER_KEY_SQL = "upper(regexp_replace(policy_no, '[^A-Za-z0-9]', '', 'g'))"
 POLICY_SEARCH_SQL = f"lower(policy_no || ' ' || {NUMBER_KEY_SQL} || ' ' || coalesce(vehicle_no, '') || ' ' || insurer)"
+CLAIM_SEARCH_SQL = "lower(claim_no || ' ' || regexp_replace(claim_no, '[^A-Za-z0-9]', '', 'g'))"
 
 
 def build_agent_foreign_key() -> ForeignKeyConstraint:
@@ -208,6 +209,7 @@ class Claim(DeletableRecord):
         Index(None, "company_id", "date", "id"),
         Index(None, "company_id", "status", "date", "id"),
         Index(None, "policy_id"),
+        build_search_index(),
         build_trash_index(),
     )
 
@@ -219,6 +221,7 @@ class Claim(DeletableRecord):
     settled_amount: Mapped[Decimal | None]
     note: Mapped[str | None]
 
+    search_text: Mapped[str] = mapped_column(Computed(CLAIM_SEARCH_SQL, persisted=True), deferred=True)
     policy_no: Mapped[str] = column_property(select_related_value(Policy.policy_no, policy_id))
     policy_type: Mapped[PolicyType] = column_property(select_related_value(Policy.type, policy_id))
     insurer: Mapped[str] = column_property(select_related_value(Policy.insurer, policy_id))
@@ -255,6 +258,8 @@ class Commission(CompanyRecord):
     tds_amount: Mapped[Decimal] = mapped_column(default=ZERO)
     # An invoice to the insurer has already posted the income, so the receipt posts nothing.
     is_invoiced: Mapped[bool] = mapped_column(default=False)
+    # It was received in full before Triveni, so it has no ledger entry.
+    is_opening: Mapped[bool] = mapped_column(default=False, server_default="false")
     shortfall: Mapped[Decimal] = mapped_column(
         Computed(
             "CASE WHEN received_date IS NULL THEN 0 ELSE greatest(amount - received_amount - tds_amount, 0) END",

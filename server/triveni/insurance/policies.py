@@ -21,7 +21,13 @@ from triveni.insurance.commissions.earning import add_first_commission, require_
 from triveni.insurance.models import CLOSED_CLAIM_STATUSES, Claim, Commission, Policy, PolicyStatus
 from triveni.insurance.premiums.service import iterate_due_dates, load_paid_dates, update_next_premium_date
 from triveni.insurance.queries import lock_policy
-from triveni.insurance.rules import DUE_DAY_COUNT, GRACE_DAY_COUNT, calculate_status, find_next_premium_date
+from triveni.insurance.rules import (
+    DUE_DAY_COUNT,
+    GRACE_DAY_COUNT,
+    calculate_status,
+    find_next_premium_date,
+    is_past_first_year,
+)
 from triveni.insurance.schemas import PolicyCreate, PolicyRenewal, PolicyUpdate
 from triveni.insurance.visibility import select_visible_policies
 from triveni.records.models import RecordType
@@ -93,14 +99,14 @@ def initialize_schedule(policy: Policy, today: dt.date) -> None:
     policy.next_premium_date = find_next_premium_date(due_dates, policy.premiums_paid_through)
 
 
-def insert_policy(context: CompanyContext, policy: Policy) -> None:
+def insert_policy(context: CompanyContext, policy: Policy, *, is_commission_received: bool = False) -> None:
     check_terms(policy)
     retain_customer(context, policy.customer_id)
     if policy.renewed_from_id:
         mark_renewed(context, lock_policy(context, policy.renewed_from_id), policy.start_date)
     initialize_schedule(policy, context.today)
     context.insert_record(policy)
-    add_first_commission(context, policy)
+    add_first_commission(context, policy, is_opening=is_commission_received)
     log_activity(context, Action.CREATED, describe_policy(policy))
 
 
@@ -108,11 +114,13 @@ def create_policy(context: CompanyContext, payload: PolicyCreate) -> CreateResul
     context.require_permission(Permission.POLICY_WRITE)
     if replay := find_replay(context, select_visible_policies(context), payload.id):
         return replay
-    policy = Policy(**payload.model_dump())
+    if payload.is_commission_received and not is_past_first_year(payload.start_date, context.today):
+        context.require_permission(Permission.COMMISSION_MANAGE)
+    policy = Policy(**payload.model_dump(exclude={"is_commission_received"}))
     policy.custom = build_custom_values(context, CustomEntity.POLICY, payload.custom)
     policy.agent_id = payload.agent_id or context.user_id
     check_agent(context, policy.agent_id)
-    insert_policy(context, policy)
+    insert_policy(context, policy, is_commission_received=payload.is_commission_received)
     return CreateResult(policy)
 
 
@@ -188,7 +196,8 @@ def prepare_policy_deletion(context: CompanyContext, policy: Policy) -> None:
     for commission in context.session.scalars(
         select(Commission).where(Commission.policy_id == policy.id).with_for_update(of=Commission)
     ):
-        require_not_received(commission)
+        if not commission.is_opening:
+            require_not_received(commission)
     if old_policy := lock_renewed_policy(context, policy):
         old_policy.status = calculate_status(old_policy.end_date, context.today)
 

@@ -16,9 +16,7 @@ from triveni.core.live_events import RecordReference
 from triveni.core.pagination import count_rows
 from triveni.customers.models import Customer
 from triveni.insurance.models import Policy, PolicyReminder, ReminderChannel, ReminderKind
-from triveni.insurance.reachability import (
-    list_connected_channels,
-)
+from triveni.insurance.reachability import list_connected_channels
 from triveni.insurance.renewals import DUE_DATE_COLUMNS, match_remindable
 from triveni.insurance.rules import REMINDER_STAGES, find_reminder_stage
 from triveni.insurance.visibility import select_visible_policies

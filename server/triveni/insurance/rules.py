@@ -68,6 +68,10 @@ def calculate_commission(
     return round_money((own_damage_premium * commission_pct + third_party_premium * third_party_commission_pct) / 100)
 
 
+def is_past_first_year(start_date: dt.date, today: dt.date) -> bool:
+    return start_date + relativedelta(years=1) < today
+
+
 def iterate_instalment_dates(
     start_date: dt.date,
     end_date: dt.date,

@@ -61,6 +61,9 @@ class PolicyCreate(PolicyFields, CreateSchema):
     premium: PositiveMoney
     commission_pct: Percentage
     renewed_from_id: UUID | None = None
+    is_commission_received: bool = Field(
+        default=False, description="The first commission was received before Triveni, so it posts nothing."
+    )
 
 
 class PolicyUpdate(PolicyFields):

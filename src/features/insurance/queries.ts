@@ -16,7 +16,6 @@ import { getZonedDate } from '@/lib/dates';
 import { sumAmounts } from '@/lib/money';
 import { findLocalRecord } from '@/offline/cached-records';
 import type { Entity, Synced } from '@/offline/entity';
-
 import { useQueueStore } from '@/offline/queue-store';
 import { useRead, type ListState, type ReadState } from '@/offline/read-state';
 import { useRecord } from '@/offline/use-record';

@@ -12,10 +12,10 @@ from triveni.companies.permissions import Permission
 from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import CreateResult, apply_changes, find_replay, get_record, lock_record
-from triveni.core.text_search import match_search_text
+from triveni.core.text_search import match_words_or_identifier
 from triveni.insurance.claims.schemas import ClaimCreate, ClaimQuery, ClaimTotal, ClaimUpdate
 from triveni.insurance.models import CLOSED_CLAIM_STATUSES, Claim, ClaimStatus, Policy
-from triveni.insurance.queries import get_policy, lock_policy, select_matching_policy_ids
+from triveni.insurance.queries import get_policy, lock_policy, match_policy_search
 from triveni.insurance.visibility import select_visible_claims
 from triveni.records.models import RecordType
 
@@ -41,8 +41,8 @@ def get_claim(context: CompanyContext, claim_id: UUID) -> Claim:
 def select_listed_claims(context: CompanyContext, query: ClaimQuery) -> Select[Claim]:
     claims = select_visible_claims(context)
     if query.q:
-        has_matching_policy = Claim.policy_id.in_(select_matching_policy_ids(context, query.q))
-        claims = claims.where(or_(match_search_text(func.lower(Claim.claim_no), query.q), has_matching_policy))
+        has_matching_policy = match_policy_search(context, Claim.policy_id, query.q)
+        claims = claims.where(or_(match_words_or_identifier(Claim.search_text, query.q), has_matching_policy))
     if query.status:
         claims = claims.where(Claim.status.in_(query.status))
     if query.policy_id:

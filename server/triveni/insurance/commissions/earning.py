@@ -1,5 +1,6 @@
 """Keeps commission records in step with policies and their instalments."""
 
+import datetime as dt
 from collections.abc import Collection
 from decimal import Decimal
 
@@ -7,8 +8,18 @@ from sqlalchemy import select, update
 
 from triveni.companies.context import CompanyContext
 from triveni.core.errors import ConflictError, ErrorCode
+from triveni.core.money import ZERO
+from triveni.core.records import apply_changes
 from triveni.insurance.models import Commission, Policy, PremiumPayment
 from triveni.insurance.rules import calculate_commission
+
+NO_RECEIPT_VALUES = {
+    "received_date": None,
+    "received_amount": ZERO,
+    "tds_amount": ZERO,
+    "is_invoiced": False,
+    "is_opening": False,
+}
 
 
 def calculate_first_commission(policy: Policy) -> Decimal:
@@ -24,28 +35,37 @@ def require_not_received(commission: Commission) -> None:
         )
 
 
-def add_first_commission(context: CompanyContext, policy: Policy) -> None:
-    context.insert_record(
-        Commission(
-            policy_id=policy.id,
-            agent_id=policy.agent_id,
-            date=policy.start_date,
-            premium=policy.premium,
-            amount=calculate_first_commission(policy),
-        )
-    )
+def build_opening_values(date: dt.date, amount: Decimal) -> dict[str, object]:
+    """Return the receipt columns of a commission that was received before Triveni."""
+    return {"is_opening": True, "received_date": date, "received_amount": amount}
+
+
+def build_first_commission_values(policy: Policy, *, is_opening: bool) -> dict[str, object]:
+    amount = calculate_first_commission(policy)
+    receipt_values = build_opening_values(policy.start_date, amount) if is_opening else {}
+    return {"date": policy.start_date, "premium": policy.premium, "amount": amount, **receipt_values}
+
+
+def add_first_commission(context: CompanyContext, policy: Policy, *, is_opening: bool) -> None:
+    values = build_first_commission_values(policy, is_opening=is_opening)
+    context.insert_record(Commission(policy_id=policy.id, agent_id=policy.agent_id, **values))
+
+
+def update_first_commission(context: CompanyContext, policy: Policy) -> None:
+    commissions = select(Commission).filter_by(policy_id=policy.id, premium_payment_id=None)
+    commission = context.session.scalars(commissions.with_for_update(of=Commission)).one()
+    # A mistyped start date may be the only reason that the commission counted as received.
+    if commission.is_opening and policy.start_date > commission.date:
+        apply_changes(commission, NO_RECEIPT_VALUES)
+    apply_changes(commission, build_first_commission_values(policy, is_opening=commission.is_opening))
 
 
 def update_commissions(context: CompanyContext, policy: Policy, changed_field_names: Collection[str]) -> None:
     """Recalculate the first commission. A new agent takes over only the commissions that are not yet received."""
-    commissions = update(Commission).where(Commission.policy_id == policy.id)
-    context.session.execute(
-        commissions.where(Commission.premium_payment_id.is_(None)).values(
-            date=policy.start_date, premium=policy.premium, amount=calculate_first_commission(policy)
-        )
-    )
+    update_first_commission(context, policy)
     if "agent_id" in changed_field_names:
-        context.session.execute(commissions.where(Commission.received_date.is_(None)).values(agent_id=policy.agent_id))
+        unreceived_commissions = update(Commission).filter_by(policy_id=policy.id, received_date=None)
+        context.session.execute(unreceived_commissions.values(agent_id=policy.agent_id))
 
 
 def add_instalment_commission(context: CompanyContext, policy: Policy, payment: PremiumPayment) -> None:

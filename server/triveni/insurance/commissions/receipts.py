@@ -11,8 +11,8 @@ from triveni.companies.permissions import Permission
 from triveni.core.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError, NotFoundError
 from triveni.core.money import ZERO
 from triveni.core.records import apply_changes
-from triveni.insurance.commissions.earning import require_not_received
-from triveni.insurance.commissions.schemas import CommissionReceipt
+from triveni.insurance.commissions.earning import NO_RECEIPT_VALUES, build_opening_values, require_not_received
+from triveni.insurance.commissions.schemas import CommissionReceipt, CommissionSelection
 from triveni.insurance.models import Commission, Policy
 from triveni.insurance.rules import allocate_amount
 from triveni.insurance.visibility import select_visible_commissions
@@ -83,12 +83,19 @@ def record_receipt(context: CompanyContext, payload: CommissionReceipt) -> None:
         add_receipt_share(context, commission, payload, gross_amount - tds_amount, tds_amount)
 
 
+def record_opening_receipt(context: CompanyContext, payload: CommissionSelection) -> None:
+    """Mark the commissions as received in full before Triveni. One that is already so marked is left as it is."""
+    for commission in lock_commissions(context, payload.commission_ids):
+        if not commission.is_opening:
+            require_not_received(commission)
+            apply_changes(commission, build_opening_values(commission.date, commission.amount))
+            log_activity(context, Action.RECEIVED, describe_receipt(commission, commission.amount))
+
+
 def reverse_receipt(context: CompanyContext, commission_id: UUID) -> None:
     """Reverse every receipt of the commission. One that is already outstanding is left as it is."""
     [commission] = lock_commissions(context, [commission_id])
     if commission.received:
         log_activity(context, Action.REVERSED, describe_receipt(commission, commission.received_amount))
         reverse_postings(context, RecordType.COMMISSION, commission.id)
-        apply_changes(
-            commission, {"received_date": None, "received_amount": ZERO, "tds_amount": ZERO, "is_invoiced": False}
-        )
+        apply_changes(commission, NO_RECEIPT_VALUES)

@@ -9,6 +9,7 @@ from triveni.insurance.commissions.schemas import (
     CommissionQuery,
     CommissionRead,
     CommissionReceipt,
+    CommissionSelection,
     InsurerBalance,
     PerformanceQuery,
     PerformanceReport,
@@ -38,6 +39,12 @@ def list_insurer_balances(context: CompanyContextDep) -> Page[InsurerBalance]:
 @router.post("/receipts", status_code=204)
 def record_commission_receipt(context: CompanyContextDep, payload: CommissionReceipt) -> None:
     receipts.record_receipt(context, payload)
+
+
+@router.post("/opening-receipts", status_code=204)
+def record_opening_receipt(context: CompanyContextDep, payload: CommissionSelection) -> None:
+    """Marks commissions as received in full before Triveni. Nothing is posted to the ledger."""
+    receipts.record_opening_receipt(context, payload)
 
 
 @router.post("/{id}/reverse-receipt", status_code=204)

@@ -29,6 +29,7 @@ class CommissionRead(Schema):
     tds_amount: Decimal
     shortfall: Decimal
     is_invoiced: bool
+    is_opening: bool = Field(description="It was received before Triveni, and has no ledger entry.")
 
 
 class CommissionQuery(SearchQuery):
@@ -40,10 +41,13 @@ class CommissionQuery(SearchQuery):
     has_shortfall: bool = False
 
 
-class CommissionReceipt(Schema):
+class CommissionSelection(Schema):
+    commission_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_BULK_COUNT)]
+
+
+class CommissionReceipt(CommissionSelection):
     """One payment from an insurer. `amount` is what reached the bank, by default the balance less `tdsAmount`."""
 
-    commission_ids: Annotated[list[UUID], Field(min_length=1, max_length=MAX_BULK_COUNT)]
     date: Date
     amount: Money | None = None
     tds_amount: Money = ZERO

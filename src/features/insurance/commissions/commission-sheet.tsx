@@ -7,10 +7,27 @@ import { joinDetails } from '@/lib/text';
 import { useCompanyPath, usePermission } from '@/stores/membership';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { ValueRow } from '@/ui/sections';
 import { Sheet } from '@/ui/sheets/sheet';
 import { useReversal } from '../../billing/reverse-button';
 import { ReceiptSheet } from './receipt-sheet';
+
+function ReceiptDetails({ commission }: { commission: CommissionRead }) {
+  const { t } = useTranslation();
+  const { receivedDate, shortfall } = commission;
+  if (commission.isOpening) return <Notice tone="success" text={t('commissions.openingNotice')} />;
+  return (
+    <>
+      <Divider />
+      <ValueRow label={t('commissions.receivedOn')} value={receivedDate && formatDate(receivedDate)} />
+      <ValueRow label={t('commissions.receivedInBank')} value={formatExactMoney(commission.receivedAmount)} />
+      <ValueRow label={t('fields.tdsAmount')} value={formatExactMoney(commission.tdsAmount)} />
+      <ValueRow label={t('commissions.shortfall')} value={!isZero(shortfall) && formatExactMoney(shortfall)} />
+      <ValueRow label={t('commissions.invoiced')} value={commission.isInvoiced && t('common.yes')} />
+    </>
+  );
+}
 
 export function CommissionSheet({ commission, onClose }: { commission: CommissionRead; onClose: () => void }) {
   const { t } = useTranslation();
@@ -20,7 +37,7 @@ export function CommissionSheet({ commission, onClose }: { commission: Commissio
   const [isRecording, setIsRecording] = useState(false);
   const reversal = useReversal({
     amount: commission.receivedAmount,
-    message: t('commissions.reverseMessage'),
+    message: t(commission.isOpening ? 'commissions.reverseOpeningMessage' : 'commissions.reverseMessage'),
     onReverse: () => reverseCommissionReceipt({ path }).then(onClose),
   });
   if (isRecording) return <ReceiptSheet commissions={[commission]} onRecorded={onClose} onClose={onClose} />;
@@ -37,14 +54,9 @@ export function CommissionSheet({ commission, onClose }: { commission: Commissio
       <ValueRow label={t('fields.agentId')} value={commission.agentName} />
       <ValueRow label={t('fields.premium')} value={formatExactMoney(commission.premium)} />
       <ValueRow isTotal label={t('commissions.earned')} value={formatExactMoney(commission.amount)} />
-      {commission.receivedDate ? (
+      {commission.received ? (
         <>
-          <Divider />
-          <ValueRow label={t('commissions.receivedOn')} value={formatDate(commission.receivedDate)} />
-          <ValueRow label={t('commissions.receivedInBank')} value={formatExactMoney(commission.receivedAmount)} />
-          <ValueRow label={t('fields.tdsAmount')} value={formatExactMoney(commission.tdsAmount)} />
-          <ValueRow label={t('commissions.shortfall')} value={hasShortfall && formatExactMoney(commission.shortfall)} />
-          <ValueRow label={t('commissions.invoiced')} value={commission.isInvoiced && t('common.yes')} />
+          <ReceiptDetails commission={commission} />
           {canManage && hasShortfall && (
             <Button label={t('commissions.recordShortfall')} onPress={() => setIsRecording(true)} />
           )}

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PremiumFrequency } from '@/api/generated';
-import { usePermission } from '@/stores/membership';
+import { usePermission, useToday } from '@/stores/membership';
 import { SelectField } from '@/ui/form/choice-fields';
 import { CollapsibleCard } from '@/ui/form/collapsible-card';
 import { DateField } from '@/ui/form/date-fields';
@@ -13,9 +13,25 @@ import { CustomFormFields } from '../../custom-fields/custom-inputs';
 import { useHasRequiredCustomField } from '../../custom-fields/queries';
 import { useMemberOptions } from '../../team/queries';
 import { MarkedTextField } from './scan-marks';
-import type { PolicyForm } from './schema';
+import { isPastFirstYear, type PolicyForm } from './schema';
 
 type ControlProps = Pick<PolicyForm, 'control'>;
+
+/** Only a policy that is over a year old asks whether its first commission has been received. */
+export function CommissionReceivedField({ control }: ControlProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const startDate = useWatch({ control, name: 'startDate' });
+  if (!isPastFirstYear(startDate, today)) return null;
+  return (
+    <SwitchField
+      control={control}
+      name="isCommissionReceived"
+      label={t('insurance.commissionReceived')}
+      hint={t('insurance.commissionReceivedHint')}
+    />
+  );
+}
 
 export function MotorCard({ control }: ControlProps) {
   const { t } = useTranslation();

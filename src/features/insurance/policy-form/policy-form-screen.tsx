@@ -21,9 +21,16 @@ import { ScannedFileCard } from '../../scan/scanned-file-card';
 import { usePolicy } from '../queries';
 import { PeriodFields, PolicyCustomerField, PolicyTypeField } from './essential-fields';
 import { InsurerField } from './insurer-field';
-import { InstalmentCard, MorePolicyDetails, MotorCard } from './optional-fields';
+import { CommissionReceivedField, InstalmentCard, MorePolicyDetails, MotorCard } from './optional-fields';
 import { MarkedTextField, ScanMarksContext, type ScanMarks } from './scan-marks';
-import { buildRenewalDraft, getPolicyValues, NO_MOTOR_FIELDS, usePolicySchema, type PolicyForm } from './schema';
+import {
+  buildRenewalDraft,
+  getPolicyValues,
+  isPastFirstYear,
+  NO_MOTOR_FIELDS,
+  usePolicySchema,
+  type PolicyForm,
+} from './schema';
 import { DuplicateNumberNotice, RenewalOffer, usePolicySuggestions } from './suggestions';
 
 /** What the form shows of a scan that is being reviewed. */
@@ -67,17 +74,15 @@ function ReviewCards({ form, review }: { form: PolicyForm; review: ScanReview })
 export function PolicyFormScreen({ title, subtitle, policy, draft = {}, review }: PolicyFormProps) {
   const { t } = useTranslation();
   const save = useSave();
+  const today = useToday();
   const recordId = useRecordId(policy?.id);
   const attachFile = useAttachFile({ recordType: 'policy', recordId });
-  const form = useAppForm(
-    usePolicySchema(policy?.custom),
-    getPolicyValues(policy ?? draft, useMember().userId, useToday()),
-  );
+  const form = useAppForm(usePolicySchema(policy?.custom), getPolicyValues(policy ?? draft, useMember().userId, today));
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
   const suggestions = usePolicySuggestions(form, recordId);
 
-  const savePolicy = form.createSubmitHandler(async ({ isSingleTrip, ...values }) => {
+  const savePolicy = form.createSubmitHandler(async ({ isSingleTrip, isCommissionReceived, ...values }) => {
     const options = { title: joinDetails(values.policyNo, values.insurer), isFullEdit: true };
     const hiddenValues = values.type === 'motor' || values.type === policy?.type ? {} : NO_MOTOR_FIELDS;
     if (policy) {
@@ -87,9 +92,12 @@ export function PolicyFormScreen({ title, subtitle, policy, draft = {}, review }
       );
       return goBack();
     }
-    const notRenewingReason = values.type === 'travel' && isSingleTrip ? t('insurance.singleTrip') : null;
+    const creationValues = {
+      notRenewingReason: values.type === 'travel' && isSingleTrip ? t('insurance.singleTrip') : null,
+      isCommissionReceived: isCommissionReceived && isPastFirstYear(values.startDate, today),
+    };
     await save(
-      { type: 'policy.create', recordId, payload: { ...values, ...hiddenValues, notRenewingReason } },
+      { type: 'policy.create', recordId, payload: { ...values, ...hiddenValues, ...creationValues } },
       options,
     );
     if (review) await attachFile(review.file);
@@ -127,6 +135,7 @@ export function PolicyFormScreen({ title, subtitle, policy, draft = {}, review }
             <MarkedTextField grow control={control} name="premiumGst" label={t('fields.premiumGst')} kind="money" />
             <TextField grow control={control} name="commissionPct" label={t('fields.commissionPct')} kind="decimal" />
           </Row>
+          {!policy && <CommissionReceivedField control={control} />}
           <MarkedTextField control={control} name="sumInsured" label={t('fields.sumInsured')} kind="money" />
         </Card>
         {type === 'motor' && <MotorCard control={control} />}

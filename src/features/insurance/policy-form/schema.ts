@@ -43,6 +43,7 @@ const policyShape = {
   renewedFromId: optionalText,
   remindersPaused: z.boolean(),
   isSingleTrip: z.boolean(),
+  isCommissionReceived: z.boolean(),
   note: optionalLongText,
 };
 
@@ -88,9 +89,14 @@ export function getPolicyValues(policy: Partial<PolicyRead>, userId: string, tod
     renewedFromId: policy.renewedFromId ?? '',
     remindersPaused: policy.remindersPaused ?? false,
     isSingleTrip: true,
+    isCommissionReceived: true,
     note: policy.note ?? '',
     custom: policy.custom ?? {},
   };
+}
+
+export function isPastFirstYear(startDate: string, today: string): boolean {
+  return startDate !== '' && toIsoDate(addYears(parseISO(startDate), 1)) < today;
 }
 
 /** The eve of the anniversary. Cover that starts on 29 February ends on 28 February. */
