@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { client } from '@/api/generated/client.gen';
+import { help } from '@/i18n/en';
 import type { ApiUser } from '../support/api-user';
 import {
   expectNoText,
@@ -241,6 +242,18 @@ test('an invoiced challan offers no cancellation', async () => {
   await expectNoText('Cancel challan');
 });
 
+test("a challan's Invoices tab opens its invoice", async () => {
+  const user = await createRentalCompany();
+  const { id, customerId } = await rentOut(user);
+  await user.post('pending-billing/invoices', { customerId, periodEnd: '2026-06-30' });
+  await launchApp({ user, path: `/challans/${id}` });
+
+  await pressControl('Invoices', 'tab');
+  await pressControl(/INV\//);
+
+  await expectText(/^Rent: ThinkPad E14/);
+});
+
 test('a call from a challan is logged on it', async () => {
   const user = await createRentalCompany();
   const { id } = await rentOut(user);
@@ -262,4 +275,18 @@ test("the equipment report goes from one customer's assets back to everyone's", 
   await pressControl('Show all customers');
 
   await expectText(/PF3K92/);
+});
+
+test.each([
+  [help.guides.asset.title, 'Add your first asset'],
+  [help.guides.challan.title, 'New challan'],
+  [help.guides.assetReturn.title, /^Nothing is on rent/],
+  [help.guides.rentalBilling.title, /^There is no rent to bill/],
+])('the guide "%s" opens its screen', async (guideTitle, expectedText) => {
+  await launchApp({ user: await createRentalCompany(), path: '/help' });
+
+  await pressControl(guideTitle);
+  await pressControl(help.openScreen);
+
+  await expectText(expectedText);
 });

@@ -62,5 +62,9 @@ def list_pending_amounts(member, period_end="2026-06-30"):
     return [charge["amount"] for charge in list_pending_charges(member, period_end)]
 
 
+def get_pending_totals(member, period_end="2026-06-30", **query):
+    return member.get_json("pending-billing/totals", periodEnd=period_end, **query)
+
+
 def list_asset_statuses(member, challan):
     return [member.get_json(f"assets/{line['assetId']}")["status"] for line in challan["lines"]]

@@ -11,6 +11,7 @@ from tests.rental.builders import (
     apply_action,
     create_asset,
     create_challan,
+    get_pending_totals,
     list_pending_amounts,
     post_billing,
     post_undo,
@@ -96,6 +97,14 @@ def sum_taxable(admin, collection):
     return sum(Fraction(document["taxable"]) for document in list_active_documents(admin, collection))
 
 
+def sum_net_billed(admin):
+    return sum_taxable(admin, "invoices") - sum_taxable(admin, "credit-notes")
+
+
+def sum_listed_charges(admin, period_end):
+    return sum(map(Fraction, list_pending_amounts(admin, str(period_end))))
+
+
 def bill_through(admin, challan, period_end):
     response = post_billing(admin, challan, str(period_end))
     assert response.is_success or read_error(response) == (409, "nothing_to_bill"), response.text
@@ -115,9 +124,24 @@ def test_pending_billing_matches_the_daily_calculation(admin, seed):
         rental.apply_event()
         period_end = rental.date + dt.timedelta(rental.random.randint(-40, 60))
 
-        pending_amount = admin.get_json("pending-billing", periodEnd=str(period_end))["amount"]
+        assert sum_listed_charges(admin, period_end) == rental.calculate_owed_amount(period_end)
 
-        assert Fraction(pending_amount) == rental.calculate_owed_amount(period_end)
+
+@pytest.mark.parametrize("seed", range(10))
+def test_list_and_total_show_what_is_then_billed(admin, seed):
+    rental, schedule = RandomRental(admin, seed), Random(seed)
+    for _ in range(EVENT_COUNT):
+        rental.apply_event()
+        if schedule.random() < 0.3:
+            cancel_random_document(admin, schedule)
+        period_end = rental.date + dt.timedelta(schedule.randint(-40, 60))
+        listed_amount = sum_listed_charges(admin, period_end)
+        total_amount = Fraction(get_pending_totals(admin, str(period_end))["amount"])
+        billed_before = sum_net_billed(admin)
+
+        bill_through(admin, rental.challan, period_end)
+
+        assert listed_amount == total_amount == sum_net_billed(admin) - billed_before
 
 
 @pytest.mark.parametrize("schedule_seed", range(2))
@@ -133,6 +157,5 @@ def test_net_billed_value_is_the_same_for_any_billing_schedule(admin, seed, sche
 
     bill_through(admin, rental.challan, FINAL_PERIOD_END)
 
-    net_amount = sum_taxable(admin, "invoices") - sum_taxable(admin, "credit-notes")
-    assert net_amount == rental.calculate_owed_amount(FINAL_PERIOD_END)
+    assert sum_net_billed(admin) == rental.calculate_owed_amount(FINAL_PERIOD_END)
     assert list_pending_amounts(admin, str(FINAL_PERIOD_END)) == []

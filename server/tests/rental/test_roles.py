@@ -27,6 +27,10 @@ CASES = {
     "return": (lambda member, challan, _: post_action(member, challan, "return", "2026-06-10"), WRITERS),
     "bill": (lambda member, challan, _: post_billing(member, challan), BILLERS),
     "bill all": (lambda member, *_: member.post("billing-runs", periodEnd="2026-06-30"), BILLERS),
+    "export one customer": (
+        lambda member, challan, _: member.get("report-tables/equipment/export", customerId=challan["customerId"]),
+        ALL_ROLES,
+    ),
     "export all": (lambda member, *_: member.get("report-tables/equipment/export"), ["admin", "manager", "accountant"]),
 }
 
@@ -47,6 +51,14 @@ def limited_agent(server, admin):
 @pytest.mark.parametrize("path", ["challans", "pending-billing", "report-tables/equipment", "assets/{}/rentals"])
 def test_limited_agent_sees_no_rentals_of_other_customers(limited_agent, challan, path):
     assert limited_agent.get_json(path.format(challan["lines"][0]["assetId"]))["items"] == []
+
+
+def test_limited_agents_total_leaves_out_other_customers(limited_agent, challan):
+    assert limited_agent.get_json("pending-billing/totals") == {"amount": "0.00", "customerCount": 0}
+
+
+def test_limited_agent_cannot_list_the_invoices_of_another_customers_challan(limited_agent, challan):
+    assert limited_agent.get(f"challans/{challan['id']}/invoices").status_code == 404
 
 
 def test_limited_agent_sees_that_an_asset_is_rented_but_not_to_whom(limited_agent, challan):

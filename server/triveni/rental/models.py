@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from triveni.billing.models import Advance, CreditNote, Invoice, InvoiceStatus
-from triveni.core.database import Base, CompanyRecord, build_company_foreign_key, build_trash_index
+from triveni.core.database import Base, CompanyRecord, build_company_foreign_key, build_summary_index, build_trash_index
 from triveni.core.money import ZERO
 from triveni.core.text_search import build_search_index
 from triveni.custom_fields.models import CustomizableRecord
@@ -21,6 +21,8 @@ CHALLAN_SEARCH_SQL = (
     f"lower(number || ' ' || translate(number, '{SEPARATORS}', '') || ' ' || "
     f"translate(coalesce(eway_bill_no, ''), '{SEPARATORS}', ''))"
 )
+# A literal, because PostgreSQL cannot match a bound parameter to the partial index.
+HAS_ROUNDING = text("rounding <> 0")
 
 
 class AssetStatus(StrEnum):
@@ -58,6 +60,7 @@ class Asset(CustomizableRecord):
         ),
         Index(None, "company_id", "sort_model", "sort_serial"),
         Index(None, "company_id", "status", "sort_model", "sort_serial"),
+        build_summary_index("ix_assets_counts", ["status", "category"], []),
         build_search_index(),
         build_trash_index(),
     )
@@ -90,7 +93,7 @@ class RentalCharge(Base):
         Index(None, "line_id", "last_day"),
         Index(None, "company_id", "last_day"),
         Index(None, "credit_note_id", postgresql_where=text("credit_note_id IS NOT NULL")),
-        Index("ix_rental_charges_rounding", "company_id", postgresql_where=text("rounding <> 0")),
+        Index("ix_rental_charges_rounding", "company_id", postgresql_where=HAS_ROUNDING),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

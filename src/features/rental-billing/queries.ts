@@ -2,28 +2,27 @@ import {
   getBillingRunOptions,
   getRentalSummaryOptions,
   listPendingBillingInfiniteOptions,
+  summarizePendingBillingOptions,
   type BillingRunRead,
-  type ListPendingBillingData,
-  type PendingBilling,
+  type PendingBillingTotals,
   type PendingCustomer,
   type RentalSummary,
+  type SummarizePendingBillingData,
 } from '@/api/generated';
-import { queryClient } from '@/api/query-client';
 import type { Identified } from '@/offline/entity';
 import { usePagedList, useRead, type ListState, type ReadState } from '@/offline/read-state';
 import { useCompanyPath } from '@/stores/membership';
 
 const POLL_INTERVAL_MS = 1000;
 
-/** `totals` is the first page, which has the figures of every page. */
-export function usePendingBilling(query: ListPendingBillingData['query']): {
-  totals: PendingBilling | undefined;
+export function usePendingBilling(query: SummarizePendingBillingData['query']): {
+  totals: PendingBillingTotals | undefined;
   customers: ListState<PendingCustomer & Identified>;
 } {
-  const { queryKey, queryFn, initialPageParam } = listPendingBillingInfiniteOptions({ path: useCompanyPath(), query });
-  const list = usePagedList({ queryKey, queryFn, initialPageParam, getNextPageParam: (page) => page.nextCursor });
+  const request = { path: useCompanyPath(), query };
+  const list = usePagedList(listPendingBillingInfiniteOptions(request));
   return {
-    totals: list.data && queryClient.getQueryData(queryKey)?.pages[0],
+    totals: useRead(summarizePendingBillingOptions(request)).data,
     customers: { ...list, data: list.data?.map((customer) => ({ ...customer, id: customer.customerId })) },
   };
 }

@@ -1,7 +1,7 @@
 import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from triveni.companies.context import CompanyContext
@@ -10,7 +10,7 @@ from triveni.core.errors import NotFoundError
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record
 from triveni.rental.challans.schemas import ChallanQuery
-from triveni.rental.models import Challan, ChallanLine, ChallanStatus
+from triveni.rental.models import IS_INVOICE_CANCELLED, Challan, ChallanLine, ChallanStatus, RentalCharge
 from triveni.rental.search import match_challan_search
 from triveni.rental.visibility import select_visible_challans, select_visible_lines
 
@@ -53,6 +53,11 @@ def get_line_challan_id(context: CompanyContext, line_id: UUID) -> UUID:
     return challan_id
 
 
+def select_invoiced_charges() -> Select[RentalCharge]:
+    """Select the charges that link challans to uncancelled invoices. The statement is joined to `ChallanLine`."""
+    return select(RentalCharge).join_from(RentalCharge, ChallanLine).where(~IS_INVOICE_CANCELLED)
+
+
 def match_ending_contract(context: CompanyContext) -> ColumnElement[bool]:
     return and_(Challan.status == ChallanStatus.OPEN, Challan.contract_end <= context.today + CONTRACT_WARNING_PERIOD)
 
@@ -63,6 +68,9 @@ def select_listed_challans(context: CompanyContext, query: ChallanQuery) -> Sele
         challans = challans.where(match_challan_search(context, query.q))
     if query.customer_id:
         challans = challans.where(Challan.customer_id == query.customer_id)
+    if query.invoice_id:
+        charges = select_invoiced_charges().where(RentalCharge.invoice_id == query.invoice_id)
+        challans = challans.where(Challan.id.in_(charges.with_only_columns(ChallanLine.challan_id)))
     if query.status:
         challans = challans.where(Challan.status.in_(query.status))
     if query.is_ending:

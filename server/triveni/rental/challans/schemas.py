@@ -164,5 +164,6 @@ class ChallanRead(Schema):
 
 class ChallanQuery(SearchQuery):
     customer_id: UUID | None = None
+    invoice_id: UUID | None = Field(default=None, description="Only the challans that this invoice bills.")
     status: list[ChallanStatus] = Field(default_factory=list)
     is_ending: bool = Field(default=False, description="Only open contracts that end within 30 days or have ended.")

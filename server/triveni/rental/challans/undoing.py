@@ -87,7 +87,6 @@ def undo_ending(context: CompanyContext, challan: Challan, action: ChallanAction
     """Reopen the lines that a return or swap ended."""
     lines = [line for line in challan.lines if line.ended_by_id == action.id]
     require_no_credited_days(context, lines)
-    retain_customer(context, challan.customer_id)
     next_line = next((line for line in challan.lines if line.id == lines[0].replaced_by_id), None)
     if next_line:
         remove_swapped_in_line(context, lines[0], next_line)
@@ -119,6 +118,7 @@ def undo_action(context: CompanyContext, action_id: UUID) -> Challan:
     for other in challan.actions:
         if other.kind == ChallanActionKind.EXTEND and other.action_index > action.action_index:
             raise ConflictError(ErrorCode.LATER_ACTION_EXISTS, f"undo action id={other.id} first")
+    retain_customer(context, challan.customer_id)
     if action.kind == ChallanActionKind.EXTEND:
         undo_extension(context, challan, action)
     else:

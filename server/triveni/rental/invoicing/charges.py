@@ -6,12 +6,12 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Uuid, func, literal, select, text, union
+from sqlalchemy import Date, Uuid, func, literal, select, union
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from triveni.companies.context import CompanyContext
 from triveni.core.records import apply_changes
-from triveni.rental.models import IS_BILLED, ChallanLine, RentalCharge
+from triveni.rental.models import HAS_ROUNDING, IS_BILLED, ChallanLine, RentalCharge
 from triveni.rental.rules.cycles import ONE_DAY, Charge
 from triveni.rental.rules.reconciliation import find_owed_cycle, reassign_charge, split_off_days
 from triveni.rental.tariffs import build_open_tariff, build_tariff, read_charge
@@ -26,12 +26,16 @@ def load_billed_rows(context: CompanyContext, from_dates: Mapping[UUID, dt.date]
         .table_valued("line_id", "from_date")
         .render_derived()
     )
-    charges = select(RentalCharge.__table__).where(RentalCharge.company_id == context.company.id, IS_BILLED)
-    unsettled_charges = charges.join(lines, lines.c.line_id == RentalCharge.line_id).where(
+    charges = (
+        select(RentalCharge.__table__)
+        .join(lines, lines.c.line_id == RentalCharge.line_id)
+        .where(RentalCharge.company_id == context.company.id, IS_BILLED)
+    )
+    unsettled_charges = charges.where(
         RentalCharge.last_day >= lines.c.from_date, RentalCharge.last_day >= min(from_dates.values())
     )
     rows_by_line = defaultdict(list)
-    statement = union(unsettled_charges, charges.where(text("rounding <> 0"))).order_by("first_day", "last_day")
+    statement = union(unsettled_charges, charges.where(HAS_ROUNDING)).order_by("first_day", "last_day")
     for row in context.session.execute(statement):
         rows_by_line[row.line_id].append(row)
     return rows_by_line

@@ -101,7 +101,7 @@ def bill_customer(context: CompanyContext, payload: RentalInvoiceCreate) -> Bill
     check_date_distance(context, "periodEnd", payload.period_end)
     lock_customer_rentals(context, get_customer(context, payload.customer_id).id)
     pending_lines = reconcile_lines(context, payload.period_end, Challan.customer_id == payload.customer_id)
-    if not any(pending.is_pending for pending in pending_lines):
+    if not any(pending.result.is_pending for pending in pending_lines):
         raise ConflictError(
             ErrorCode.NOTHING_TO_BILL,
             f"customerId={payload.customer_id} is billed through periodEnd={payload.period_end}",

@@ -2,21 +2,20 @@
 
 import datetime as dt
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
-from decimal import Decimal
+from collections.abc import Collection, Sequence
 from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, union_all, update
+from sqlalchemy import ColumnElement, Select, and_, or_, select, union_all, update
 
 from triveni.billing.models import CreditNote, Invoice, InvoiceStatus
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_sql import match_ids
-from triveni.core.money import ZERO
 from triveni.customers.models import Customer
 from triveni.rental.invoicing.charges import load_billed_rows
-from triveni.rental.models import Asset, Challan, ChallanLine, RentalCharge
+from triveni.rental.models import HAS_ROUNDING, Asset, Basis, Challan, ChallanLine, RentalCharge
+from triveni.rental.rules.cycles import MAX_CYCLE_DAY_COUNT
 from triveni.rental.rules.reconciliation import Reconciliation, reconcile_line
 from triveni.rental.tariffs import build_tariff, read_charge
 from triveni.rental.visibility import select_visible_lines
@@ -52,15 +51,6 @@ class PendingLine(NamedTuple):
     reopened_charge_ids: Sequence[UUID]
     result: Reconciliation
 
-    @property
-    def is_pending(self) -> bool:
-        return bool(self.result.charges or self.result.credits)
-
-    @property
-    def amount(self) -> Decimal:
-        charged_amount = sum((charge.amount for charge in self.result.charges), ZERO)
-        return charged_amount - sum(credit.charge.amount for credit in self.result.credits)
-
 
 def load_reopened_rows(context: CompanyContext) -> dict[UUID, list[Any]]:
     """Map line ids to their charges on cancelled documents. `billing` cancels without telling this package."""
@@ -79,16 +69,47 @@ def load_reopened_rows(context: CompanyContext) -> dict[UUID, list[Any]]:
     return rows_by_line
 
 
+def select_unsettled_lines(context: CompanyContext, reopened_line_ids: Collection[UUID]) -> Select[ChallanLine]:
+    return select_visible_lines(context).where(
+        or_(ChallanLine.unsettled_from.is_not(None), match_ids(ChallanLine.id, reopened_line_ids))
+    )
+
+
+def match_adjusted_line(context: CompanyContext, reopened_line_ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Match the lines whose result depends on their stored charges, and not on their terms alone."""
+    rounded_line_ids = select(RentalCharge.line_id).where(RentalCharge.company_id == context.company.id, HAS_ROUNDING)
+    unsettled_charges = select(RentalCharge.line_id).where(
+        RentalCharge.line_id == ChallanLine.id, RentalCharge.last_day >= ChallanLine.unsettled_from
+    )
+    return or_(
+        match_ids(ChallanLine.id, reopened_line_ids), ChallanLine.id.in_(rounded_line_ids), unsettled_charges.exists()
+    )
+
+
+def select_candidate_customer_ids(context: CompanyContext, period_end: dt.date) -> Select[UUID]:
+    """Select every customer with pending billing, and some without, such as one whose asset is free of charge."""
+    reopened_line_ids = load_reopened_rows(context).keys()
+    # A contract month that has begun by `period_end` is billed through its own end.
+    last_contract_day = period_end + dt.timedelta(days=MAX_CYCLE_DAY_COUNT)
+    may_be_pending = or_(
+        ChallanLine.unsettled_from <= period_end,
+        and_(ChallanLine.basis == Basis.CONTRACT, ChallanLine.unsettled_from <= last_contract_day),
+        match_adjusted_line(context, reopened_line_ids),
+    )
+    return (
+        select_unsettled_lines(context, reopened_line_ids).where(may_be_pending).with_only_columns(Challan.customer_id)
+    )
+
+
 def reconcile_lines(
     context: CompanyContext, period_end: dt.date, *conditions: ColumnElement[bool]
 ) -> list[PendingLine]:
-    """Reconcile the visible unsettled lines that match `conditions` on `Challan`."""
+    """Reconcile the visible unsettled lines that match `conditions`."""
     reopened_rows = load_reopened_rows(context)
     lines = context.session.execute(
-        select_visible_lines(context)
+        select_unsettled_lines(context, reopened_rows.keys())
         .join(Asset, Asset.id == ChallanLine.asset_id)
         .join(Customer, Customer.id == Challan.customer_id)
-        .where(or_(ChallanLine.unsettled_from.is_not(None), match_ids(ChallanLine.id, reopened_rows)))
         .where(Customer.deleted_at.is_(None), *conditions)
         .with_only_columns(*LINE_COLUMNS)
         .order_by(Challan.date, Challan.number, ChallanLine.line_index)
@@ -107,26 +128,12 @@ def reconcile_lines(
     return pending_lines
 
 
-def group_by_customer(pending_lines: Iterable[PendingLine]) -> dict[UUID, list[PendingLine]]:
-    """Leaves out the customers with nothing to bill or credit."""
-    lines_by_customer = defaultdict(list)
-    for pending in pending_lines:
-        lines_by_customer[pending.line.customer_id].append(pending)
-    return {
-        customer_id: lines for customer_id, lines in lines_by_customer.items() if any(line.is_pending for line in lines)
-    }
-
-
-def sum_pending_lines(pending_lines: Iterable[PendingLine]) -> Decimal:
-    return sum((pending.amount for pending in pending_lines), ZERO)
-
-
 def close_settled_lines(context: CompanyContext, challan_id: UUID, date: dt.date) -> None:
     """Stop tracking the challan's lines that ended by `date` with nothing to bill or credit."""
     settled_ids = [
         pending.line.id
         for pending in reconcile_lines(context, date, Challan.id == challan_id, ChallanLine.end_date <= date)
-        if not pending.is_pending and pending.result.next_unbilled_day is None
+        if not pending.result.is_pending and pending.result.next_unbilled_day is None
     ]
     context.session.execute(
         update(ChallanLine).where(match_ids(ChallanLine.id, settled_ids)).values(unsettled_from=None)

@@ -4,30 +4,37 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
+from triveni.billing.models import Invoice
+from triveni.billing.queries import select_invoices_with_lines
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_sql import match_ids
 from triveni.core.money import ZERO
-from triveni.core.pagination import SortOrder, count_rows, fetch_page
+from triveni.core.pagination import Page, PageQuery, RowPage, SortOrder, count_rows, fetch_page
+from triveni.core.records import get_record
 from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.rental.assets.queries import count_assets
-from triveni.rental.challans.queries import match_ending_contract
-from triveni.rental.invoicing.pending import PendingLine, group_by_customer, reconcile_lines, sum_pending_lines
+from triveni.rental.challans.queries import match_ending_contract, select_invoiced_charges
+from triveni.rental.invoicing.pending import PendingLine, reconcile_lines, select_candidate_customer_ids
 from triveni.rental.invoicing.schemas import (
     PendingBilling,
+    PendingBillingFilter,
     PendingBillingQuery,
+    PendingBillingTotals,
     PendingCharge,
     PendingCustomer,
     RentalSummary,
 )
-from triveni.rental.models import Challan
+from triveni.rental.invoicing.totals import PendingTotal, sum_pending_billing
+from triveni.rental.models import Challan, ChallanLine, RentalCharge
 from triveni.rental.rules.cycles import ONE_DAY, Charge
 from triveni.rental.tariffs import check_date_distance
 from triveni.rental.visibility import select_visible_challans
 
 CUSTOMER_NAME_ORDER = SortOrder(Customer.sort_name, Customer.id)
+NEWEST_INVOICE_FIRST = SortOrder(Invoice.created_at, Invoice.id, descending=True)
 
 
 def get_month_end(date: dt.date) -> dt.date:
@@ -71,30 +78,69 @@ def build_pending_customer(customer: Customer, pending_lines: Sequence[PendingLi
     )
 
 
-def list_pending_billing(context: CompanyContext, query: PendingBillingQuery) -> PendingBilling:
-    period_end = query.period_end or get_month_end(context.today)
+def resolve_period_end(context: CompanyContext, filters: PendingBillingFilter) -> dt.date:
+    period_end = filters.period_end or get_month_end(context.today)
     check_date_distance(context, "periodEnd", period_end)
-    conditions = [Challan.customer_id == query.customer_id] if query.customer_id else []
-    pending_lines = reconcile_lines(context, period_end, *conditions)
-    lines_by_customer = group_by_customer(pending_lines)
-    customers = select_visible_customers(context).where(match_ids(Customer.id, lines_by_customer))
-    page = fetch_page(context.session, customers, CUSTOMER_NAME_ORDER, query)
+    return period_end
+
+
+def sum_filtered_lines(context: CompanyContext, filters: PendingBillingFilter) -> PendingTotal:
+    conditions = [Challan.customer_id == filters.customer_id] if filters.customer_id else []
+    return sum_pending_billing(context, resolve_period_end(context, filters), *conditions)
+
+
+def reconcile_customer_page(
+    context: CompanyContext, query: PendingBillingQuery, condition: ColumnElement[bool]
+) -> Page[PendingCustomer]:
+    """Return a page of the customers that match `condition`, whether or not they have charges."""
+    page = fetch_page(context.session, select_visible_customers(context).where(condition), CUSTOMER_NAME_ORDER, query)
+    lines_by_customer: dict[UUID, list[PendingLine]] = {customer.id: [] for customer in page.items}
+    period_end = resolve_period_end(context, query)
+    for pending in reconcile_lines(context, period_end, match_ids(Challan.customer_id, lines_by_customer)):
+        lines_by_customer[pending.line.customer_id].append(pending)
+    items = [build_pending_customer(customer, lines_by_customer[customer.id]) for customer in page.items]
+    return Page(items=items, next_cursor=page.next_cursor)
+
+
+def list_pending_customers(context: CompanyContext, query: PendingBillingQuery) -> Page[PendingCustomer]:
+    """Only the page's own lines are priced, unless one of its candidates turns out to have nothing pending."""
+    candidate_ids = select_candidate_customer_ids(context, resolve_period_end(context, query))
+    if query.customer_id:
+        candidate_ids = candidate_ids.where(Challan.customer_id == query.customer_id)
+    page = reconcile_customer_page(context, query, Customer.id.in_(candidate_ids))
+    if all(customer.charges for customer in page.items):
+        return page
+    pending_ids = sum_filtered_lines(context, query).customer_ids
+    return reconcile_customer_page(context, query, match_ids(Customer.id, pending_ids))
+
+
+def summarize_pending_billing(context: CompanyContext, filters: PendingBillingFilter) -> PendingBillingTotals:
+    total = sum_filtered_lines(context, filters)
+    return PendingBillingTotals(amount=total.amount, customer_count=len(total.customer_ids))
+
+
+def list_pending_billing(context: CompanyContext, query: PendingBillingQuery) -> PendingBilling:
+    page = list_pending_customers(context, query)
     return PendingBilling(
-        period_end=period_end,
-        amount=sum_pending_lines(pending_lines),
-        customer_count=len(lines_by_customer),
-        items=[build_pending_customer(customer, lines_by_customer[customer.id]) for customer in page.items],
-        next_cursor=page.next_cursor,
+        items=page.items, next_cursor=page.next_cursor, amount=sum_filtered_lines(context, query).amount
     )
 
 
+def list_challan_invoices(context: CompanyContext, challan_id: UUID, query: PageQuery) -> RowPage[Invoice]:
+    challan = get_record(context, select_visible_challans(context), challan_id)
+    charges = select_invoiced_charges().where(ChallanLine.challan_id == challan.id)
+    invoice_ids = charges.with_only_columns(RentalCharge.invoice_id)
+    invoices = select_invoices_with_lines(context).where(Invoice.id.in_(invoice_ids))
+    return fetch_page(context.session, invoices, NEWEST_INVOICE_FIRST, query)
+
+
 def summarize_rentals(context: CompanyContext) -> RentalSummary:
-    pending_lines = reconcile_lines(context, get_month_end(context.today))
+    totals = summarize_pending_billing(context, PendingBillingFilter())
     challans = select_visible_challans(context).with_only_columns(Challan.id)
     return RentalSummary(
         assets=count_assets(context),
         has_challans=context.session.execute(select(challans.exists())).scalar_one(),
-        pending_amount=sum_pending_lines(pending_lines),
-        pending_customer_count=len(group_by_customer(pending_lines)),
+        pending_amount=totals.amount,
+        pending_customer_count=totals.customer_count,
         ending_contract_count=count_rows(context.session, challans.where(match_ending_contract(context))),
     )

@@ -4,12 +4,15 @@ from fastapi import APIRouter, Query, Response
 
 from triveni.billing.schemas import InvoiceRead
 from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep, RecordId
+from triveni.core.pagination import Page, PageQuery
 from triveni.rental.invoicing import generation, queries, runs
 from triveni.rental.invoicing.schemas import (
     BillingRunCreate,
     BillingRunRead,
-    PendingBilling,
+    PendingBillingFilter,
     PendingBillingQuery,
+    PendingBillingTotals,
+    PendingCustomer,
     RentalInvoiceCreate,
     RentalSummary,
 )
@@ -18,8 +21,17 @@ router = APIRouter(prefix=COMPANY_PATH, tags=["rental"])
 
 
 @router.get("/pending-billing")
-def list_pending_billing(context: CompanyContextDep, query: Annotated[PendingBillingQuery, Query()]) -> PendingBilling:
-    return queries.list_pending_billing(context, query)
+def list_pending_billing(
+    context: CompanyContextDep, query: Annotated[PendingBillingQuery, Query()]
+) -> Page[PendingCustomer]:
+    return queries.list_pending_customers(context, query)
+
+
+@router.get("/pending-billing/totals")
+def summarize_pending_billing(
+    context: CompanyContextDep, query: Annotated[PendingBillingFilter, Query()]
+) -> PendingBillingTotals:
+    return queries.summarize_pending_billing(context, query)
 
 
 @router.post("/pending-billing/invoices", status_code=201)
@@ -30,6 +42,14 @@ def generate_rental_invoice(
     result = generation.bill_customer(context, payload)
     response.status_code = 201 if result.is_new_invoice else 200
     return InvoiceRead.model_validate(result.invoice)
+
+
+@router.get("/challans/{id}/invoices")
+def list_challan_invoices(
+    context: CompanyContextDep, challan_id: RecordId, query: Annotated[PageQuery, Query()]
+) -> Page[InvoiceRead]:
+    """The uncancelled invoices that bill days of the challan, newest first."""
+    return Page[InvoiceRead].model_validate(queries.list_challan_invoices(context, challan_id, query))
 
 
 @router.post("/billing-runs", status_code=201)

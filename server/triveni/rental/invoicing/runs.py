@@ -16,8 +16,8 @@ from triveni.core.records import CreateResult, find_replay, get_record
 from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.rental.invoicing.generation import BillingResult, bill_customer
-from triveni.rental.invoicing.pending import group_by_customer, reconcile_lines
 from triveni.rental.invoicing.schemas import BillingRunCreate, RentalInvoiceCreate
+from triveni.rental.invoicing.totals import sum_pending_billing
 from triveni.rental.models import BillingRun, BillingRunItem, Challan
 from triveni.rental.tariffs import check_date_distance
 from triveni.rental.visibility import select_visible_billing_runs
@@ -39,7 +39,7 @@ def start_billing_run(context: CompanyContext, payload: BillingRunCreate) -> Cre
         return replay
     check_date_distance(context, "periodEnd", payload.period_end)
     conditions = [match_ids(Challan.customer_id, payload.customer_ids)] if payload.customer_ids else []
-    customer_ids = group_by_customer(reconcile_lines(context, payload.period_end, *conditions))
+    customer_ids = sum_pending_billing(context, payload.period_end, *conditions).customer_ids
     if not customer_ids:
         raise ConflictError(ErrorCode.NOTHING_TO_BILL, f"nothing is pending through periodEnd={payload.period_end}")
     customers = select_visible_customers(context).where(match_ids(Customer.id, customer_ids))

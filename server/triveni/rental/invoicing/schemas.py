@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from triveni.core.errors import ErrorCode
-from triveni.core.pagination import PageQuery
+from triveni.core.pagination import Page, PageQuery
 from triveni.core.schemas import CreateSchema, Date, Schema
 from triveni.rental.assets.schemas import AssetCounts
 from triveni.rental.models import Basis, ChallanActionKind
@@ -14,9 +14,13 @@ from triveni.rental.models import Basis, ChallanActionKind
 MAX_RUN_CUSTOMER_COUNT = 10_000
 
 
-class PendingBillingQuery(PageQuery):
+class PendingBillingFilter(Schema):
     period_end: Date | None = Field(default=None, description="The last day to bill. Defaults to the month's last.")
     customer_id: UUID | None = None
+
+
+class PendingBillingQuery(PageQuery, PendingBillingFilter):
+    pass
 
 
 class PendingCharge(Schema):
@@ -46,14 +50,15 @@ class PendingCustomer(Schema):
     charges: list[PendingCharge]
 
 
-class PendingBilling(Schema):
-    """`amount` and `customerCount` cover every page."""
-
-    period_end: dt.date
+class PendingBillingTotals(Schema):
     amount: Decimal
     customer_count: int
-    items: list[PendingCustomer]
-    next_cursor: str | None
+
+
+class PendingBilling(Page[PendingCustomer]):
+    """A page of the report. `amount` covers every page."""
+
+    amount: Decimal
 
 
 class RentalInvoiceCreate(CreateSchema):

@@ -10,6 +10,7 @@ from triveni.rental.models import Basis, ChallanActionKind
 from triveni.rental.rules.contracts import ContractShare, add_months, get_month_index
 
 ONE_DAY = dt.timedelta(days=1)
+MAX_CYCLE_DAY_COUNT = 31
 
 
 def count_days(first_day: dt.date, last_day: dt.date) -> int:

@@ -22,6 +22,15 @@ class Reconciliation(NamedTuple):
     # The first day that is still unbilled after `charges`. None if the line has no such day.
     next_unbilled_day: dt.date | None
 
+    @property
+    def is_pending(self) -> bool:
+        return bool(self.charges or self.credits)
+
+    @property
+    def amount(self) -> Decimal:
+        charged_amount = sum((charge.amount for charge in self.charges), ZERO)
+        return charged_amount - sum(credit.charge.amount for credit in self.credits)
+
 
 def find_owed_cycle(tariff: Tariff, charge: Charge) -> Cycle | None:
     """Return the cycle of `charge`, or None if the line has ended before it or a new term has repriced it."""

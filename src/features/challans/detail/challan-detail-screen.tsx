@@ -24,6 +24,7 @@ import { storeChallan, useChallan } from '../queries';
 import { useChallanPdf } from '../use-challan-pdf';
 import { ActionHistory } from './action-history';
 import { ChallanFacts, ChallanFigures } from './challan-facts';
+import { ChallanInvoices } from './challan-invoices';
 import { ChallanLines } from './challan-lines';
 
 function ChallanDetail({ challan }: { challan: ChallanRead }) {
@@ -47,6 +48,7 @@ function ChallanDetail({ challan }: { challan: ChallanRead }) {
   );
   const tabs = [
     { value: 'assets', label: t('assets.title'), content: <ChallanLines challan={challan} /> },
+    { value: 'invoices', label: t('billing.invoices'), content: <ChallanInvoices challan={challan} /> },
     { value: 'history', label: t('challans.history'), content: <ActionHistory challan={challan} /> },
     { value: 'details', label: t('common.details'), content: <ChallanFacts challan={challan} /> },
   ];

@@ -66,6 +66,12 @@ export const scenes: Scene[] = [
       await app.press('Cancel challan');
     },
   },
+  { name: 'rental-challan-invoices', path: challanPath, prepare: (app) => app.press('Invoices', 'tab') },
+  {
+    name: 'rental-challan-no-invoices',
+    path: locateRecord('challans?q=orbit', '/challans/:id'),
+    prepare: (app) => app.press('Invoices', 'tab'),
+  },
   { name: 'rental-challan-history', path: challanPath, prepare: (app) => app.press('History', 'tab') },
   { name: 'rental-challan-facts', path: challanPath, prepare: (app) => app.press('Details', 'tab') },
   {

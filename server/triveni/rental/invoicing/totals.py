@@ -1,0 +1,84 @@
+"""Sums pending billing. Lines with the same terms are grouped in SQL, and each group is priced once."""
+
+import datetime as dt
+from decimal import Decimal
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, case, func, select
+
+from triveni.companies.context import CompanyContext
+from triveni.core.bulk_sql import match_ids
+from triveni.core.money import ZERO
+from triveni.rental.invoicing.pending import (
+    load_reopened_rows,
+    match_adjusted_line,
+    reconcile_lines,
+    select_unsettled_lines,
+)
+from triveni.rental.models import Challan, ChallanLine
+from triveni.rental.rules.cycles import MAX_CYCLE_DAY_COUNT
+from triveni.rental.rules.reconciliation import Reconciliation, reconcile_line
+from triveni.rental.tariffs import build_tariff
+
+TERM_COLUMNS: tuple[Any, ...] = (
+    ChallanLine.basis,
+    ChallanLine.rate,
+    ChallanLine.contract_shares,
+    # Every start before the first unsettled cycle gives the same price.
+    func.greatest(ChallanLine.start_date, ChallanLine.unsettled_from - MAX_CYCLE_DAY_COUNT).label("start_date"),
+    ChallanLine.end_date,
+    ChallanLine.end_reason,
+    ChallanLine.opening_billed_up_to,
+    ChallanLine.unsettled_from,
+)
+
+
+class LineGroup(NamedTuple):
+    # The result of each line of the group.
+    result: Reconciliation
+    # One item per line.
+    customer_ids: list[UUID]
+
+
+class PendingTotal(NamedTuple):
+    amount: Decimal
+    customer_ids: set[UUID]
+
+
+def select_line_groups(context: CompanyContext, *conditions: ColumnElement[bool]) -> Select[Any]:
+    """An adjusted line is a group by itself, and only such a group has an `adjusted_line_id`."""
+    reopened_line_ids = load_reopened_rows(context).keys()
+    adjusted_line_id = case((match_adjusted_line(context, reopened_line_ids), ChallanLine.id))
+    lines = (
+        select_unsettled_lines(context, reopened_line_ids)
+        .where(*conditions)
+        .with_only_columns(Challan.customer_id, adjusted_line_id.label("adjusted_line_id"), *TERM_COLUMNS)
+        .subquery()
+    )
+    customer_id, *key_columns = lines.c
+    return select(func.array_agg(customer_id).label("customer_ids"), *key_columns).group_by(*key_columns)
+
+
+def reconcile_line_groups(
+    context: CompanyContext, period_end: dt.date, *conditions: ColumnElement[bool]
+) -> list[LineGroup]:
+    rows = context.session.execute(select_line_groups(context, *conditions)).all()
+    groups = [
+        LineGroup(reconcile_line(build_tariff(row), [], row.unsettled_from, period_end), row.customer_ids)
+        for row in rows
+        if not row.adjusted_line_id
+    ]
+    if adjusted_line_ids := [row.adjusted_line_id for row in rows if row.adjusted_line_id]:
+        adjusted_lines = reconcile_lines(context, period_end, match_ids(ChallanLine.id, adjusted_line_ids))
+        groups += [LineGroup(pending.result, [pending.line.customer_id]) for pending in adjusted_lines]
+    return groups
+
+
+def sum_pending_billing(context: CompanyContext, period_end: dt.date, *conditions: ColumnElement[bool]) -> PendingTotal:
+    """Sum the visible lines that match `conditions` on `Challan`."""
+    groups = [group for group in reconcile_line_groups(context, period_end, *conditions) if group.result.is_pending]
+    return PendingTotal(
+        amount=sum((group.result.amount * len(group.customer_ids) for group in groups), ZERO),
+        customer_ids={customer_id for group in groups for customer_id in group.customer_ids},
+    )
