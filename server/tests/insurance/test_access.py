@@ -37,6 +37,18 @@ def test_every_role_but_agent_lists_another_members_records(server, admin, path)
     assert [role for role in ALL_ROLES if not server.add_member(admin, role).list_values(path, "id")] == ["agent"]
 
 
+@pytest.mark.parametrize("path", ["claims", "premium-payments", "commissions"])
+def test_records_of_a_deleted_policy_are_not_listed(admin, path):
+    kept_policy, deleted_policy = create_policy(admin), create_policy(admin)
+    for policy in (kept_policy, deleted_policy):
+        read_json(post_claim(admin, policy))
+        read_json(post_premium(admin, policy))
+
+    admin.delete(f"policies/{deleted_policy['id']}")
+
+    assert admin.list_values(path, "policyId") == [kept_policy["id"]]
+
+
 def test_roles_that_read_commissions(admin):
     assert list_permitted_roles(admin, lambda member: member.get("commissions")) == [
         "admin",

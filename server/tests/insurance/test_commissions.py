@@ -119,6 +119,15 @@ def test_outstanding_commission_is_grouped_by_insurer_without_case(admin):
     assert admin.list_values("commissions/outstanding", "outstanding") == ["3000.00", "1500.00"]
 
 
+def test_corrected_insurer_owes_all_of_the_policys_commissions(admin):
+    policy = create_life_policy(admin)
+    read_json(post_premium(admin, policy))
+
+    read_json(admin.patch(f"policies/{policy['id']}", insurer="LIC"))
+
+    assert admin.list_values("commissions/outstanding", "insurer") == ["LIC"]
+
+
 def test_performance_counts_the_months_premium_commission_and_renewals(admin):
     create_policy(admin)
     read_json(post_renewal(admin, create_policy(admin)))

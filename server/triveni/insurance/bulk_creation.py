@@ -34,6 +34,7 @@ def build_commission_row(
         "created_at": context.now,
         "policy_id": policy.id,
         "agent_id": policy.agent_id,
+        "insurer": policy.insurer,
     }
 
 

@@ -109,6 +109,7 @@ class Policy(CustomizableRecord):
         Index(None, "company_id", "next_premium_date", "id", postgresql_where=text("next_premium_date IS NOT NULL")),
         build_summary_index("ix_policies_statuses", ["status"], []),
         build_summary_index("ix_policies_insurers", ["insurer"], []),
+        Index("ix_policies_insurer_key", "company_id", text("lower(insurer)")),
         build_summary_index(
             "ix_policies_renewable",
             ["end_date"],
@@ -244,11 +245,14 @@ class Commission(CompanyRecord):
         Index(None, "company_id", "date", "id"),
         Index(None, "company_id", "agent_id", "date", "id"),
         Index("ix_commissions_outstanding", "company_id", "date", "id", postgresql_where=text("received_date IS NULL")),
+        Index("ix_commissions_shortfall", "company_id", "date", "id", postgresql_where=text("shortfall > 0")),
     )
 
     policy_id: Mapped[UUID] = mapped_column()
     premium_payment_id: Mapped[UUID | None] = mapped_column(unique=True)
     agent_id: Mapped[UUID] = mapped_column()
+    # A copy of the policy's, so that the totals by insurer need no join.
+    insurer: Mapped[str]
     # The commission counts in this date's month.
     date: Mapped[dt.date]
     premium: Mapped[Decimal]
@@ -268,7 +272,6 @@ class Commission(CompanyRecord):
     )
 
     policy_no: Mapped[str] = column_property(select_related_value(Policy.policy_no, policy_id))
-    insurer: Mapped[str] = column_property(select_related_value(Policy.insurer, policy_id))
     customer_name: Mapped[str] = column_property(select_policyholder_name(policy_id))
     agent_name: Mapped[str] = column_property(select_related_value(User.name, agent_id))
 

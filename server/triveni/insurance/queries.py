@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, SQLColumnExpression, func, select, union, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, or_, select, union, union_all
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
@@ -30,20 +30,34 @@ def lock_policy(context: CompanyContext, policy_id: UUID) -> Policy:
     return lock_record(context, select_visible_policies(context), policy_id)
 
 
-def select_matching_policy_ids(context: CompanyContext, search_text: str) -> CompoundSelect[UUID]:
-    """Search by policy number, vehicle, insurer or customer. The caller applies visibility."""
-    policy_ids = select(Policy.id).where(Policy.company_id == context.company.id).correlate(None)
-    # A union lets each table use its own trigram index.
-    return union_all(
-        policy_ids.where(match_words_or_identifier(Policy.search_text, search_text)),
-        policy_ids.join(Customer).where(match_search_text(Customer.search_text, search_text)),
+def select_policy_ids_by_text(context: CompanyContext, search_text: str) -> Select[UUID]:
+    """Search by policy number, vehicle or insurer. The caller applies visibility."""
+    has_text = match_words_or_identifier(Policy.search_text, search_text)
+    return select(Policy.id).where(Policy.company_id == context.company.id, has_text)
+
+
+def select_customer_ids_by_text(context: CompanyContext, search_text: str) -> Select[UUID]:
+    has_text = match_search_text(Customer.search_text, search_text)
+    return select(Customer.id).where(Customer.company_id == context.company.id, has_text)
+
+
+def match_policy_search(context: CompanyContext, search_text: str) -> ColumnElement[bool]:
+    """Match the enclosing statement's `Policy` by its own text or by its customer."""
+    return or_(
+        match_search_results(context.session, Policy.id, select_policy_ids_by_text(context, search_text)),
+        match_search_results(context.session, Policy.customer_id, select_customer_ids_by_text(context, search_text)),
     )
 
 
-def match_policy_search(
+def match_parent_policy_search(
     context: CompanyContext, policy_id: SQLColumnExpression[UUID], search_text: str
 ) -> ColumnElement[bool]:
-    return match_search_results(context.session, policy_id, select_matching_policy_ids(context, search_text))
+    """`match_policy_search` for a statement that is not joined to `Policy`."""
+    customer_policy_ids = select(Policy.id).where(
+        Policy.customer_id.in_(select_customer_ids_by_text(context, search_text))
+    )
+    matching_ids = union_all(select_policy_ids_by_text(context, search_text), customer_policy_ids)
+    return match_search_results(context.session, policy_id, matching_ids)
 
 
 def match_insurer(insurer: str) -> ColumnElement[bool]:
@@ -55,7 +69,7 @@ def select_filtered_policies(
 ) -> Select[Policy]:
     policies = select_visible_policies(context)
     if search_text:
-        policies = policies.where(match_policy_search(context, Policy.id, search_text))
+        policies = policies.where(match_policy_search(context, search_text))
     if filters.type:
         policies = policies.where(Policy.type.in_(filters.type))
     if filters.insurer:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, false, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, false, select
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
@@ -14,15 +14,23 @@ def select_visible_policies(context: CompanyContext, *, deleted: bool = False) -
     return policies.where(Policy.agent_id == context.user_id)
 
 
-def select_visible_policy_ids(context: CompanyContext) -> Select[UUID]:
-    return select_visible_policies(context).with_only_columns(Policy.id).correlate(None)
+def match_undeleted_policy(context: CompanyContext, policy_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Excluding the few deleted policies is faster than joining all of the others."""
+    deleted_ids = select(Policy.id).where(Policy.company_id == context.company.id, Policy.deleted_at.is_not(None))
+    return ~deleted_ids.where(Policy.id == policy_id).correlate_except(Policy).exists()
+
+
+def match_visible_policy(context: CompanyContext, policy_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    if context.has_permission(Permission.POLICY_READ_ALL):
+        return match_undeleted_policy(context, policy_id)
+    return policy_id.in_(select_visible_policies(context).with_only_columns(Policy.id).correlate(None))
 
 
 def select_visible_premium_payments(context: CompanyContext, *, deleted: bool = False) -> Select[PremiumPayment]:
     return select(PremiumPayment).where(
         PremiumPayment.company_id == context.company.id,
         PremiumPayment.match_deleted(deleted),
-        PremiumPayment.policy_id.in_(select_visible_policy_ids(context)),
+        match_visible_policy(context, PremiumPayment.policy_id),
     )
 
 
@@ -30,7 +38,7 @@ def select_visible_claims(context: CompanyContext, *, deleted: bool = False) -> 
     return select(Claim).where(
         Claim.company_id == context.company.id,
         Claim.match_deleted(deleted),
-        Claim.policy_id.in_(select_visible_policy_ids(context)),
+        match_visible_policy(context, Claim.policy_id),
     )
 
 
@@ -38,8 +46,9 @@ def select_visible_commissions(context: CompanyContext) -> Select[Commission]:
     """The statement joins `Policy`. An agent keeps the commissions that they earned on a reassigned policy."""
     commissions = (
         select(Commission)
-        .join_from(Commission, Policy)
-        .where(Commission.company_id == context.company.id, Policy.deleted_at.is_(None))
+        # Every commission has a policy. PostgreSQL skips an outer join whose columns are not used.
+        .outerjoin_from(Commission, Policy)
+        .where(Commission.company_id == context.company.id, match_undeleted_policy(context, Commission.policy_id))
     )
     if context.has_permission(Permission.COMMISSION_MANAGE):
         return commissions

@@ -15,7 +15,7 @@ from triveni.core.records import CreateResult, apply_changes, find_replay, get_r
 from triveni.core.text_search import match_words_or_identifier
 from triveni.insurance.claims.schemas import ClaimCreate, ClaimQuery, ClaimTotal, ClaimUpdate
 from triveni.insurance.models import CLOSED_CLAIM_STATUSES, Claim, ClaimStatus, Policy
-from triveni.insurance.queries import get_policy, lock_policy, match_policy_search
+from triveni.insurance.queries import get_policy, lock_policy, match_parent_policy_search
 from triveni.insurance.visibility import select_visible_claims
 from triveni.records.models import RecordType
 
@@ -41,7 +41,7 @@ def get_claim(context: CompanyContext, claim_id: UUID) -> Claim:
 def select_listed_claims(context: CompanyContext, query: ClaimQuery) -> Select[Claim]:
     claims = select_visible_claims(context)
     if query.q:
-        has_matching_policy = match_policy_search(context, Claim.policy_id, query.q)
+        has_matching_policy = match_parent_policy_search(context, Claim.policy_id, query.q)
         claims = claims.where(or_(match_words_or_identifier(Claim.search_text, query.q), has_matching_policy))
     if query.status:
         claims = claims.where(Claim.status.in_(query.status))

@@ -48,7 +48,7 @@ def build_first_commission_values(policy: Policy, *, is_opening: bool) -> dict[s
 
 def add_first_commission(context: CompanyContext, policy: Policy, *, is_opening: bool) -> None:
     values = build_first_commission_values(policy, is_opening=is_opening)
-    context.insert_record(Commission(policy_id=policy.id, agent_id=policy.agent_id, **values))
+    context.insert_record(Commission(policy_id=policy.id, agent_id=policy.agent_id, insurer=policy.insurer, **values))
 
 
 def update_first_commission(context: CompanyContext, policy: Policy) -> None:
@@ -63,9 +63,11 @@ def update_first_commission(context: CompanyContext, policy: Policy) -> None:
 def update_commissions(context: CompanyContext, policy: Policy, changed_field_names: Collection[str]) -> None:
     """Recalculate the first commission. A new agent takes over only the commissions that are not yet received."""
     update_first_commission(context, policy)
+    commissions = update(Commission).where(Commission.policy_id == policy.id)
+    if "insurer" in changed_field_names:
+        context.session.execute(commissions.values(insurer=policy.insurer))
     if "agent_id" in changed_field_names:
-        unreceived_commissions = update(Commission).filter_by(policy_id=policy.id, received_date=None)
-        context.session.execute(unreceived_commissions.values(agent_id=policy.agent_id))
+        context.session.execute(commissions.where(Commission.received_date.is_(None)).values(agent_id=policy.agent_id))
 
 
 def add_instalment_commission(context: CompanyContext, policy: Policy, payment: PremiumPayment) -> None:
@@ -81,6 +83,7 @@ def add_instalment_commission(context: CompanyContext, policy: Policy, payment: 
             policy_id=policy.id,
             premium_payment_id=payment.id,
             agent_id=policy.agent_id,
+            insurer=policy.insurer,
             date=payment.date,
             premium=policy.premium,
             amount=amount,

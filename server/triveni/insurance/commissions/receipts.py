@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import select
+
 from triveni.activity.models import Action
 from triveni.activity.service import Subject, log_activity
 from triveni.companies.context import CompanyContext
@@ -29,7 +31,8 @@ def lock_commissions(context: CompanyContext, commission_ids: Sequence[UUID]) ->
     context.require_permission(Permission.COMMISSION_MANAGE)
     requested_rows = select_visible_commissions(context).where(Commission.id.in_(commission_ids))
     # Policies are locked before their commissions, as an edit or a deletion of a policy does.
-    context.session.execute(requested_rows.with_only_columns(Policy.id).with_for_update(of=Policy, read=True))
+    policy_ids = requested_rows.with_only_columns(Commission.policy_id).correlate(None)
+    context.session.execute(select(Policy.id).where(Policy.id.in_(policy_ids)).with_for_update(read=True))
     commissions = context.session.scalars(requested_rows.order_by(Commission.id).with_for_update(of=Commission)).all()
     if len(commissions) < len(set(commission_ids)):
         raise NotFoundError("a requested commission does not exist or is not visible")

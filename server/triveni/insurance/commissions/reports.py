@@ -3,7 +3,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, desc, func, or_, select
 
 from triveni.auth.models import User
 from triveni.companies.context import CompanyContext
@@ -45,7 +45,7 @@ def list_commissions(context: CompanyContext, query: CommissionQuery) -> RowPage
     context.require_permission(Permission.COMMISSION_READ)
     commissions = select_visible_commissions(context)
     if query.q:
-        commissions = commissions.where(match_policy_search(context, Commission.policy_id, query.q))
+        commissions = commissions.where(match_policy_search(context, query.q))
     if query.policy_id:
         commissions = commissions.where(Commission.policy_id == query.policy_id)
     if query.agent_id:
@@ -132,17 +132,23 @@ def build_performance_report(context: CompanyContext, query: PerformanceQuery) -
 def list_insurer_balances(context: CompanyContext) -> list[InsurerBalance]:
     """Return what each insurer still owes over all months, largest first."""
     context.require_permission(Permission.COMMISSION_READ)
-    outstanding = PERFORMANCE_SUMS["outstanding"].label("outstanding")
-    rows = context.session.execute(
+    # Grouping by the exact spelling first saves converting the case of every row.
+    balances = (
         select_visible_commissions(context)
         .where(or_(IS_OUTSTANDING, Commission.shortfall > 0))
         .with_only_columns(
-            func.min(Policy.insurer).label("insurer"),
+            Commission.insurer,
             func.count().filter(IS_OUTSTANDING).label("outstanding_count"),
-            outstanding,
+            PERFORMANCE_SUMS["outstanding"].label("outstanding"),
             PERFORMANCE_SUMS["shortfall"].label("shortfall"),
         )
-        .group_by(func.lower(Policy.insurer))
-        .order_by(outstanding.desc(), func.lower(Policy.insurer))
+        .group_by(Commission.insurer)
+        .subquery()
+    )
+    insurer, *figures = balances.c
+    rows = context.session.execute(
+        select(func.min(insurer).label("insurer"), *(func.sum(figure).label(figure.name) for figure in figures))
+        .group_by(func.lower(insurer))
+        .order_by(desc("outstanding"), func.lower(insurer))
     )
     return [InsurerBalance.model_validate(row) for row in rows]
