@@ -93,7 +93,7 @@ class RentalCharge(Base):
         Index(None, "line_id", "last_day"),
         Index(None, "company_id", "last_day"),
         Index(None, "credit_note_id", postgresql_where=text("credit_note_id IS NOT NULL")),
-        Index("ix_rental_charges_rounding", "company_id", postgresql_where=HAS_ROUNDING),
+        Index("ix_rental_charges_rounding", "line_id", postgresql_where=HAS_ROUNDING),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

@@ -14,15 +14,19 @@ import { usePagedList, useRead, type ListState, type ReadState } from '@/offline
 import { useCompanyPath } from '@/stores/membership';
 
 const POLL_INTERVAL_MS = 1000;
+// Each customer comes with a charge per asset and month.
+const CUSTOMER_PAGE_SIZE = 20;
 
 export function usePendingBilling(query: SummarizePendingBillingData['query']): {
   totals: PendingBillingTotals | undefined;
   customers: ListState<PendingCustomer & Identified>;
 } {
-  const request = { path: useCompanyPath(), query };
-  const list = usePagedList(listPendingBillingInfiniteOptions(request));
+  const path = useCompanyPath();
+  const list = usePagedList(
+    listPendingBillingInfiniteOptions({ path, query: { ...query, limit: CUSTOMER_PAGE_SIZE } }),
+  );
   return {
-    totals: useRead(summarizePendingBillingOptions(request)).data,
+    totals: useRead(summarizePendingBillingOptions({ path, query })).data,
     customers: { ...list, data: list.data?.map((customer) => ({ ...customer, id: customer.customerId })) },
   };
 }

@@ -7,15 +7,14 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select, union_all, update
+from sqlalchemy import ColumnElement, Select, or_, select, union_all, update
 
 from triveni.billing.models import CreditNote, Invoice, InvoiceStatus
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_sql import match_ids
 from triveni.customers.models import Customer
 from triveni.rental.invoicing.charges import load_billed_rows
-from triveni.rental.models import HAS_ROUNDING, Asset, Basis, Challan, ChallanLine, RentalCharge
-from triveni.rental.rules.cycles import MAX_CYCLE_DAY_COUNT
+from triveni.rental.models import HAS_ROUNDING, Asset, Challan, ChallanLine, RentalCharge
 from triveni.rental.rules.reconciliation import Reconciliation, reconcile_line
 from triveni.rental.tariffs import build_tariff, read_charge
 from triveni.rental.visibility import select_visible_lines
@@ -75,29 +74,14 @@ def select_unsettled_lines(context: CompanyContext, reopened_line_ids: Collectio
     )
 
 
-def match_adjusted_line(context: CompanyContext, reopened_line_ids: Collection[UUID]) -> ColumnElement[bool]:
+def match_adjusted_line(reopened_line_ids: Collection[UUID]) -> ColumnElement[bool]:
     """Match the lines whose result depends on their stored charges, and not on their terms alone."""
-    rounded_line_ids = select(RentalCharge.line_id).where(RentalCharge.company_id == context.company.id, HAS_ROUNDING)
-    unsettled_charges = select(RentalCharge.line_id).where(
-        RentalCharge.line_id == ChallanLine.id, RentalCharge.last_day >= ChallanLine.unsettled_from
-    )
+    charged_line_id = select(RentalCharge.line_id).where(RentalCharge.line_id == ChallanLine.id).limit(1)
+    # The planner takes an equality to be rare, as these lines are. It would take EXISTS to match half of all lines.
     return or_(
-        match_ids(ChallanLine.id, reopened_line_ids), ChallanLine.id.in_(rounded_line_ids), unsettled_charges.exists()
-    )
-
-
-def select_candidate_customer_ids(context: CompanyContext, period_end: dt.date) -> Select[UUID]:
-    """Select every customer with pending billing, and some without, such as one whose asset is free of charge."""
-    reopened_line_ids = load_reopened_rows(context).keys()
-    # A contract month that has begun by `period_end` is billed through its own end.
-    last_contract_day = period_end + dt.timedelta(days=MAX_CYCLE_DAY_COUNT)
-    may_be_pending = or_(
-        ChallanLine.unsettled_from <= period_end,
-        and_(ChallanLine.basis == Basis.CONTRACT, ChallanLine.unsettled_from <= last_contract_day),
-        match_adjusted_line(context, reopened_line_ids),
-    )
-    return (
-        select_unsettled_lines(context, reopened_line_ids).where(may_be_pending).with_only_columns(Challan.customer_id)
+        match_ids(ChallanLine.id, reopened_line_ids),
+        ChallanLine.id == charged_line_id.where(HAS_ROUNDING).scalar_subquery(),
+        ChallanLine.id == charged_line_id.where(RentalCharge.last_day >= ChallanLine.unsettled_from).scalar_subquery(),
     )
 
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, or_, select, true
 
 from triveni.billing.models import Invoice
 from triveni.billing.queries import select_invoices_with_lines
@@ -17,7 +17,13 @@ from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.rental.assets.queries import count_assets
 from triveni.rental.challans.queries import match_ending_contract, select_invoiced_charges
-from triveni.rental.invoicing.pending import PendingLine, reconcile_lines, select_candidate_customer_ids
+from triveni.rental.invoicing.pending import (
+    PendingLine,
+    load_reopened_rows,
+    match_adjusted_line,
+    reconcile_lines,
+    select_unsettled_lines,
+)
 from triveni.rental.invoicing.schemas import (
     PendingBilling,
     PendingBillingFilter,
@@ -28,7 +34,7 @@ from triveni.rental.invoicing.schemas import (
     RentalSummary,
 )
 from triveni.rental.invoicing.totals import PendingTotal, sum_pending_billing
-from triveni.rental.models import Challan, ChallanLine, RentalCharge
+from triveni.rental.models import Basis, Challan, ChallanLine, RentalCharge
 from triveni.rental.rules.cycles import ONE_DAY, Charge
 from triveni.rental.tariffs import check_date_distance
 from triveni.rental.visibility import select_visible_challans
@@ -84,9 +90,33 @@ def resolve_period_end(context: CompanyContext, filters: PendingBillingFilter) -
     return period_end
 
 
+def match_customer_filter(filters: PendingBillingFilter) -> ColumnElement[bool]:
+    return Challan.customer_id == filters.customer_id if filters.customer_id else true()
+
+
 def sum_filtered_lines(context: CompanyContext, filters: PendingBillingFilter) -> PendingTotal:
-    conditions = [Challan.customer_id == filters.customer_id] if filters.customer_id else []
-    return sum_pending_billing(context, resolve_period_end(context, filters), *conditions)
+    return sum_pending_billing(context, resolve_period_end(context, filters), match_customer_filter(filters))
+
+
+def select_candidate_customer_ids(context: CompanyContext, filters: PendingBillingFilter) -> Select[UUID]:
+    """Select every customer with pending billing, and a few without, such as one whose asset is free of charge."""
+    period_end = resolve_period_end(context, filters)
+    reopened_line_ids = load_reopened_rows(context).keys()
+    # A contract month that has begun by `period_end` is billable through its own end.
+    later_contract_total = sum_pending_billing(
+        context,
+        period_end,
+        match_customer_filter(filters),
+        ChallanLine.basis == Basis.CONTRACT,
+        ChallanLine.unsettled_from > period_end,
+    )
+    may_be_pending = or_(
+        ChallanLine.unsettled_from <= period_end,
+        match_ids(Challan.customer_id, later_contract_total.customer_ids),
+        match_adjusted_line(reopened_line_ids),
+    )
+    lines = select_unsettled_lines(context, reopened_line_ids).where(match_customer_filter(filters), may_be_pending)
+    return lines.with_only_columns(Challan.customer_id)
 
 
 def reconcile_customer_page(
@@ -104,10 +134,7 @@ def reconcile_customer_page(
 
 def list_pending_customers(context: CompanyContext, query: PendingBillingQuery) -> Page[PendingCustomer]:
     """Only the page's own lines are priced, unless one of its candidates turns out to have nothing pending."""
-    candidate_ids = select_candidate_customer_ids(context, resolve_period_end(context, query))
-    if query.customer_id:
-        candidate_ids = candidate_ids.where(Challan.customer_id == query.customer_id)
-    page = reconcile_customer_page(context, query, Customer.id.in_(candidate_ids))
+    page = reconcile_customer_page(context, query, Customer.id.in_(select_candidate_customer_ids(context, query)))
     if all(customer.charges for customer in page.items):
         return page
     pending_ids = sum_filtered_lines(context, query).customer_ids

@@ -49,7 +49,7 @@ class PendingTotal(NamedTuple):
 def select_line_groups(context: CompanyContext, *conditions: ColumnElement[bool]) -> Select[Any]:
     """An adjusted line is a group by itself, and only such a group has an `adjusted_line_id`."""
     reopened_line_ids = load_reopened_rows(context).keys()
-    adjusted_line_id = case((match_adjusted_line(context, reopened_line_ids), ChallanLine.id))
+    adjusted_line_id = case((match_adjusted_line(reopened_line_ids), ChallanLine.id))
     lines = (
         select_unsettled_lines(context, reopened_line_ids)
         .where(*conditions)
@@ -76,7 +76,7 @@ def reconcile_line_groups(
 
 
 def sum_pending_billing(context: CompanyContext, period_end: dt.date, *conditions: ColumnElement[bool]) -> PendingTotal:
-    """Sum the visible lines that match `conditions` on `Challan`."""
+    """Sum the visible lines that match `conditions`."""
     groups = [group for group in reconcile_line_groups(context, period_end, *conditions) if group.result.is_pending]
     return PendingTotal(
         amount=sum((group.result.amount * len(group.customer_ids) for group in groups), ZERO),
