@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { read, utils } from 'xlsx';
 import { client } from '@/api/generated/client.gen';
@@ -207,6 +207,16 @@ test('a commission can be marked as received before Triveni', async () => {
   await expectOnServer(() => user.listItems('commissions'), [{ received: true, isOpening: true }]);
 });
 
+test('a commission opens its policy', async () => {
+  await addPolicy(user);
+  await launchApp({ user, path: '/commissions/list' });
+
+  await pressControl(/^Sunita Deshpande/);
+  await pressControl('Open policy');
+
+  await expectText('Customer pays');
+});
+
 describe('a commission that was paid ₹500 short', () => {
   beforeEach(async () => {
     await addPolicy(user);
@@ -266,7 +276,8 @@ test.each([
   await launchApp({ user, path: '/help' });
 
   await pressControl(guideTitle);
-  await pressControl(help.openScreen);
+  // The scan screen's camera permission resolves right after the press.
+  await fireEventAsync.press(await screen.findByRole('button', { name: help.openScreen }));
 
   await expectText(expectedText);
 });

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { client } from '@/api/generated/client.gen';
 import { help } from '@/i18n/en';
-import type { ApiUser } from '../support/api-user';
+import { addMember, type ApiUser } from '../support/api-user';
 import {
   expectNoText,
   expectOnServer,
@@ -217,17 +217,30 @@ test('a selection of customers is billed as a job', async () => {
   await expectOnServer(() => user.listItems('invoices'), [{ customerName: 'Orbit Events', taxable: '3000.00' }]);
 });
 
-test('an early return is settled with a credit note', async () => {
-  const user = await createRentalCompany();
-  const { customerId, lines } = await rentOut(user);
-  await user.post('pending-billing/invoices', { customerId, periodEnd: '2026-06-30' });
-  await user.post(`challan-lines/${lines[0].id}/return`, { date: '2026-06-11' });
-  await launchApp({ user, path: '/pending-billing' });
+describe('a return during billed days', () => {
+  let admin: ApiUser;
 
-  await expectText('−₹2,000');
-  await pressControl('Issue credit note');
+  beforeEach(async () => {
+    admin = await createRentalCompany();
+    const { customerId, lines } = await rentOut(admin);
+    await admin.post('pending-billing/invoices', { customerId, periodEnd: '2026-06-30' });
+    await admin.post(`challan-lines/${lines[0].id}/return`, { date: '2026-06-11' });
+  });
 
-  await expectText(/CN\//);
+  test('is settled with a credit note', async () => {
+    await launchApp({ user: admin, path: '/pending-billing' });
+
+    await expectText('−₹2,000');
+    await pressControl('Issue credit note');
+
+    await expectText(/CN\//);
+  });
+
+  test('tells an agent who can issue its credit note', async () => {
+    await launchApp({ user: await addMember(admin, 'agent'), path: '/pending-billing' });
+
+    await expectText('An admin, manager or accountant can issue this credit note.');
+  });
 });
 
 test('an invoiced challan offers no cancellation', async () => {

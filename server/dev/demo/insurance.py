@@ -21,6 +21,7 @@ from triveni.insurance.reminders import remind_customers
 from triveni.insurance.schemas import PolicyCreate, PolicyRenewal
 from triveni.ledger.models import PaymentMode
 
+GST_RATE = Decimal("0.18")
 # customer, type, insurer, vehicle or plan, days until expiry, premium, commission rate, agent
 YEARLY_POLICIES = [
     ("Patel Textiles", "wc", "Oriental Insurance", None, -48, 28400, 10, Role.ADMIN),
@@ -63,7 +64,7 @@ def add_yearly_policy(team: DemoTeam, index: int, row: tuple[str, str, str, str 
         start_date=end_date + relativedelta(years=-1, days=1),
         end_date=end_date,
         premium=premium,
-        premium_gst=None if policy_type == "health" else premium * Decimal("0.18"),
+        premium_gst=None if policy_type == "health" else premium * GST_RATE,
         sum_insured=round(premium * 45, -5),
         commission_pct=commission_pct,
     )
@@ -112,11 +113,13 @@ def receive_commission(team: DemoTeam, policy: Policy, shortfall: int = 0) -> No
 
 
 def add_renewal(context: CompanyContext, policy: Policy) -> Policy:
+    premium = policy.premium + 4000
     renewal = PolicyRenewal(
         policy_no=f"{policy.policy_no}/01",
         start_date=policy.end_date + dt.timedelta(days=1),
         end_date=policy.end_date + relativedelta(years=1),
-        premium=policy.premium + 4000,
+        premium=premium,
+        premium_gst=premium * GST_RATE if policy.premium_gst else None,
     )
     return renew_policy(context, policy.id, renewal).record
 

@@ -117,7 +117,11 @@ export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProp
           <Button
             grow
             variant="outline"
-            label={t('assets.selectAll', { total: availableAssets?.length || '' })}
+            label={
+              availableAssets?.length
+                ? t('assets.selectAll', { total: availableAssets.length })
+                : t('selection.selectAll')
+            }
             isDisabled={!availableAssets?.length}
             onPress={() => onPick(availableAssets ?? [])}
           />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { CustomerPolicySummary } from '@/api/generated';
 import { useToday } from '@/stores/membership';
@@ -7,7 +6,8 @@ import { EmptyState } from '@/ui/states/empty-state';
 import { InlineList } from '@/ui/states/inline-list';
 import { PolicyCard } from './policy-card';
 import { formatNearDate } from './policy-display';
-import { useCanAddPolicies, usePolicyList } from './queries';
+import { usePolicyList } from './queries';
+import { useAddPolicyAction } from './use-add-policy-action';
 
 /** The header figures of a customer who has policies, otherwise undefined. */
 export function usePolicyFigures(
@@ -27,10 +27,7 @@ export function usePolicyFigures(
 
 export function CustomerPolicies({ customerId }: { customerId: string }) {
   const { t } = useTranslation();
-  const addAction = useCanAddPolicies() && {
-    label: t('insurance.add'),
-    onPress: () => router.push(`/policies/new?customerId=${customerId}`),
-  };
+  const addAction = useAddPolicyAction(customerId);
   return (
     <InlineList
       list={usePolicyList({ customerId })}
@@ -46,7 +43,7 @@ export function CustomerPolicies({ customerId }: { customerId: string }) {
       {(policies) => (
         <>
           {policies.map((policy) => (
-            <PolicyCard key={policy.id} policy={policy} />
+            <PolicyCard key={policy.id} isCustomerHidden policy={policy} />
           ))}
           {addAction && <Button variant="tinted" icon="add" {...addAction} />}
         </>

@@ -10,7 +10,7 @@ import { IconTile } from '@/ui/icon';
 import { Inset } from '@/ui/layout';
 import { ListCard } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { describeCover, POLICY_ICONS, POLICY_STATUS_TONES } from './policy-display';
+import { describeCover, getCoverName, POLICY_ICONS, POLICY_STATUS_TONES } from './policy-display';
 
 export function PolicyStatusBadge({ policy }: { policy: Synced<PolicyRead> }) {
   const { t } = useTranslation();
@@ -19,14 +19,14 @@ export function PolicyStatusBadge({ policy }: { policy: Synced<PolicyRead> }) {
   return <Badge label={t(`insurance.statuses.${policy.status}`)} tone={POLICY_STATUS_TONES[policy.status]} />;
 }
 
-export function PolicyCard({ policy }: { policy: Synced<PolicyRead> }) {
+export function PolicyCard({ policy, isCustomerHidden }: { policy: Synced<PolicyRead>; isCustomerHidden?: boolean }) {
   const { t } = useTranslation();
   const hasEnded = policy.endDate < useToday();
   return (
     <ListCard
       leading={<IconTile icon={POLICY_ICONS[policy.type]} tone="insurance" size={44} />}
-      title={policy.customerName}
-      subtitle={describeCover(policy)}
+      title={isCustomerHidden ? getCoverName(policy) : policy.customerName}
+      subtitle={isCustomerHidden ? policy.insurer : describeCover(policy)}
       amount={formatMoney(policy.totalPremium)}
       trailing={<PolicyStatusBadge policy={policy} />}
       onPress={() => router.push(`/policies/${policy.id}`)}

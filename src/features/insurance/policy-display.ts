@@ -72,12 +72,12 @@ export function formatVehicleNo(vehicleNo: string): string {
   );
 }
 
-/** The insurer, with the vehicle, the plan or the type. */
-export function describeCover({ insurer, vehicleNo, planName, type }: PolicyRead): string {
-  return joinDetails(
-    insurer,
-    vehicleNo
-      ? formatVehicleNo(vehicleNo)
-      : (planName ?? i18n.t(type === 'wc' ? 'insurance.wcLong' : `insurance.types.${type}`)),
-  );
+/** The vehicle, the plan or the type. */
+export function getCoverName({ vehicleNo, planName, type }: PolicyRead): string {
+  if (vehicleNo) return formatVehicleNo(vehicleNo);
+  return planName ?? i18n.t(type === 'wc' ? 'insurance.wcLong' : `insurance.types.${type}`);
+}
+
+export function describeCover(policy: PolicyRead): string {
+  return joinDetails(policy.insurer, getCoverName(policy));
 }

@@ -15,10 +15,11 @@ interface BillingRunButtonProps {
   request: BillingRunCreate;
   customerCount: number;
   amount: string;
+  grow?: boolean;
 }
 
 /** Starts a billing run, after a confirmation because an issued invoice's number is never reused. */
-export function BillingRunButton({ request, customerCount, amount }: BillingRunButtonProps) {
+export function BillingRunButton({ request, customerCount, amount, grow }: BillingRunButtonProps) {
   const { t } = useTranslation();
   const path = useCompanyPath();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -31,7 +32,13 @@ export function BillingRunButton({ request, customerCount, amount }: BillingRunB
     customerCount > 0 ? t('rentalBilling.billCustomers', { count: customerCount }) : t('rentalBilling.select');
   return (
     <>
-      <Button needsConnection label={label} isDisabled={customerCount === 0} onPress={() => setIsConfirming(true)} />
+      <Button
+        needsConnection
+        grow={grow}
+        label={label}
+        isDisabled={customerCount === 0}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <Sheet title={label} icon="receipt-outline" tone="rental" onClose={() => setIsConfirming(false)}>
           <ValueRow label={t('rentalBilling.lastDay')} value={formatDate(request.periodEnd)} />

@@ -5,7 +5,7 @@ import { formatDate } from '@/lib/dates';
 import { formatMoney, sumAmounts } from '@/lib/money';
 import { usePermission, useToday } from '@/stores/membership';
 import { HeaderAmount } from '@/ui/header/header-parts';
-import { SelectionButton, useRowSelection } from '@/ui/row-selection';
+import { SelectionBar, SelectionButton, useRowSelection } from '@/ui/row-selection';
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
 import { BillingRunButton } from './billing-run-button';
@@ -28,8 +28,9 @@ export function PendingBillingScreen() {
   // Undefined bills every customer, including those on pages that have not loaded.
   const selectedCustomers = isSelecting ? selection.items : undefined;
 
-  const footer = canBillMany && totals && (
+  const runButton = canBillMany && totals && (
     <BillingRunButton
+      grow={isSelecting}
       request={{ periodEnd, customerIds: selectedCustomers?.map((customer) => customer.id) }}
       customerCount={selectedCustomers?.length ?? customerCount}
       amount={
@@ -65,11 +66,13 @@ export function PendingBillingScreen() {
         <EmptyState
           icon="checkmark-done"
           tone="success"
-          message={t('rentalBilling.empty', { date: formatDate(periodEnd) })}
+          message={t(customerId ? 'rentalBilling.emptyForCustomer' : 'rentalBilling.empty', {
+            date: formatDate(periodEnd),
+          })}
           action={{ label: t('rentalBilling.viewChallans'), onPress: () => router.push('/challans') }}
         />
       }
-      footer={footer}
+      footer={isSelecting ? <SelectionBar selection={selection}>{runButton}</SelectionBar> : runButton}
     />
   );
 }

@@ -64,7 +64,8 @@ function GenerateButton({
 }) {
   const { t } = useTranslation();
   const path = useCompanyPath();
-  const issuesInvoice = usePermission('invoice_write') && charges.some((charge) => !charge.creditedInvoiceId);
+  const canBill = usePermission('invoice_write');
+  const issuesInvoice = canBill && charges.some((charge) => !charge.creditedInvoiceId);
   const issuesCredit = usePermission('books_manage') && charges.some((charge) => charge.creditedInvoiceId);
   const generation = useCommand(async () => {
     const { data: invoice } = await generateRentalInvoice({ path, body: { customerId, periodEnd } });
@@ -75,7 +76,8 @@ function GenerateButton({
     );
     router.push(`/invoices/${invoice.id}`);
   });
-  if (!issuesInvoice && !issuesCredit) return null;
+  if (!canBill) return null;
+  if (!issuesInvoice && !issuesCredit) return <Notice tone="muted" text={t('rentalBilling.creditNeedsRole')} />;
   const invoiceLabel = t(issuesCredit ? 'rentalBilling.generateWithCredit' : 'rentalBilling.generate');
   return (
     <Button

@@ -1,3 +1,4 @@
+import { Big } from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { RentalSummary } from '@/api/generated';
 import { formatMoney } from '@/lib/money';
@@ -20,7 +21,7 @@ function SummaryCards({ summary }: { summary: RentalSummary }) {
         label={t('rentalBilling.title')}
         icon="receipt"
         tone="warning"
-        figure={formatMoney(summary.pendingAmount)}
+        figure={formatMoney(new Big(summary.pendingAmount).round())}
         footnote={t('rentalBilling.home.customers', { count: summary.pendingCustomerCount })}
         path="/pending-billing"
         prompt={challanPrompt}

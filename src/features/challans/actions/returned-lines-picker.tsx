@@ -45,7 +45,7 @@ export function ReturnedLinesPicker({ lines, value, onChange }: ReturnedLinesPic
   function renderLine({ id, asset, accessories }: ChallanLineRead) {
     const missingAccessories = value[id];
     return (
-      <Column key={id} gap={4}>
+      <Column key={id} gap={8}>
         <CheckRow
           title={asset.model}
           subtitle={asset.serial}

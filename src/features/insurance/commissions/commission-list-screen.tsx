@@ -16,6 +16,7 @@ import { SelectableCard, SelectionBar, SelectionButton, useRowSelection } from '
 import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
 import { findCachedMemberName } from '../../team/queries';
+import { useAddPolicyAction } from '../use-add-policy-action';
 import { CommissionBadge } from './commission-badge';
 import { CommissionSheet } from './commission-sheet';
 import { ReceiptSheet } from './receipt-sheet';
@@ -45,6 +46,7 @@ export function CommissionListScreen() {
   }>();
   const search = useSearch();
   const canManage = usePermission('commission_manage');
+  const addAction = useAddPolicyAction();
   const agentName = findCachedMemberName(useMember(), agentId);
   const [view, setView] = useState<CommissionView>(VIEWS.find((value) => value === params.view) ?? 'all');
   const commissions = usePagedList(
@@ -76,6 +78,11 @@ export function CommissionListScreen() {
     );
   }
 
+  function clearFilters() {
+    search.setText('');
+    setView('all');
+  }
+
   function finishRecording() {
     setIsRecording(false);
     selection.toggleMode();
@@ -101,8 +108,8 @@ export function CommissionListScreen() {
       }
       list={commissions}
       renderItem={renderCommission}
-      emptyState={<EmptyState icon="ribbon" tone="insurance" message={t('commissions.emptyList')} />}
-      onClearFilters={Boolean(search.query) && (() => search.setText(''))}
+      emptyState={<EmptyState icon="ribbon" tone="insurance" message={t('commissions.emptyList')} action={addAction} />}
+      onClearFilters={(view !== 'all' || Boolean(search.query)) && clearFilters}
       footer={
         selection.isActive && (
           <SelectionBar selection={selection}>
@@ -116,7 +123,9 @@ export function CommissionListScreen() {
         )
       }
     >
-      {openCommission && <CommissionSheet commission={openCommission} onClose={() => setOpenCommission(null)} />}
+      {openCommission && (
+        <CommissionSheet hasPolicyLink commission={openCommission} onClose={() => setOpenCommission(null)} />
+      )}
       {isRecording && (
         <ReceiptSheet
           commissions={selection.items}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reverseCommissionReceipt, type CommissionRead } from '@/api/generated';
@@ -29,7 +30,13 @@ function ReceiptDetails({ commission }: { commission: CommissionRead }) {
   );
 }
 
-export function CommissionSheet({ commission, onClose }: { commission: CommissionRead; onClose: () => void }) {
+interface CommissionSheetProps {
+  commission: CommissionRead;
+  hasPolicyLink?: boolean;
+  onClose: () => void;
+}
+
+export function CommissionSheet({ commission, hasPolicyLink, onClose }: CommissionSheetProps) {
   const { t } = useTranslation();
   const path = { ...useCompanyPath(), id: commission.id };
   const canManage = usePermission('commission_manage');
@@ -42,6 +49,11 @@ export function CommissionSheet({ commission, onClose }: { commission: Commissio
   });
   if (isRecording) return <ReceiptSheet commissions={[commission]} onRecorded={onClose} onClose={onClose} />;
   if (reversal.sheet) return reversal.sheet;
+
+  function openPolicy() {
+    onClose();
+    router.push(`/policies/${commission.policyId}`);
+  }
 
   return (
     <Sheet
@@ -72,6 +84,7 @@ export function CommissionSheet({ commission, onClose }: { commission: Commissio
       ) : (
         canManage && <Button label={t('commissions.recordReceipt')} onPress={() => setIsRecording(true)} />
       )}
+      {hasPolicyLink && <Button variant="tinted" label={t('insurance.open')} onPress={openPolicy} />}
     </Sheet>
   );
 }

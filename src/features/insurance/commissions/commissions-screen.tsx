@@ -19,6 +19,7 @@ import { OptionSheet } from '@/ui/sheets/option-sheet';
 import { EmptyState } from '@/ui/states/empty-state';
 import { ReadFallback } from '@/ui/states/read-fallback';
 import { ListSkeleton } from '@/ui/states/skeleton';
+import { useAddPolicyAction } from '../use-add-policy-action';
 import { AgentCard } from './agent-card';
 import { useCommissionExport } from './export';
 import { TrendCard } from './trend-card';
@@ -107,6 +108,7 @@ export function CommissionsScreen() {
   const report = useRead(getPerformanceReportOptions({ path: useCompanyPath(), query: { month } }));
   const exporting = useCommissionExport(month);
   const canManage = usePermission('commission_manage');
+  const addAction = useAddPolicyAction();
   const total = report.data?.total;
   return (
     <ScrollScreen
@@ -135,6 +137,7 @@ export function CommissionsScreen() {
               icon="ribbon"
               tone="insurance"
               message={t('commissions.empty', { month: formatMonth(month) })}
+              action={addAction}
             />
           )}
           {report.data.agents.map((agent) => (

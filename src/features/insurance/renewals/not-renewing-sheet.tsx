@@ -19,7 +19,9 @@ export function NotRenewingSheet({ policy, onClose }: { policy: PolicyRead; onCl
   const save = useSave();
   const { control, createSubmitHandler, setValue } = useAppForm(reasonSchema, { notRenewingReason: '' });
   const reason = useWatch({ control, name: 'notRenewingReason' });
-  const options = COMMON_REASONS.map((key) => t(`renewals.reasons.${key}`)).map((label) => ({ value: label, label }));
+  const options = COMMON_REASONS.filter((key) => key !== 'sold' || policy.type === 'motor')
+    .map((key) => t(`renewals.reasons.${key}`))
+    .map((label) => ({ value: label, label }));
 
   const saveReason = createSubmitHandler(async (payload) => {
     await save({ type: 'policy.update', recordId: policy.id, payload }, { title: policy.policyNo });

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PolicyRead } from '@/api/generated';
-import { usePermission, useToday } from '@/stores/membership';
+import { useToday } from '@/stores/membership';
 import { EmptyState } from '@/ui/states/empty-state';
 import { getRenewalGroup } from '../policy-display';
 import { NO_POLICY_FILTERS, toFilterQuery } from '../policy-filters';
 import { usePremiumsDue } from '../queries';
+import { useAddPolicyAction } from '../use-add-policy-action';
 import { DueListScreen } from './due-list-screen';
 import { getPolicyDueDate } from './due-policy-card';
 
@@ -15,10 +15,7 @@ export function PremiumsDueScreen() {
   const today = useToday();
   const [filters, setFilters] = useState(NO_POLICY_FILTERS);
   const query = toFilterQuery(filters);
-  const addAction = usePermission('policy_write') && {
-    label: t('insurance.add'),
-    onPress: () => router.push('/policies/new'),
-  };
+  const addAction = useAddPolicyAction();
 
   function formatGroupTitle(policy: PolicyRead) {
     const dueDate = getPolicyDueDate(policy, 'instalment');

@@ -1,15 +1,15 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { summarizeRenewalsOptions, type PolicyRead } from '@/api/generated';
 import { formatMoney, sumAmounts } from '@/lib/money';
 import { useRead } from '@/offline/read-state';
-import { useCompanyPath, usePermission, useToday } from '@/stores/membership';
+import { useCompanyPath, useToday } from '@/stores/membership';
 import { HeaderPills } from '@/ui/header/header-pills';
 import { EmptyState } from '@/ui/states/empty-state';
 import { getRenewalGroup } from '../policy-display';
 import { NO_POLICY_FILTERS, toFilterQuery } from '../policy-filters';
 import { useRenewalList } from '../queries';
+import { useAddPolicyAction } from '../use-add-policy-action';
 import { DueListScreen } from './due-list-screen';
 
 const VIEWS = ['all', 'expired', 'within_7_days', 'within_30_days', 'lapsed'] as const;
@@ -17,7 +17,7 @@ const VIEWS = ['all', 'expired', 'within_7_days', 'within_30_days', 'lapsed'] as
 export function RenewalsScreen() {
   const { t } = useTranslation();
   const today = useToday();
-  const canWrite = usePermission('policy_write');
+  const addAction = useAddPolicyAction();
   const [view, setView] = useState<(typeof VIEWS)[number]>('all');
   const [filters, setFilters] = useState(NO_POLICY_FILTERS);
   const query = toFilterQuery(filters);
@@ -61,9 +61,7 @@ export function RenewalsScreen() {
           icon="refresh-circle"
           tone="insurance"
           message={t(view === 'all' ? 'renewals.empty' : 'renewals.emptyGroup')}
-          action={
-            canWrite && view === 'all' && { label: t('insurance.add'), onPress: () => router.push('/policies/new') }
-          }
+          action={view === 'all' && addAction}
         />
       }
       filters={filters}

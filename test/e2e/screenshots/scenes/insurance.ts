@@ -48,6 +48,14 @@ async function openSendNext(app: AppPage) {
   await app.press('Send 4 reminders from this phone');
 }
 
+async function startOldPolicy(app: AppPage) {
+  await app.press('Life', 'radio');
+  await app.press('Starts');
+  await app.page.locator('input[type=date]').fill('2019-03-25');
+  await app.page.getByRole('button', { name: 'OK', exact: true }).click();
+  await app.findControl('First commission received', 'switch').scrollIntoViewIfNeeded();
+}
+
 const insuranceScenes: Scene[] = [
   { name: 'home', path: '/' },
   { name: 'policy-list', path: '/main', hasDataStates: true },
@@ -55,6 +63,7 @@ const insuranceScenes: Scene[] = [
   { name: 'policy-detail', path: locateRecord('policies?q=MH08AP2268&status=active', '/policies/:id') },
   { name: 'policy-premiums', path: lifePolicyPath, prepare: (app) => app.press('Premiums', 'tab') },
   { name: 'policy-form', path: '/policies/new' },
+  { name: 'old-policy-form', path: '/policies/new', prepare: startOldPolicy },
   { name: 'policy-renew', path: locateRecord('policies?q=MH12AB1234', '/policies/:id/renew') },
   { name: 'insurer-sheet', path: '/policies/new', prepare: pressInOrder('Insurer') },
   {
@@ -82,6 +91,8 @@ const insuranceScenes: Scene[] = [
   { name: 'commission-share', path: '/commissions', prepare: pressInOrder('Set share') },
   { name: 'commission-list', path: '/commissions/list', hasDataStates: true },
   { name: 'commission-sheet', path: '/commissions/list?view=short', prepare: pressInOrder(/^Vidya/) },
+  { name: 'opening-commission', path: lifePolicyPath, prepare: pressInOrder(/^First premium/) },
+  { name: 'single-receipt', path: '/commissions/list', prepare: pressInOrder(/^Nimbus/, 'Record receipt') },
   {
     name: 'receipt',
     path: '/commissions/list',
