@@ -6,6 +6,7 @@ from tests.rental.builders import (
     create_asset,
     create_challan,
     generate_invoice,
+    get_pending_totals,
     list_pending_amounts,
     list_pending_charges,
 )
@@ -71,6 +72,12 @@ def test_replacements_inside_a_billed_month_need_no_document(admin, twice_replac
 
 def test_paisa_left_by_replacements_is_taken_off_the_next_month(admin, twice_replaced):
     assert list_pending_amounts(admin, "2026-07-31") == ["999.99"]
+
+
+def test_total_includes_a_paisa_that_an_earlier_invoice_could_not_settle(admin, twice_replaced):
+    generate_invoice(admin, create_challan(admin, customerId=twice_replaced["customerId"]))
+
+    assert get_pending_totals(admin, "2026-07-31")["amount"] == "3999.99"
 
 
 def test_paisa_left_by_replacements_is_credited_when_the_line_ends(admin, twice_replaced):
