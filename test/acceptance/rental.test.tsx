@@ -267,6 +267,29 @@ test("a challan's Invoices tab opens its invoice", async () => {
   await expectText(/^Rent: ThinkPad E14/);
 });
 
+test('a rental invoice opens its challan', async () => {
+  const user = await createRentalCompany();
+  const { customerId } = await rentOut(user);
+  const invoice = await user.post('pending-billing/invoices', { customerId, periodEnd: '2026-06-30' });
+  await launchApp({ user, path: `/invoices/${invoice.id}` });
+
+  await pressControl(/^DC\//);
+
+  await expectText('Return assets');
+});
+
+test('an agent exports the equipment report after choosing a customer', async () => {
+  const admin = await createRentalCompany();
+  await rentOut(admin);
+  const { sharePdf } = await launchApp({ user: await addMember(admin, 'agent'), path: '/equipment/report' });
+
+  await pressControl('Choose a customer to export');
+  await pressControl(/^Nimbus Labs/);
+  await pressControl('PDF');
+
+  await waitFor(() => expect(sharePdf.mock.lastCall[0].html).toContain('PF3K92'));
+});
+
 test('a call from a challan is logged on it', async () => {
   const user = await createRentalCompany();
   const { id } = await rentOut(user);

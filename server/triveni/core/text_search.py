@@ -6,6 +6,7 @@ from sqlalchemy import (
     CompoundSelect,
     Computed,
     Index,
+    Select,
     SQLColumnExpression,
     Text,
     and_,
@@ -81,7 +82,7 @@ def match_words_or_identifier(lowercase_column: SQLColumnExpression[str], search
 
 
 def match_search_results(
-    session: Session, id_column: SQLColumnExpression[UUID], matching_ids: CompoundSelect[UUID]
+    session: Session, id_column: SQLColumnExpression[UUID], matching_ids: Select[UUID] | CompoundSelect[UUID]
 ) -> ColumnElement[bool]:
     """Return `id_column IN matching_ids`, in the form that fills a sorted page soonest.
 

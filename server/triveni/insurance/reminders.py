@@ -1,6 +1,7 @@
 """Sends renewal and instalment reminders to customers, and alerts to agents."""
 
 import datetime as dt
+from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -27,7 +28,7 @@ from triveni.messaging.policy_values import build_policy_values
 from triveni.messaging.schemas import MessageCreate
 from triveni.messaging.templates import get_built_in_template
 from triveni.notifications.models import NotificationKind
-from triveni.notifications.service import notify_user
+from triveni.notifications.service import NotificationDraft, send_notifications
 from triveni.records.models import RecordType
 
 TEMPLATE_PURPOSES = {ReminderKind.EXPIRY: TemplatePurpose.RENEWAL, ReminderKind.INSTALMENT: TemplatePurpose.PREMIUM}
@@ -131,22 +132,27 @@ def send_reminders(
     return reminded_ids
 
 
+def build_alert(policy: Policy, kind: ReminderKind, today: dt.date) -> NotificationDraft:
+    due_date = get_due_date(policy, kind)
+    return NotificationDraft(
+        record=RecordReference(record_type=RecordType.POLICY, record_id=policy.id),
+        title=f"{policy.customer_name} · {policy.policy_no} · {format_date(due_date)}",
+        deduplication_key=f"policy:{policy.id}:{kind}:{due_date}:{find_reminder_stage(due_date, today)}",
+    )
+
+
 def alert_agents(context: CompanyContext, policies: Sequence[Policy], kind: ReminderKind) -> None:
     """The admin in whose name jobs act gets the alerts of an agent who has left."""
     active_user_ids = set(
         context.session.scalars(select(Membership.user_id).filter_by(company_id=context.company.id, active=True))
     )
+    alerts_by_user = defaultdict(list)
     for policy in policies:
-        due_date = get_due_date(policy, kind)
-        notify_user(
-            context,
-            policy.agent_id if policy.agent_id in active_user_ids else context.user_id,
-            ALERT_KINDS[kind],
-            RecordReference(record_type=RecordType.POLICY, record_id=policy.id),
-            f"{policy.customer_name} · {policy.policy_no} · {format_date(due_date)}",
-            deduplication_key=f"policy:{policy.id}:{kind}:{due_date}:{find_reminder_stage(due_date, context.today)}",
-        )
+        user_id = policy.agent_id if policy.agent_id in active_user_ids else context.user_id
+        alerts_by_user[user_id].append(build_alert(policy, kind, context.today))
         record_reminder(context, policy, kind, ReminderChannel.AGENT_ALERT)
+    for user_id, alerts in alerts_by_user.items():
+        send_notifications(context, user_id, ALERT_KINDS[kind], alerts)
 
 
 def send_stage_reminders(

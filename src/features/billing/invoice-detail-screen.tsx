@@ -5,7 +5,7 @@ import { formatDate } from '@/lib/dates';
 import { formatExactMoney, isZero } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import type { Synced } from '@/offline/entity';
-import { usePermission } from '@/stores/membership';
+import { useCompany, usePermission } from '@/stores/membership';
 import { formatState } from '@/ui/form/state-field';
 import { HeaderAmount } from '@/ui/header/header-parts';
 import { Card } from '@/ui/layout';
@@ -18,6 +18,7 @@ import { ValueRow } from '@/ui/sections';
 import { Text } from '@/ui/text';
 import { ActivityTimeline } from '../activity/activity-timeline';
 import { AttachmentsCard } from '../attachments/attachments-card';
+import { InvoiceChallans } from '../challans/invoice-challans';
 import { useInvoiceFooter } from './invoice-actions';
 import { InvoiceAmounts } from './invoice-amounts';
 import { InvoiceMenu } from './invoice-menu';
@@ -56,6 +57,7 @@ function InvoiceSummary({ invoice }: { invoice: Synced<InvoiceRead> }) {
 
 function InvoiceDetail({ invoice }: { invoice: Synced<InvoiceRead> }) {
   const { t } = useTranslation();
+  const hasRentals = useCompany().modes.includes('rental');
   const record = { recordType: invoice.kind, recordId: invoice.id };
   const title = invoice.number ?? t(`billing.kinds.${invoice.kind}.draft`);
   return (
@@ -84,6 +86,7 @@ function InvoiceDetail({ invoice }: { invoice: Synced<InvoiceRead> }) {
         <ValueRow label={t('fields.notes')} value={invoice.notes} />
         <ValueRow label={t('fields.terms')} value={invoice.terms} />
       </Card>
+      {hasRentals && isIssued(invoice) && <InvoiceChallans invoiceId={invoice.id} />}
       <AttachmentsCard {...record} canAttach={usePermission('invoice_write')} />
       <ActivityTimeline {...record} />
     </DetailScreen>

@@ -2,6 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/lib/text';
+import { usePermission } from '@/stores/membership';
+import { Button } from '@/ui/button';
 import { HeaderButton } from '@/ui/header/header';
 import { CustomerPickerSheet } from '../customers/customer-picker-sheet';
 import { useCustomer } from '../customers/queries';
@@ -13,6 +15,7 @@ export function EquipmentReportScreen() {
   const { t } = useTranslation();
   const { customerId } = useLocalSearchParams<{ customerId?: string }>();
   const customer = useCustomer(customerId ?? '').data;
+  const canExport = usePermission('books_manage') || Boolean(customerId);
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
@@ -21,6 +24,16 @@ export function EquipmentReportScreen() {
         title={joinDetails(t('reports.names.equipment'), customer?.name)}
         period={useReportPeriod()}
         filter={{ customerId }}
+        mainButton={
+          !canExport && (
+            <Button
+              variant="tinted"
+              icon="download-outline"
+              label={t('assets.chooseCustomerToExport')}
+              onPress={() => setIsPicking(true)}
+            />
+          )
+        }
         actions={
           customerId ? (
             <HeaderButton

@@ -1,4 +1,4 @@
-import type { ApiUser } from '../../../support/api-user';
+import { signInToDemo, type ApiUser } from '../../../support/api-user';
 import { addCustomer, createRentalCompany, rentOut } from '../../../support/rentals';
 import type { AppPage } from '../../support/app-page';
 import { locateRecord, type Scene } from '../scene';
@@ -106,6 +106,16 @@ export const scenes: Scene[] = [
   { name: 'rental-run-sheet', path: '/pending-billing', prepare: (app) => app.press(/^Bill \d+ customers/) },
   { name: 'rental-billing-run', path: startBillingRun, getUser: createRentalCompany },
   { name: 'rental-equipment-report', path: '/equipment/report', hasDataStates: true },
+  { name: 'rental-equipment-report-agent', path: '/equipment/report', getUser: () => signInToDemo('agent') },
+  {
+    name: 'rental-invoice-challans',
+    path: challanPath,
+    async prepare(app) {
+      await app.press('Invoices', 'tab');
+      await app.press(/INV\//);
+      await app.findControl(/^DC\//).scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'rental-customer-tab',
     path: locateRecord('customers?q=sahyadri', '/customers/:id'),
