@@ -3,7 +3,7 @@ from sqlalchemy import Select, func, select
 from triveni.activity.models import Activity
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.records.visibility import is_record_visible
+from triveni.records.visibility import match_visible_record
 
 
 def select_visible_activities(context: CompanyContext) -> Select[Activity]:
@@ -15,4 +15,4 @@ def select_visible_activities(context: CompanyContext) -> Select[Activity]:
         return activities
     owner_type = func.coalesce(Activity.parent_type, Activity.record_type)
     owner_id = func.coalesce(Activity.parent_id, Activity.record_id)
-    return activities.where(is_record_visible(context, owner_type, owner_id))
+    return activities.where(match_visible_record(context, owner_type, owner_id))

@@ -5,22 +5,23 @@ from fastapi import APIRouter, Form, Query, Response
 
 from triveni.attachments import service
 from triveni.attachments.schemas import AttachmentForm, AttachmentQuery, AttachmentRead
-from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep, RecordId
+from triveni.companies.context import CompanyContext
+from triveni.companies.routing import COMPANY_PATH, CompanyRoute, RecordId
 from triveni.core.pagination import Page
 from triveni.core.uploads import read_upload
 from triveni.runtime.dependencies import RuntimeDep
 
-router = APIRouter(prefix=f"{COMPANY_PATH}/attachments", tags=["attachments"])
+router = APIRouter(prefix=f"{COMPANY_PATH}/attachments", tags=["attachments"], route_class=CompanyRoute)
 
 
 @router.get("")
-def list_attachments(context: CompanyContextDep, query: Annotated[AttachmentQuery, Query()]) -> Page[AttachmentRead]:
+def list_attachments(context: CompanyContext, query: Annotated[AttachmentQuery, Query()]) -> Page[AttachmentRead]:
     return Page[AttachmentRead].model_validate(service.list_attachments(context, query))
 
 
 @router.post("", status_code=201)
 def create_attachment(
-    context: CompanyContextDep,
+    context: CompanyContext,
     runtime: RuntimeDep,
     form: Annotated[AttachmentForm, Form(media_type="multipart/form-data")],
     response: Response,
@@ -31,7 +32,7 @@ def create_attachment(
 
 
 @router.get("/{id}/content", response_class=Response)
-def download_attachment(context: CompanyContextDep, runtime: RuntimeDep, attachment_id: RecordId) -> Response:
+def download_attachment(context: CompanyContext, runtime: RuntimeDep, attachment_id: RecordId) -> Response:
     attachment = service.get_attachment(context, attachment_id)
     headers = {
         # An uploaded HTML or SVG file must never render on the API's origin.

@@ -152,7 +152,7 @@ def add_tag(context: CompanyContext, target: Target, action: AddTagAction) -> Ou
 def notify_member(context: CompanyContext, rule: AutomationRead, target: Target, action: NotifyUserAction) -> Outcome:
     user_id = action.user_id or get_responsible_user_id(context, target)
     check_assignee_access(context, user_id, target.record_type, target.record.id)
-    if context.session.get(MutedNotification, (user_id, context.company.id, NotificationKind.AUTOMATION_ALERT)):
+    if context.session.get(MutedNotification, (user_id, context.company_id, NotificationKind.AUTOMATION_ALERT)):
         return Outcome(StepStatus.SKIPPED, StepReason.NOTIFICATION_MUTED)
     record = RecordReference(record_type=target.record_type, record_id=target.record.id)
     notify_user(context, user_id, NotificationKind.AUTOMATION_ALERT, record, f"{rule.name} · {target.contact.name}")

@@ -35,7 +35,7 @@ def build_forecast(context: CompanyContext, automation: Automation, record_ids: 
 def forecast_runs(context: CompanyContext, record_ids: Select[UUID]) -> list[RunForecast]:
     """The rules fire whoever releases `record_ids`, so those that the member cannot see count too."""
     automations = select(Automation).where(
-        Automation.company_id == context.company.id,
+        Automation.company_id == context.company_id,
         Automation.match_active(),
         Automation.trigger.in_(PAUSABLE_EVENT_SELECTORS),
     )

@@ -59,7 +59,7 @@ def check_actions(context: CompanyContext, trigger: AutomationTrigger, actions: 
 
 
 def check_capacity(context: CompanyContext) -> None:
-    context.acquire_lock(f"automations:{context.company.id}")
+    context.acquire_lock(f"automations:{context.company_id}")
     if count_rows(context.session, select_visible_automations(context)) >= MAX_AUTOMATION_COUNT:
         raise ConflictError(ErrorCode.LIMIT_REACHED, f"the company has max_count={MAX_AUTOMATION_COUNT} automations")
 

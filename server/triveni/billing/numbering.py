@@ -41,7 +41,7 @@ def allocate_numbers(context: CompanyContext, kind: str, prefix: str, date: dt.d
     financial_year = get_financial_year(date)
     last_counter = context.session.execute(
         insert(DocumentCounter)
-        .values(company_id=context.company.id, kind=kind, financial_year=financial_year, last_number=count)
+        .values(company_id=context.company_id, kind=kind, financial_year=financial_year, last_number=count)
         .on_conflict_do_update(
             constraint="pk_document_counters", set_={"last_number": DocumentCounter.last_number + count}
         )
@@ -58,7 +58,7 @@ def allocate_number(context: CompanyContext, kind: str, prefix: str, date: dt.da
 def load_last_counters(context: CompanyContext) -> dict[str, int]:
     """Map each kind to its last counter in the current financial year. An unused series is absent."""
     counters = select(DocumentCounter.kind, DocumentCounter.last_number).filter_by(
-        company_id=context.company.id, financial_year=get_financial_year(context.today)
+        company_id=context.company_id, financial_year=get_financial_year(context.today)
     )
     return dict(context.session.execute(counters).all())
 
@@ -69,7 +69,7 @@ def raise_next_counter(context: CompanyContext, kind: str, next_counter: int, fi
     stored_number = context.session.scalar(
         insert(DocumentCounter)
         .values(
-            company_id=context.company.id,
+            company_id=context.company_id,
             kind=kind,
             financial_year=get_financial_year(context.today),
             last_number=last_number,
@@ -98,7 +98,7 @@ def reserve_numbers(context: CompanyContext, kind: str, prefix: str, numbers: It
     for financial_year, last_number in sorted(last_numbers.items()):
         context.session.execute(
             insert(DocumentCounter)
-            .values(company_id=context.company.id, kind=kind, financial_year=financial_year, last_number=last_number)
+            .values(company_id=context.company_id, kind=kind, financial_year=financial_year, last_number=last_number)
             .on_conflict_do_update(
                 constraint="pk_document_counters",
                 set_={"last_number": func.greatest(DocumentCounter.last_number, last_number)},

@@ -31,7 +31,7 @@ from triveni.records.models import RecordType
 def select_numbered_invoices(context: CompanyContext, numbers: Iterable[str]) -> Select[Invoice]:
     """A cancelled opening invoice frees its number, so that a mistaken one can be entered again."""
     return select(Invoice).where(
-        Invoice.company_id == context.company.id,
+        Invoice.company_id == context.company_id,
         Invoice.kind == InvoiceKind.INVOICE,
         match_texts(Invoice.number, set(numbers)),
         or_(~Invoice.is_opening, Invoice.status != InvoiceStatus.CANCELLED),
@@ -84,7 +84,7 @@ def build_line_row(context: CompanyContext, invoice: Invoice) -> dict[str, objec
     return {
         "invoice_id": invoice.id,
         "line_index": 0,
-        "company_id": context.company.id,
+        "company_id": context.company_id,
         "desc": "Balance brought forward",
         "qty": Decimal(1),
         "rate": invoice.total,
@@ -97,7 +97,7 @@ def build_line_row(context: CompanyContext, invoice: Invoice) -> dict[str, objec
 def create_opening_invoices(context: CompanyContext, payloads: Sequence[OpeningInvoiceCreate]) -> list[UUID]:
     """Create all of `payloads` in batched statements. One refused payload refuses them all."""
     context.require_permission(Permission.BOOKS_MANAGE)
-    context.acquire_lock(f"opening_invoices:{context.company.id}")
+    context.acquire_lock(f"opening_invoices:{context.company_id}")
     customers = retain_customers(context, {payload.customer_id for payload in payloads})
     numbers = [payload.number for payload in payloads]
     reserve_numbers(context, InvoiceKind.INVOICE, context.company.invoice_prefix, numbers)

@@ -91,6 +91,6 @@ def summarize_dues(context: CompanyContext, customer_id: UUID | None = None) -> 
     return Dues(invoice_count=invoice_count, amount=amount or ZERO, overdue_amount=overdue_amount or ZERO)
 
 
-def sum_payments(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> Decimal:
+def sum_money_received(context: CompanyContext, start_date: dt.date, end_date: dt.date) -> Decimal:
     """Return the invoice payments, advances and commission received, less refunds."""
     return sum_receipts(context, list_receipt_sources(context, start_date, end_date)).received

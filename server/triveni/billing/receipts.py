@@ -91,7 +91,7 @@ def select_commission_receipts(context: CompanyContext) -> ReceiptSelect:
             cast(null(), Text).label("invoice_number"),
             policy.add_columns(Policy.policy_no).label("ref"),
         )
-        .where(LedgerEntry.company_id == context.company.id, LedgerEntry.source_type == RecordType.COMMISSION)
+        .where(LedgerEntry.company_id == context.company_id, LedgerEntry.source_type == RecordType.COMMISSION)
         .group_by(LedgerEntry.date, LedgerEntry.source_id)
         # A reversed receipt sums to zero.
         .having(amount + tds_amount > 0)

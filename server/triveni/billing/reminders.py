@@ -73,7 +73,7 @@ def send_reminder(
 def send_overdue_reminders(context: CompanyContext, query: PageQuery) -> ReminderBatch:
     context.require_permission(Permission.INVOICE_WRITE)
     # Two members who start this at once must not both remind the same customer.
-    context.acquire_lock(f"payment_reminders:{context.company.id}")
+    context.acquire_lock(f"payment_reminders:{context.company_id}")
     overdue_invoices = select_visible_invoices(context).where(
         Invoice.status.in_(UNPAID_STATUSES), Invoice.due_date < context.today
     )

@@ -3,14 +3,15 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, union_all
 
 from triveni.billing.models import Invoice, InvoiceKind
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_sql import match_ids
 from triveni.core.records import has_row
-from triveni.core.text_search import MAX_RARE_MATCH_COUNT, TRIGRAM_LENGTH, match_search_text, match_words_or_identifier
+from triveni.core.text_search import MAX_RARE_MATCH_COUNT, TRIGRAM_LENGTH, match_words_or_identifier
 from triveni.customers.models import Customer
+from triveni.customers.search import select_contact_ids
 from triveni.leads.models import Lead
 
 
@@ -20,12 +21,6 @@ class InvoiceSearch(NamedTuple):
     is_rare: bool
 
 
-def select_contact_ids(context: CompanyContext, model: type[Customer | Lead], search_text: str) -> Select[UUID]:
-    return select(model.id).where(
-        model.company_id == context.company.id, match_search_text(model.search_text, search_text)
-    )
-
-
 def build_invoice_search(context: CompanyContext, kind: InvoiceKind, search_text: str) -> InvoiceSearch:
     has_number = match_words_or_identifier(Invoice.search_text, search_text)
     buyers = {Invoice.customer_id: select_contact_ids(context, Customer, search_text)}
@@ -33,7 +28,7 @@ def build_invoice_search(context: CompanyContext, kind: InvoiceKind, search_text
         buyers[Invoice.lead_id] = select_contact_ids(context, Lead, search_text)
     # The matching buyers are counted in place of their invoices, which would take a lookup each.
     matches = union_all(
-        select(Invoice.id).where(Invoice.company_id == context.company.id, has_number), *buyers.values()
+        select(Invoice.id).where(Invoice.company_id == context.company_id, has_number), *buyers.values()
     )
     # One or two digits occur in most numbers, and the trigram index cannot find them.
     if not (search_text.isdigit() and len(search_text) < TRIGRAM_LENGTH):

@@ -3,7 +3,7 @@ from sqlalchemy import Select, false, or_, select
 from triveni.campaigns.models import Campaign, CampaignRecipient
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
-from triveni.core.records import has_row
+from triveni.core.records import has_row, select_company_rows
 from triveni.customers.models import Customer
 from triveni.customers.visibility import select_visible_customers
 from triveni.leads.models import Lead
@@ -11,7 +11,7 @@ from triveni.leads.visibility import select_visible_leads
 
 
 def select_visible_campaigns(context: CompanyContext, *, deleted: bool = False) -> Select[Campaign]:
-    campaigns = select(Campaign).where(Campaign.company_id == context.company.id, Campaign.match_deleted(deleted))
+    campaigns = select_company_rows(Campaign, context.company_id, deleted)
     if context.has_permission(Permission.CAMPAIGN_ACCESS_ALL):
         return campaigns
     if context.has_permission(Permission.CAMPAIGN_ACCESS):

@@ -5,7 +5,8 @@ from fastapi import APIRouter, Query, Response, UploadFile
 from triveni.auth.dependencies import UserDep
 from triveni.auth.schemas import UserRead
 from triveni.companies import logos, memberships, service
-from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep, RecordId
+from triveni.companies.context import CompanyContext
+from triveni.companies.routing import COMPANY_PATH, CompanyRoute, RecordId
 from triveni.companies.schemas import (
     AccountRead,
     CompanyCreate,
@@ -19,7 +20,7 @@ from triveni.core.pagination import Page, PageQuery
 from triveni.core.uploads import read_upload
 from triveni.runtime.dependencies import ContextDep
 
-router = APIRouter(tags=["companies"])
+router = APIRouter(tags=["companies"], route_class=CompanyRoute)
 
 
 @router.get("/me")
@@ -42,7 +43,7 @@ def create_workspace(user: UserDep, context: ContextDep, payload: CompanyCreate,
 
 
 @router.get(f"{COMPANY_PATH}/members")
-def list_members(context: CompanyContextDep, query: Annotated[PageQuery, Query()]) -> Page[MemberRead]:
+def list_members(context: CompanyContext, query: Annotated[PageQuery, Query()]) -> Page[MemberRead]:
     return Page[MemberRead].model_validate(memberships.list_members(context, query))
 
 
@@ -57,15 +58,15 @@ def add_company(
 
 
 @router.get(f"{COMPANY_PATH}/logo")
-def get_logo(context: CompanyContextDep) -> LogoRead:
+def get_logo(context: CompanyContext) -> LogoRead:
     return LogoRead(data_uri=logos.get_logo_data_uri(context.company))
 
 
 @router.put(f"{COMPANY_PATH}/logo", status_code=204)
-def set_logo(context: CompanyContextDep, file: UploadFile) -> None:
+def set_logo(context: CompanyContext, file: UploadFile) -> None:
     logos.set_logo(context, read_upload(file))
 
 
 @router.delete(f"{COMPANY_PATH}/logo", status_code=204)
-def remove_logo(context: CompanyContextDep) -> None:
+def remove_logo(context: CompanyContext) -> None:
     logos.set_logo(context, None)

@@ -4,11 +4,23 @@ from functools import cache, lru_cache
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, DateTime, Numeric, Select, Text, bindparam, cast, func, literal_column, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Numeric,
+    Select,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects import postgresql
 from sqlalchemy.orm import Session
 
-from triveni.core.pagination import PageQuery, RowPage, SortOrder, build_page, select_page
+from triveni.core.pagination import PageQuery, RowPage, SortOrder, build_page
 from triveni.core.records import get_selected_model
 from triveni.core.schemas import Schema
 
@@ -45,7 +57,7 @@ def select_json_rows(
         last_values = tuple_(*(bindparam(f"last_{column.key}", type_=column.type) for column in order.columns))
         statement = statement.where(order.match_rows_after(last_values))
     table_name = get_selected_model(statement).__tablename__
-    rows = statement.with_only_columns(literal_column(f"{table_name}.*"), maintain_column_froms=True)
+    rows: Select[Any] = statement.with_only_columns(literal_column(f"{table_name}.*"), maintain_column_froms=True)
     # Only the page is encoded, not every row that is sorted. `json_object` refers to the subquery by `table_name`.
     page_rows = rows.order_by(*order.clauses).limit(bindparam("row_count")).subquery(table_name)
     sort_columns = [literal_column(column.key, column.type) for column in order.columns]

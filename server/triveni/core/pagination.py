@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ColumnElement, Select, Tuple, UnaryExpression, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, Tuple, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from triveni.core.errors import FieldErrorCode, InvalidInputError
@@ -45,9 +45,6 @@ class SortOrder:
         self.sort_key = tuple_(*columns)
         cursor_type: Any = tuple.__class_getitem__(tuple(column.type.python_type for column in columns))
         self.cursor_adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
-
-    def list_clauses(self) -> list[UnaryExpression[Any]]:
-        return self.clauses
 
     def match_rows_after(self, last_values: Tuple | tuple[Any, ...]) -> ColumnElement[bool]:
         return self.sort_key < last_values if self.descending else self.sort_key > last_values

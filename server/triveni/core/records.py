@@ -32,7 +32,7 @@ class Change(NamedTuple):
 
 @lru_cache(maxsize=512)
 def select_company_rows(model: Any, company_id: UUID, deleted: bool) -> Select[Any]:
-    """Select a company's rows of a `DeletableRecord`. Statements are immutable, so requests share one."""
+    """`model` is a `DeletableRecord` class. Statements are immutable, so requests can share one."""
     return select(model).where(model.company_id == company_id, model.match_deleted(deleted))
 
 

@@ -82,7 +82,7 @@ def match_words_or_identifier(lowercase_column: SQLColumnExpression[str], search
 
 
 def match_search_results(
-    session: Session, id_column: SQLColumnExpression[UUID], matching_ids: Select[UUID] | CompoundSelect[UUID]
+    session: Session, id_column: SQLColumnExpression[UUID | None], matching_ids: Select[UUID] | CompoundSelect[UUID]
 ) -> ColumnElement[bool]:
     """Return `id_column IN matching_ids`, in the form that fills a sorted page soonest.
 

@@ -2,7 +2,7 @@ import calendar
 
 from sqlalchemy import func, select
 
-from triveni.billing.queries import sum_payments, summarize_dues
+from triveni.billing.queries import sum_money_received, summarize_dues
 from triveni.billing.visibility import select_visible_invoices
 from triveni.companies.context import CompanyContext
 from triveni.companies.models import Mode
@@ -32,7 +32,7 @@ def build_dashboard(context: CompanyContext) -> Dashboard:
         dues=summarize_dues(context),
         has_invoices=has_invoices,
         customer_count=customer_count,
-        received_this_month=sum_payments(context, month_start, month_end),
+        received_this_month=sum_money_received(context, month_start, month_end),
         spent_this_month=sum_expenses(context, ExpenseFilter(start_date=month_start, end_date=month_end)).amount,
         has_expenses=has_expenses,
         tickets=summarize_tickets(context),

@@ -30,7 +30,7 @@ def build_invoice_dataset(context: CompanyContext) -> Dataset:
         .correlate(Invoice)
         .scalar_subquery()
     )
-    credited_ids = select(CreditNote.invoice_id).filter_by(company_id=context.company.id)
+    credited_ids = select(CreditNote.invoice_id).filter_by(company_id=context.company_id)
     is_issued = Invoice.status.in_(ISSUED_STATUSES)
     net_sales = case(
         (Invoice.is_opening | ~is_issued, None),

@@ -75,7 +75,7 @@ def select_net_rents(context: CompanyContext) -> Subquery:
     credits = (
         select(CreditNote.invoice_id, CreditNoteLine.line_index, func.sum(CreditNoteLine.amount).label("amount"))
         .join_from(CreditNote, CreditNoteLine)
-        .where(CreditNote.company_id == context.company.id, CreditNote.cancelled_at.is_(None))
+        .where(CreditNote.company_id == context.company_id, CreditNote.cancelled_at.is_(None))
         .group_by(CreditNote.invoice_id, CreditNoteLine.line_index)
         .subquery()
     )
@@ -101,7 +101,7 @@ def build_rental_charge_dataset(context: CompanyContext) -> Dataset:
         .join(RentalCharge, RentalCharge.line_id == ChallanLine.id)
         .join(Asset, Asset.id == ChallanLine.asset_id)
         .outerjoin(net_rents, net_rents.c.id == RentalCharge.id)
-        .where(RentalCharge.company_id == context.company.id, IS_BILLED)
+        .where(RentalCharge.company_id == context.company_id, IS_BILLED)
     )
     return Dataset(
         rows=rows,

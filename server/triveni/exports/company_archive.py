@@ -41,9 +41,9 @@ def add_table(archive: ZipFile, context: CompanyContext, snapshot: Session, tabl
 
 
 def add_files(archive: ZipFile, context: CompanyContext, snapshot: Session, storage: FileStorage) -> None:
-    if logo := snapshot.scalar(select(Company.logo_png).filter_by(id=context.company.id)):
+    if logo := snapshot.scalar(select(Company.logo_png).filter_by(id=context.company_id)):
         archive.writestr("logo.png", logo)
-    attachments = select(Attachment).filter_by(company_id=context.company.id)
+    attachments = select(Attachment).filter_by(company_id=context.company_id)
     for attachment in snapshot.scalars(attachments.execution_options(yield_per=FETCH_BATCH_SIZE)):
         path = f"files/{attachment.id}/{UNSAFE_NAME_PATTERN.sub('_', attachment.file_name)}"
         # A deleted file can be purged while the export runs.

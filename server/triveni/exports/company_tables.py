@@ -70,12 +70,12 @@ def list_exported_columns(table: Table) -> list[Column[Any]]:
 
 def match_company_rows(context: CompanyContext, table: Table) -> ColumnElement[bool]:
     if table.name == "companies":
-        return table.c.id == context.company.id
+        return table.c.id == context.company_id
     if table.name == "users":
-        return table.c.id.in_(select(Membership.user_id).filter_by(company_id=context.company.id))
+        return table.c.id.in_(select(Membership.user_id).filter_by(company_id=context.company_id))
     if "company_id" not in table.c:
         raise LookupError(f"table={table.name} has no company_id and is not in OMITTED_TABLES")
-    return table.c.company_id == context.company.id
+    return table.c.company_id == context.company_id
 
 
 def build_cell_value(context: CompanyContext, column: Column[Any]) -> ColumnElement[Any]:

@@ -59,8 +59,6 @@ def write_list_workbook(context: CompanyContext, export: Export, file: IO[bytes]
     columns: list[Expression] = [
         field.build_display_value(field.value).label(f"column_{index}") for index, field in enumerate(fields)
     ]
-    statement = dataset.rows.with_only_columns(*columns, maintain_column_froms=True).order_by(
-        *dataset.order.list_clauses()
-    )
+    statement = dataset.rows.with_only_columns(*columns, maintain_column_froms=True).order_by(*dataset.order.clauses)
     rows = context.session.execute(statement.execution_options(yield_per=FETCH_BATCH_SIZE))
     return write_workbook(file, [column.title for column in labels], (translate_row(row, labels) for row in rows))

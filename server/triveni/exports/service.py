@@ -34,7 +34,7 @@ def get_export(context: CompanyContext, export_id: UUID) -> Export:
 
 def prepare_company_export(context: CompanyContext, rate_limiter: RateLimiter) -> Export:
     context.require_permission(Permission.COMPANY_MANAGE)
-    rate_limiter.count_attempt(context.settings.full_export_limit_per_company, f"full_export:{context.company.id}")
+    rate_limiter.count_attempt(context.settings.full_export_limit_per_company, f"full_export:{context.company_id}")
     return Export(query={}, labels={}, file_name=f"triveni-{context.today}.zip")
 
 
@@ -60,7 +60,7 @@ def create_export(context: CompanyContext, rate_limiter: RateLimiter, payload: E
         export = prepare_list_export(context, rate_limiter, payload)
     export.id, export.kind, export.role = payload.id or uuid4(), payload.kind, context.role
     context.insert_record(export)
-    log_activity(context, Action.EXPORTED, Subject(RecordType.COMPANY, context.company.id, export.file_name))
+    log_activity(context, Action.EXPORTED, Subject(RecordType.COMPANY, context.company_id, export.file_name))
     enqueue_job(context, WRITE_EXPORT_JOB, {"id": str(export.id)}, queue=JobQueue.EXPORTS)
     return CreateResult(export)
 

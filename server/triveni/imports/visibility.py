@@ -20,7 +20,7 @@ def select_visible_imports(context: CompanyContext) -> Select[Import]:
     forbidden_entities = [
         entity for entity, permission in PERMISSION_BY_ENTITY.items() if not context.has_permission(permission)
     ]
-    imports = select(Import).where(Import.company_id == context.company.id, Import.entity.not_in(forbidden_entities))
+    imports = select(Import).where(Import.company_id == context.company_id, Import.entity.not_in(forbidden_entities))
     is_own = Import.created_by_id == context.user_id
     if context.role in (Role.ADMIN, Role.MANAGER):
         return imports.where(or_(is_own, Import.status != ImportStatus.PREVIEW))

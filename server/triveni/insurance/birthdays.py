@@ -52,5 +52,5 @@ def greet_customers(context: CompanyContext, customer_ids: Sequence[UUID]) -> No
             wish = MessageCreate(customer_id=customer_id, channel=channels[0], template_id=template.id)
             send_message(context, wish, is_promotional=True)
             context.session.add(
-                BirthdayWish(company_id=context.company.id, customer_id=customer_id, year=context.today.year)
+                BirthdayWish(company_id=context.company_id, customer_id=customer_id, year=context.today.year)
             )

@@ -29,7 +29,7 @@ def build_commission_row(
 ) -> dict[str, object]:
     is_opening = received_through is not None and policy.start_date <= received_through
     return build_first_commission_values(policy, is_opening=is_opening) | {
-        "company_id": context.company.id,
+        "company_id": context.company_id,
         "created_by_id": context.user_id,
         "created_at": context.now,
         "policy_id": policy.id,

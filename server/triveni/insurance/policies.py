@@ -166,7 +166,7 @@ def update_policy_statuses(context: CompanyContext) -> None:
     }
     for status, condition in conditions.items():
         stale_policies = update(Policy).where(
-            Policy.company_id == context.company.id, Policy.status.in_(conditions.keys() - {status}), condition
+            Policy.company_id == context.company_id, Policy.status.in_(conditions.keys() - {status}), condition
         )
         context.session.execute(stale_policies.values(status=status).execution_options(synchronize_session=False))
 

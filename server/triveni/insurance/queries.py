@@ -7,10 +7,11 @@ from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
 from triveni.core.pagination import RowPage, SortOrder, fetch_page
 from triveni.core.records import get_record, lock_record
-from triveni.core.text_search import match_search_results, match_search_text, match_words_or_identifier
+from triveni.core.text_search import match_search_results, match_words_or_identifier
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import match_custom_filters
 from triveni.customers.models import Customer
+from triveni.customers.search import match_contact_search, select_contact_ids
 from triveni.insurance.models import Policy
 from triveni.insurance.schemas import MAX_BULK_COUNT, PolicyFilter, PolicyQuery, PolicySort
 from triveni.insurance.visibility import select_visible_policies
@@ -33,19 +34,14 @@ def lock_policy(context: CompanyContext, policy_id: UUID) -> Policy:
 def select_policy_ids_by_text(context: CompanyContext, search_text: str) -> Select[UUID]:
     """Search by policy number, vehicle or insurer. The caller applies visibility."""
     has_text = match_words_or_identifier(Policy.search_text, search_text)
-    return select(Policy.id).where(Policy.company_id == context.company.id, has_text)
-
-
-def select_customer_ids_by_text(context: CompanyContext, search_text: str) -> Select[UUID]:
-    has_text = match_search_text(Customer.search_text, search_text)
-    return select(Customer.id).where(Customer.company_id == context.company.id, has_text)
+    return select(Policy.id).where(Policy.company_id == context.company_id, has_text)
 
 
 def match_policy_search(context: CompanyContext, search_text: str) -> ColumnElement[bool]:
     """Match the enclosing statement's `Policy` by its own text or by its customer."""
     return or_(
         match_search_results(context.session, Policy.id, select_policy_ids_by_text(context, search_text)),
-        match_search_results(context.session, Policy.customer_id, select_customer_ids_by_text(context, search_text)),
+        match_contact_search(context, Customer, Policy.customer_id, search_text),
     )
 
 
@@ -54,7 +50,7 @@ def match_parent_policy_search(
 ) -> ColumnElement[bool]:
     """`match_policy_search` for a statement that is not joined to `Policy`."""
     customer_policy_ids = select(Policy.id).where(
-        Policy.customer_id.in_(select_customer_ids_by_text(context, search_text))
+        Policy.customer_id.in_(select_contact_ids(context, Customer, search_text))
     )
     matching_ids = union_all(select_policy_ids_by_text(context, search_text), customer_policy_ids)
     return match_search_results(context.session, policy_id, matching_ids)

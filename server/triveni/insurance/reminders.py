@@ -42,7 +42,7 @@ REPEAT_INTERVAL = dt.timedelta(minutes=10)
 
 def lock_reminders(context: CompanyContext) -> None:
     """Make concurrent senders wait, so that each sees what the other has recorded."""
-    context.acquire_lock(f"reminders:{context.company.id}")
+    context.acquire_lock(f"reminders:{context.company_id}")
 
 
 def get_due_date(policy: Policy, kind: ReminderKind) -> dt.date:
@@ -85,7 +85,7 @@ def record_reminder(
     # Unlike `insert_record`, this does not flush, which saves the daily job one flush per reminder.
     context.session.add(
         PolicyReminder(
-            company_id=context.company.id,
+            company_id=context.company_id,
             created_by_id=context.user_id,
             created_at=context.now,
             policy_id=policy.id,
@@ -144,7 +144,7 @@ def build_alert(policy: Policy, kind: ReminderKind, today: dt.date) -> Notificat
 def alert_agents(context: CompanyContext, policies: Sequence[Policy], kind: ReminderKind) -> None:
     """The admin in whose name jobs act gets the alerts of an agent who has left."""
     active_user_ids = set(
-        context.session.scalars(select(Membership.user_id).filter_by(company_id=context.company.id, active=True))
+        context.session.scalars(select(Membership.user_id).filter_by(company_id=context.company_id, active=True))
     )
     alerts_by_user = defaultdict(list)
     for policy in policies:

@@ -4,11 +4,12 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, false, select
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.records import select_company_rows
 from triveni.insurance.models import Claim, Commission, Policy, PremiumPayment
 
 
 def select_visible_policies(context: CompanyContext, *, deleted: bool = False) -> Select[Policy]:
-    policies = select(Policy).where(Policy.company_id == context.company.id, Policy.match_deleted(deleted))
+    policies = select_company_rows(Policy, context.company_id, deleted)
     if context.has_permission(Permission.POLICY_READ_ALL):
         return policies
     return policies.where(Policy.agent_id == context.user_id)
@@ -16,7 +17,7 @@ def select_visible_policies(context: CompanyContext, *, deleted: bool = False) -
 
 def match_undeleted_policy(context: CompanyContext, policy_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Excluding the few deleted policies is faster than joining all of the others."""
-    deleted_ids = select(Policy.id).where(Policy.company_id == context.company.id, Policy.deleted_at.is_not(None))
+    deleted_ids = select(Policy.id).where(Policy.company_id == context.company_id, Policy.deleted_at.is_not(None))
     return ~deleted_ids.where(Policy.id == policy_id).correlate_except(Policy).exists()
 
 
@@ -27,17 +28,13 @@ def match_visible_policy(context: CompanyContext, policy_id: SQLColumnExpression
 
 
 def select_visible_premium_payments(context: CompanyContext, *, deleted: bool = False) -> Select[PremiumPayment]:
-    return select(PremiumPayment).where(
-        PremiumPayment.company_id == context.company.id,
-        PremiumPayment.match_deleted(deleted),
+    return select_company_rows(PremiumPayment, context.company_id, deleted).where(
         match_visible_policy(context, PremiumPayment.policy_id),
     )
 
 
 def select_visible_claims(context: CompanyContext, *, deleted: bool = False) -> Select[Claim]:
-    return select(Claim).where(
-        Claim.company_id == context.company.id,
-        Claim.match_deleted(deleted),
+    return select_company_rows(Claim, context.company_id, deleted).where(
         match_visible_policy(context, Claim.policy_id),
     )
 
@@ -48,7 +45,7 @@ def select_visible_commissions(context: CompanyContext) -> Select[Commission]:
         select(Commission)
         # Every commission has a policy. PostgreSQL skips an outer join whose columns are not used.
         .outerjoin_from(Commission, Policy)
-        .where(Commission.company_id == context.company.id, match_undeleted_policy(context, Commission.policy_id))
+        .where(Commission.company_id == context.company_id, match_undeleted_policy(context, Commission.policy_id))
     )
     if context.has_permission(Permission.COMMISSION_MANAGE):
         return commissions

@@ -34,7 +34,7 @@ def choose_assignee(context: CompanyContext, source: CaptureSource) -> UUID | No
     # The row lock gives concurrent deliveries consecutive turns.
     context.session.refresh(source, ["assignee_ids", "assigned_count"], with_for_update={"key_share": True})
     members = context.session.execute(
-        select(Membership.user_id, Membership.role).filter_by(company_id=context.company.id, active=True)
+        select(Membership.user_id, Membership.role).filter_by(company_id=context.company_id, active=True)
     )
     permitted_ids = {user_id for user_id, role in members if Permission.LEAD_ACCESS in PERMISSIONS_BY_ROLE[role]}
     candidate_ids = [user_id for user_id in source.assignee_ids if user_id in permitted_ids]

@@ -2,14 +2,13 @@ from sqlalchemy import Select, false, select
 
 from triveni.companies.context import CompanyContext
 from triveni.companies.permissions import Permission
+from triveni.core.records import select_company_rows
 from triveni.lead_capture.models import CaptureSource, LeadDelivery
 
 
 def select_visible_sources(context: CompanyContext, *, deleted: bool = False) -> Select[CaptureSource]:
     """A source's URL is a secret, so only admins see sources."""
-    sources = select(CaptureSource).where(
-        CaptureSource.company_id == context.company.id, CaptureSource.match_deleted(deleted)
-    )
+    sources = select_company_rows(CaptureSource, context.company_id, deleted)
     return sources if context.has_permission(Permission.COMPANY_MANAGE) else sources.where(false())
 
 

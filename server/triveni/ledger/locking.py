@@ -7,4 +7,4 @@ from triveni.records.models import RecordType
 
 def update_book_lock(context: CompanyContext, payload: BookLock) -> None:
     changes = set_lock_date(context, payload.locked_through_date)
-    log_update(context, Subject(RecordType.COMPANY, context.company.id, context.company.name), changes)
+    log_update(context, Subject(RecordType.COMPANY, context.company_id, context.company.name), changes)

@@ -59,7 +59,7 @@ def post_transactions(context: CompanyContext, transactions: Sequence[Transactio
     rows: list[dict[str, object]] = []
     for transaction in transactions:
         require_open_period(context.company, transaction.date)
-        rows += build_entry_rows(context.company.id, transaction)
+        rows += build_entry_rows(context.company_id, transaction)
     # The balance trigger runs per statement, and COPY sends all rows in one.
     copy_rows(context.session, LedgerEntry, rows)
 
@@ -80,7 +80,7 @@ def reverse_postings(context: CompanyContext, source_type: RecordType, source_id
             LedgerEntry.customer_id,
             func.sum(LedgerEntry.debit - LedgerEntry.credit),
         )
-        .filter_by(company_id=context.company.id, source_type=source_type, source_id=source_id)
+        .filter_by(company_id=context.company_id, source_type=source_type, source_id=source_id)
         .group_by(LedgerEntry.date, LedgerEntry.account, LedgerEntry.customer_id)
     )
     postings_by_date: dict[dt.date, list[Posting]] = defaultdict(list)

@@ -6,5 +6,5 @@ from triveni.ledger.models import Journal
 
 
 def select_visible_journals(context: CompanyContext) -> Select[Journal]:
-    journals = select(Journal).where(Journal.company_id == context.company.id)
+    journals = select(Journal).where(Journal.company_id == context.company_id)
     return journals if context.has_permission(Permission.BOOKS_MANAGE) else journals.where(false())

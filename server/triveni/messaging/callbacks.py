@@ -31,7 +31,7 @@ def check_signature(settings: Settings, body: bytes, signature: str) -> None:
 
 
 def apply_status(context: CompanyContext, callback: StatusCallback) -> None:
-    outbound_messages = select(Message).filter_by(company_id=context.company.id, direction=Direction.OUT)
+    outbound_messages = select(Message).filter_by(company_id=context.company_id, direction=Direction.OUT)
     message = lock_record(context, outbound_messages, callback.message_id)
     # A late failure of an earlier attempt must not fail the retry.
     if callback.status != MessageStatus.FAILED or callback.provider_id == message.provider_id:

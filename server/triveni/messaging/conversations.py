@@ -2,14 +2,14 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, Uuid, and_, func, or_, select, true, type_coerce, union_all
+from sqlalchemy import Select, and_, func, or_, select, true
 from sqlalchemy.orm import joinedload
 
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_sql import match_ids
 from triveni.core.pagination import Page, SortOrder, build_page, count_rows, select_page
-from triveni.core.text_search import match_search_results, match_search_text
 from triveni.customers.models import Customer
+from triveni.customers.search import match_contact_search
 from triveni.leads.models import Lead
 from triveni.messaging.models import Conversation, Direction, Message, MessageStatus
 from triveni.messaging.queries import NEWEST_FIRST, list_thread_conversation_ids
@@ -28,16 +28,6 @@ def select_unread_messages(context: CompanyContext) -> Select[Message]:
     return select_visible_messages(context).where(IS_UNREAD)
 
 
-def match_contact_search(
-    context: CompanyContext, model: type[Customer | Lead], search_text: str
-) -> ColumnElement[bool]:
-    contact_id = type_coerce(Conversation.lead_id if model is Lead else Conversation.customer_id, Uuid)
-    matching_ids = select(model.id).where(
-        model.company_id == context.company.id, match_search_text(model.search_text, search_text)
-    )
-    return and_(contact_id.is_not(None), match_search_results(context.session, contact_id, union_all(matching_ids)))
-
-
 def select_conversation_rows(context: CompanyContext, query: ConversationQuery) -> Select[Any]:
     """Select the conversations in which the member can see a message, with the ids of the last and the unread ones."""
     visible_messages = select_visible_messages(context)
@@ -45,11 +35,11 @@ def select_conversation_rows(context: CompanyContext, query: ConversationQuery) 
     last_message = (
         thread_messages.with_only_columns(Message.id)
         .where(Message.campaign_id.is_(None))
-        .order_by(*NEWEST_FIRST.list_clauses())
+        .order_by(*NEWEST_FIRST.clauses)
         .limit(1)
         .lateral()
     )
-    message_ids = func.array_agg(Message.id).aggregate_order_by(*NEWEST_FIRST.list_clauses())
+    message_ids = func.array_agg(Message.id).aggregate_order_by(*NEWEST_FIRST.clauses)
     rows: Select[Any] = (
         select(Conversation.id)
         .add_columns(
@@ -61,10 +51,12 @@ def select_conversation_rows(context: CompanyContext, query: ConversationQuery) 
             thread_messages.with_only_columns(message_ids).where(IS_UNREAD).label("unread_ids"),
         )
         .join_from(Conversation, last_message, true())
-        .where(Conversation.company_id == context.company.id, Conversation.last_message_at.is_not(None))
+        .where(Conversation.company_id == context.company_id, Conversation.last_message_at.is_not(None))
     )
     if query.q:
-        rows = rows.where(or_(*(match_contact_search(context, model, query.q) for model in (Customer, Lead))))
+        has_customer = match_contact_search(context, Customer, Conversation.customer_id, query.q)
+        has_lead = match_contact_search(context, Lead, Conversation.lead_id, query.q)
+        rows = rows.where(or_(has_customer, and_(Conversation.lead_id.is_not(None), has_lead)))
     if query.unread:
         unread_conversation_ids = visible_messages.with_only_columns(Message.conversation_id).where(IS_UNREAD)
         rows = rows.where(Conversation.id.in_(unread_conversation_ids))

@@ -45,7 +45,7 @@ def lock_sender_contacts(context: CompanyContext, callback: InboundCallback) -> 
             select(model)
             .outerjoin(Conversation, conversation_column == model.id)
             .where(
-                model.company_id == context.company.id,
+                model.company_id == context.company_id,
                 model.deleted_at.is_(None),
                 or_(*(column == value for column, value in identifiers if value)),
             )
@@ -83,9 +83,9 @@ def apply_keyword(
 def receive_message(context: CompanyContext, callback: InboundCallback) -> None:
     address = get_sender_address(callback)
     # Two messages from one unknown sender must create one lead.
-    context.acquire_lock(f"inbound:{context.company.id}:{address}")
+    context.acquire_lock(f"inbound:{context.company_id}:{address}")
     duplicates = select(Message.id).filter_by(
-        company_id=context.company.id, direction=Direction.IN, provider_id=callback.provider_id
+        company_id=context.company_id, direction=Direction.IN, provider_id=callback.provider_id
     )
     if context.session.scalar(duplicates):
         return

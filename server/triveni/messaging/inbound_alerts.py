@@ -22,7 +22,7 @@ FALLBACK_ROLES = (Role.ADMIN, Role.MANAGER, Role.SUPPORT)
 
 
 def can_open_thread(context: CompanyContext, user_id: UUID, contact: Contact) -> bool:
-    membership = find_membership(context, context.company.id, user_id)
+    membership = find_membership(context, context.company_id, user_id)
     if membership is None or not membership.active:
         return False
     member_context = build_member_context(context, membership)

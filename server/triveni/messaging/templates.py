@@ -33,7 +33,7 @@ def add_missing_built_ins(context: CompanyContext) -> None:
     ):
         return
     common_values = {
-        "company_id": context.company.id,
+        "company_id": context.company_id,
         "created_by_id": context.user_id,
         "created_at": context.now,
         "is_built_in": True,

@@ -51,7 +51,7 @@ def touch_conversations(
 ) -> dict[UUID, UUID]:
     """Create or move up each contact's conversation, and map the contact's id to the conversation's."""
     fields = {
-        "company_id": context.company.id,
+        "company_id": context.company_id,
         "created_by_id": context.user_id,
         "created_at": context.now,
         "last_message_at": last_message_at,
@@ -87,7 +87,7 @@ def append_messages(context: CompanyContext, messages: Sequence[Message]) -> Non
     context.insert_records(messages)
     for message in announced_messages:
         event = MessageNewEvent(message=MessageRead.model_validate(message))
-        publish_event(context, context.company.id, event, list_message_records(message))
+        publish_event(context, context.company_id, event, list_message_records(message))
 
 
 def address_message(message: Message, contact: Contact) -> None:

@@ -32,7 +32,7 @@ def build_unsubscribe_token(settings: Settings, company_id: UUID, email: str) ->
 
 
 def build_unsubscribe_url(context: CompanyContext, email: str) -> str:
-    token = build_unsubscribe_token(context.settings, context.company.id, email)
+    token = build_unsubscribe_token(context.settings, context.company_id, email)
     return context.settings.build_public_url(f"/unsubscribe/{token}")
 
 

@@ -2,10 +2,10 @@ from sqlalchemy import Select, select
 
 from triveni.companies.context import CompanyContext
 from triveni.notes.models import Note
-from triveni.records.visibility import is_record_visible
+from triveni.records.visibility import match_visible_record
 
 
 def select_visible_notes(context: CompanyContext) -> Select[Note]:
     return select(Note).where(
-        Note.company_id == context.company.id, is_record_visible(context, Note.record_type, Note.record_id)
+        Note.company_id == context.company_id, match_visible_record(context, Note.record_type, Note.record_id)
     )

@@ -24,7 +24,7 @@ def count_unread(context: CompanyContext) -> UnreadCount:
 def build_read_update(context: CompanyContext) -> Update:
     return (
         update(Notification)
-        .filter_by(company_id=context.company.id, user_id=context.user_id, read_at=None)
+        .filter_by(company_id=context.company_id, user_id=context.user_id, read_at=None)
         .values(read_at=context.now)
     )
 
@@ -39,12 +39,12 @@ def mark_record_read(context: CompanyContext, kind: NotificationKind, record_id:
 
 
 def get_preferences(context: CompanyContext) -> NotificationPreferences:
-    muted_kinds = select(MutedNotification.kind).filter_by(company_id=context.company.id, user_id=context.user_id)
+    muted_kinds = select(MutedNotification.kind).filter_by(company_id=context.company_id, user_id=context.user_id)
     return NotificationPreferences(muted_kinds=sorted(context.session.scalars(muted_kinds)))
 
 
 def set_preferences(context: CompanyContext, preferences: NotificationPreferences) -> None:
-    member = {"company_id": context.company.id, "user_id": context.user_id}
+    member = {"company_id": context.company_id, "user_id": context.user_id}
     context.acquire_lock(f"notification_preferences:{context.user_id}")
     context.session.execute(delete(MutedNotification).filter_by(**member))
     context.session.add_all(MutedNotification(**member, kind=kind) for kind in set(preferences.muted_kinds))

@@ -34,7 +34,7 @@ def send_notifications(
 ) -> None:
     """Add to the user's inbox and push, once per `deduplication_key`, unless they caused or muted it."""
     is_own_action = user_id == context.user_id and not context.is_automatic
-    if is_own_action or context.session.get(MutedNotification, (user_id, context.company.id, kind)) is not None:
+    if is_own_action or context.session.get(MutedNotification, (user_id, context.company_id, kind)) is not None:
         return
     used_keys = load_used_keys(context, user_id, drafts)
     notifications = [
@@ -45,7 +45,7 @@ def send_notifications(
     context.insert_records(notifications)
     for notification in notifications:
         event = NotificationNewEvent(notification=NotificationRead.model_validate(notification))
-        publish_event(context, context.company.id, event, [RecordReference.model_validate(notification)], user_id)
+        publish_event(context, context.company_id, event, [RecordReference.model_validate(notification)], user_id)
         enqueue_job(context, PUSH_NOTIFICATION_JOB, {"id": str(notification.id)})
 
 

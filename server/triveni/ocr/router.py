@@ -12,7 +12,7 @@ from triveni.core.errors import RateLimitError
 from triveni.core.uploads import read_upload
 from triveni.ocr import service
 from triveni.ocr.schemas import IdCardScan, PolicyScan
-from triveni.runtime.dependencies import RuntimeDep
+from triveni.runtime.dependencies import RuntimeDep, run_with_connection
 
 ScanT = TypeVar("ScanT")
 
@@ -31,8 +31,7 @@ async def authorize_scan(request: Request, claims: ClaimsDep, runtime: RuntimeDe
             get_session_user(context, claims)
         runtime.rate_limiter.count_attempt(runtime.settings.ocr_limit_per_user, f"ocr:{claims.user_id}")
 
-    async with request.app.state.connection_semaphore:
-        await run_in_threadpool(check_session)
+    await run_with_connection(request, check_session)
 
 
 async def run_scan(scan: Callable[[bytes], ScanT], file: UploadFile) -> ScanT:

@@ -10,7 +10,7 @@ from triveni.team.models import Invitation
 
 
 def has_member_or_invitation(context: CompanyContext) -> ColumnElement[bool]:
-    company_id = context.company.id
+    company_id = context.company_id
     other_members = select(Membership).where(Membership.company_id == company_id, Membership.user_id != context.user_id)
     open_invitations = select(Invitation).where(
         Invitation.company_id == company_id, Invitation.expires_at > context.now
@@ -20,7 +20,7 @@ def has_member_or_invitation(context: CompanyContext) -> ColumnElement[bool]:
 
 def has_edited_gstin(context: CompanyContext) -> ColumnElement[bool]:
     """A GSTIN given at sign-up does not count, because that form has no UPI or bank field."""
-    company_changes = select(Activity.id).filter_by(record_id=context.company.id)
+    company_changes = select(Activity.id).filter_by(record_id=context.company_id)
     return company_changes.where(Activity.changes.contains([{"field": "gstin"}])).exists()
 
 

@@ -19,7 +19,7 @@ def format_request_body(context: CompanyContext, user: User, payload: SupportReq
         "Email" if user.is_email_verified else "Email (not verified)": user.email,
         "Phone": payload.phone or user.phone,
         "Language": payload.language,
-        "Company": f"{context.company.name} ({context.company.id})",
+        "Company": f"{context.company.name} ({context.company_id})",
         "Modes": ", ".join(context.company.modes),
     }
     detail_lines = [f"{name}: {value}" for name, value in details.items() if value]
@@ -35,7 +35,7 @@ def send_support_request(context: CompanyContext, rate_limiter: RateLimiter, pay
     envelope = CompanyEnvelope(
         # A repeated request has the same Message-ID, which lets the operator's mail server drop the copy.
         message_id=uuid5(payload.id or uuid4(), body),
-        company_id=context.company.id,
+        company_id=context.company_id,
         company_name=context.company.name,
         reply_email=user.email,
     )

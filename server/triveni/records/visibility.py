@@ -76,7 +76,7 @@ def require_writable_record(context: CompanyContext, record_type: RecordType, re
         context.require_permission(WRITE_PERMISSIONS[record_type])
 
 
-def is_record_visible(
+def match_visible_record(
     context: CompanyContext,
     type_column: SQLColumnExpression[RecordType | None],
     id_column: SQLColumnExpression[UUID | None],

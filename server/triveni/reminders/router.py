@@ -1,16 +1,17 @@
 from fastapi import APIRouter
 
 from triveni.auth.dependencies import ClaimsDep
-from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep
+from triveni.companies.context import CompanyContext
+from triveni.companies.routing import COMPANY_PATH, CompanyRoute
 from triveni.reminders import service
 from triveni.reminders.schemas import DeviceSchedule, UpcomingReminders
 from triveni.runtime.dependencies import ContextDep
 
-router = APIRouter(tags=["reminders"])
+router = APIRouter(tags=["reminders"], route_class=CompanyRoute)
 
 
 @router.get(f"{COMPANY_PATH}/upcoming-reminders")
-def list_upcoming_reminders(context: CompanyContextDep) -> UpcomingReminders:
+def list_upcoming_reminders(context: CompanyContext) -> UpcomingReminders:
     return service.list_upcoming_reminders(context)
 
 

@@ -15,7 +15,7 @@ def match_asset_search(search_text: str) -> ColumnElement[bool]:
 
 def match_challan_search(context: CompanyContext, search_text: str) -> ColumnElement[bool]:
     """Match by number, e-way bill, customer or asset. A union, unlike OR, lets each branch use its own index."""
-    challan_ids = select(Challan.id).where(Challan.company_id == context.company.id).correlate(None)
+    challan_ids = select(Challan.id).where(Challan.company_id == context.company_id).correlate(None)
     return match_search_results(
         context.session,
         Challan.id,

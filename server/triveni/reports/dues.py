@@ -52,7 +52,7 @@ def build_dues_report(context: CompanyContext, query: ReportQuery) -> ReportTabl
         select(Customer.name, page_dues.c.customer_id, *page_ageing.c, page_dues.c.total)
         .join_from(page_dues, Customer, Customer.id == page_dues.c.customer_id)
         .join(page_ageing, true())
-        .order_by(*order.list_clauses())
+        .order_by(*order.clauses)
     ).all()
     page = build_page(rows, order, query)
     return ReportTable(

@@ -35,7 +35,7 @@ def sum_net_debits(context: CompanyContext, *conditions: ColumnElement[bool]) ->
     context.require_permission(Permission.BOOKS_MANAGE)
     rows = context.session.execute(
         select(DailyTotal.account, func.sum(DailyTotal.net_debit))
-        .where(DailyTotal.company_id == context.company.id, *conditions)
+        .where(DailyTotal.company_id == context.company_id, *conditions)
         .group_by(DailyTotal.account)
     )
     net_debits = {account: net_debit for account, net_debit in rows if net_debit}

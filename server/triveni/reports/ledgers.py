@@ -90,9 +90,9 @@ def build_ledger(context: CompanyContext, query: ReportQuery) -> ReportTable:
     if not account or not is_known_account(account):
         raise InvalidInputError({"account": FieldErrorCode.INVALID}, f"account={account} is not in the chart")
     entries = select(LedgerEntry.id, *TRANSACTION_COLUMNS, NET_DEBIT.label("net_debit")).where(
-        LedgerEntry.company_id == context.company.id, LedgerEntry.account == account
+        LedgerEntry.company_id == context.company_id, LedgerEntry.account == account
     )
-    total = select(func.sum(DailyTotal.net_debit)).filter_by(company_id=context.company.id, account=account)
+    total = select(func.sum(DailyTotal.net_debit)).filter_by(company_id=context.company_id, account=account)
     if is_profit_and_loss_account(account):
         total = total.where(DailyTotal.date >= resolve_period(context, query).start_date)
 
@@ -107,7 +107,7 @@ def build_statement(context: CompanyContext, query: ReportQuery) -> ReportTable:
     if query.customer_id is None:
         raise InvalidInputError({"customerId": FieldErrorCode.REQUIRED}, "customerId is required for a statement")
     customer = get_customer(context, query.customer_id)
-    is_customer_entry = (LedgerEntry.company_id == context.company.id) & (LedgerEntry.customer_id == customer.id)
+    is_customer_entry = (LedgerEntry.company_id == context.company_id) & (LedgerEntry.customer_id == customer.id)
     # One row per transaction. Applying an advance moves money between the two accounts, and sums to zero.
     entries = (
         select(func.min(LedgerEntry.id).label("id"), *TRANSACTION_COLUMNS, func.sum(NET_DEBIT).label("net_debit"))

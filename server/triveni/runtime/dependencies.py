@@ -43,11 +43,7 @@ RuntimeDep = Annotated[Runtime, Depends(get_runtime)]
 ReservedRuntimeDep = Annotated[Runtime, Depends(reserve_connection, scope="function")]
 
 
-async def open_transaction(request: Request, runtime: ReservedRuntimeDep) -> AsyncIterator[Context]:
-    if request.method == "GET" and "companyId" in request.path_params:
-        with runtime.begin_read() as context:
-            yield context
-        return
+async def open_transaction(runtime: ReservedRuntimeDep) -> AsyncIterator[Context]:
     context = runtime.create_context()
     try:
         yield context

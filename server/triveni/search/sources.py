@@ -59,7 +59,7 @@ SEARCH_SOURCES = [
     SearchSource(
         RecordType.CLAIM,
         select_visible_claims,
-        func.lower(func.translate(Claim.claim_no, " /-._", "").collate("C")),
+        Claim.search_text,
         Claim.claim_no,
         func.concat_ws(" · ", Claim.customer_name, Claim.policy_no),
     ),

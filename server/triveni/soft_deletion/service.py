@@ -93,7 +93,7 @@ def build_trash_item(collection: Collection, record: Any) -> TrashItem:
 
 def list_collections_with_deletions(context: CompanyContext) -> list[Collection]:
     """Return the collections in which the company has a deleted row, whoever may see it."""
-    flags = context.session.execute(SELECT_HAS_DELETED_ROWS, {"company_id": context.company.id}).one()
+    flags = context.session.execute(SELECT_HAS_DELETED_ROWS, {"company_id": context.company_id}).one()
     return list(compress(DELETION_POLICIES, flags))
 
 

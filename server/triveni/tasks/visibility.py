@@ -1,10 +1,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_
 
 from triveni.companies.context import CompanyContext
-from triveni.core.records import get_selected_model
+from triveni.core.records import get_selected_model, select_company_rows
 from triveni.customers.visibility import select_visible_customers
 from triveni.insurance.visibility import select_visible_policies
 from triveni.leads.visibility import select_visible_leads
@@ -12,14 +12,12 @@ from triveni.tasks.models import Project, Task
 
 
 def select_visible_projects(context: CompanyContext, *, deleted: bool = False) -> Select[Project]:
-    return select(Project).where(Project.company_id == context.company.id, Project.match_deleted(deleted))
+    return select_company_rows(Project, context.company_id, deleted)
 
 
 def select_visible_tasks(context: CompanyContext, *, deleted: bool = False) -> Select[Task]:
     """A task is as visible as the customer, lead and policy that it belongs to."""
-    return select(Task).where(
-        Task.company_id == context.company.id,
-        Task.match_deleted(deleted),
+    return select_company_rows(Task, context.company_id, deleted).where(
         match_visible_parent(Task.customer_id, select_visible_customers(context)),
         match_visible_parent(Task.lead_id, select_visible_leads(context)),
         match_visible_parent(Task.policy_id, select_visible_policies(context)),

@@ -50,7 +50,7 @@ def describe_invitation(invitation: Invitation) -> Subject:
 
 def select_open_invitations(context: CompanyContext) -> Select[Invitation]:
     return select(Invitation).where(
-        Invitation.company_id == context.company.id,
+        Invitation.company_id == context.company_id,
         Invitation.accepted_by_id.is_(None),
         Invitation.expires_at > context.now,
     )

@@ -36,7 +36,7 @@ def describe_member(membership: Membership, user: User) -> Subject:
 
 def lock_team(context: CompanyContext) -> None:
     """Two admins who remove each other at once must not leave the company without one."""
-    context.acquire_lock(f"team:{context.company.id}")
+    context.acquire_lock(f"team:{context.company_id}")
 
 
 def require_other_admin(context: CompanyContext, membership: Membership) -> None:
@@ -45,7 +45,7 @@ def require_other_admin(context: CompanyContext, membership: Membership) -> None
 
 
 def get_member(context: CompanyContext, membership_id: UUID) -> Membership:
-    members = select(Membership).filter_by(company_id=context.company.id, id=membership_id)
+    members = select(Membership).filter_by(company_id=context.company_id, id=membership_id)
     membership = context.session.scalar(members.options(joinedload(Membership.user)))
     if membership is None or membership.user.is_erased:
         raise NotFoundError(f"Membership id={membership_id} does not exist")
@@ -64,7 +64,7 @@ def update_member(context: CompanyContext, membership_id: UUID, payload: MemberU
     log_update(context, describe_member(membership, membership.user), changes)
     if not membership.active:
         # The member's sockets find the membership gone and close.
-        publish_event(context, context.company.id, None, [], membership.user_id)
+        publish_event(context, context.company_id, None, [], membership.user_id)
     if payload.reassign_to_id:
         for reassign_work in REASSIGN_FUNCTIONS:
             reassign_work(context, membership.user_id, payload.reassign_to_id)

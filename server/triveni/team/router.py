@@ -4,8 +4,9 @@ from fastapi import APIRouter, Query, Response
 from fastapi.responses import HTMLResponse
 
 from triveni.auth.dependencies import AddressRateLimit, UserDep
-from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep, RecordId
+from triveni.companies.context import CompanyContext
 from triveni.companies.models import Company
+from triveni.companies.routing import COMPANY_PATH, CompanyRoute, RecordId
 from triveni.companies.schemas import MemberRead, MembershipRead
 from triveni.core.pages import render_page
 from triveni.core.pagination import Page, PageQuery
@@ -22,32 +23,32 @@ from triveni.team.schemas import (
     MemberUpdate,
 )
 
-router = APIRouter(tags=["team"])
+router = APIRouter(tags=["team"], route_class=CompanyRoute)
 
 
 @router.get(COMPANY_PATH)
-def get_company_settings(context: CompanyContextDep) -> CompanySettings:
+def get_company_settings(context: CompanyContext) -> CompanySettings:
     return company_settings.get_settings(context)
 
 
 @router.patch(COMPANY_PATH)
-def update_company_settings(context: CompanyContextDep, payload: CompanySettingsUpdate) -> CompanySettings:
+def update_company_settings(context: CompanyContext, payload: CompanySettingsUpdate) -> CompanySettings:
     return company_settings.update_settings(context, payload)
 
 
 @router.patch(COMPANY_PATH + "/members/{id}")
-def update_member(context: CompanyContextDep, membership_id: RecordId, payload: MemberUpdate) -> MemberRead:
+def update_member(context: CompanyContext, membership_id: RecordId, payload: MemberUpdate) -> MemberRead:
     return MemberRead.model_validate(members.update_member(context, membership_id, payload))
 
 
 @router.get(f"{COMPANY_PATH}/invitations")
-def list_invitations(context: CompanyContextDep, query: Annotated[PageQuery, Query()]) -> Page[InvitationRead]:
+def list_invitations(context: CompanyContext, query: Annotated[PageQuery, Query()]) -> Page[InvitationRead]:
     return invitations.list_invitations(context, query)
 
 
 @router.post(f"{COMPANY_PATH}/invitations", status_code=201)
 def create_invitation(
-    context: CompanyContextDep, runtime: RuntimeDep, payload: InvitationCreate, response: Response
+    context: CompanyContext, runtime: RuntimeDep, payload: InvitationCreate, response: Response
 ) -> InvitationRead:
     if payload.phone:
         require_sms_gateway(runtime.gateways)
@@ -59,7 +60,7 @@ def create_invitation(
 
 
 @router.post(COMPANY_PATH + "/invitations/{id}/revoke", status_code=204)
-def revoke_invitation(context: CompanyContextDep, invitation_id: RecordId) -> None:
+def revoke_invitation(context: CompanyContext, invitation_id: RecordId) -> None:
     invitations.revoke_invitation(context, invitation_id)
 
 

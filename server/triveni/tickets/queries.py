@@ -1,16 +1,16 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select
+from sqlalchemy import Select, func, or_, select
 
 from triveni.companies.context import CompanyContext
-from triveni.core.bulk_sql import match_ids
 from triveni.core.pagination import Page, SortOrder, fetch_page
-from triveni.core.records import get_record, get_selected_model, has_row
-from triveni.core.text_search import MAX_RARE_MATCH_COUNT, match_search_text
+from triveni.core.records import get_record, get_selected_model
+from triveni.core.text_search import match_search_text
 from triveni.custom_fields.models import CustomEntity
 from triveni.custom_fields.values import match_custom_filters
 from triveni.customers.models import Customer
+from triveni.customers.search import match_contact_search
 from triveni.records.visibility import VISIBLE_ROW_SELECTORS
 from triveni.tickets.models import UNRESOLVED_STATUSES, Ticket
 from triveni.tickets.schemas import TicketQuery, TicketRead, TicketSort, TicketSummary
@@ -54,17 +54,6 @@ def read_ticket(context: CompanyContext, ticket: Ticket) -> TicketRead:
     return read_tickets(context, [ticket])[0]
 
 
-def match_customer_text(context: CompanyContext, search_text: str) -> ColumnElement[bool]:
-    """A rare term's customers are matched by id. A common term is tested on each ticket, until the page is full."""
-    customer_ids = select(Customer.id).where(
-        Customer.company_id == context.company.id, match_search_text(Customer.search_text, search_text)
-    )
-    first_ids = context.session.scalars(customer_ids.limit(MAX_RARE_MATCH_COUNT + 1)).all()
-    if len(first_ids) <= MAX_RARE_MATCH_COUNT:
-        return match_ids(Ticket.customer_id, first_ids)
-    return has_row(customer_ids.where(Customer.id == Ticket.customer_id).correlate(Ticket))
-
-
 def select_listed_tickets(context: CompanyContext, query: TicketQuery) -> Select[Ticket]:
     tickets = (
         select_visible_tickets(context)
@@ -73,7 +62,10 @@ def select_listed_tickets(context: CompanyContext, query: TicketQuery) -> Select
     )
     if query.q:
         tickets = tickets.where(
-            or_(match_search_text(Ticket.search_text, query.q), match_customer_text(context, query.q))
+            or_(
+                match_search_text(Ticket.search_text, query.q),
+                match_contact_search(context, Customer, Ticket.customer_id, query.q),
+            )
         )
     if query.status:
         tickets = tickets.where(Ticket.status.in_(query.status))

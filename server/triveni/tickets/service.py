@@ -41,7 +41,7 @@ def allocate_ticket_number(context: CompanyContext) -> str:
     """The counter's row stays locked until the transaction ends, so numbers have no gap."""
     last_number = context.session.scalar(
         insert(TicketCounter)
-        .values(company_id=context.company.id, last_number=1)
+        .values(company_id=context.company_id, last_number=1)
         .on_conflict_do_update(index_elements=["company_id"], set_={"last_number": TicketCounter.last_number + 1})
         .returning(TicketCounter.last_number)
     )

@@ -32,7 +32,7 @@ class MemberDirectory:
         roles = [role for role, granted in PERMISSIONS_BY_ROLE.items() if PERMISSION_BY_ENTITY[entity] in granted]
         members = select(User).join(Membership, Membership.user_id == User.id)
         for user in context.session.scalars(
-            members.where(Membership.company_id == context.company.id, Membership.active, Membership.role.in_(roles))
+            members.where(Membership.company_id == context.company_id, Membership.active, Membership.role.in_(roles))
         ):
             first_name = normalize_name(user.name).partition(" ")[0]
             for text in filter(None, [user.name, first_name, user.email, user.phone]):

@@ -87,7 +87,7 @@ def list_agent_performance(context: CompanyContext, month: dt.date) -> list[Agen
     members = context.session.execute(
         select(User.id, User.name, CommissionShare.share_pct)
         .outerjoin(
-            CommissionShare, and_(CommissionShare.agent_id == User.id, CommissionShare.company_id == context.company.id)
+            CommissionShare, and_(CommissionShare.agent_id == User.id, CommissionShare.company_id == context.company_id)
         )
         .where(User.id.in_(sums_by_agent.keys() | counts_by_agent.keys()))
     )

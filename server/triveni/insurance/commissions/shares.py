@@ -16,10 +16,10 @@ from triveni.records.models import RecordType
 
 def set_commission_share(context: CompanyContext, agent_id: UUID, payload: ShareUpdate) -> None:
     context.require_permission(Permission.COMPANY_MANAGE)
-    membership = find_membership(context, context.company.id, agent_id)
+    membership = find_membership(context, context.company_id, agent_id)
     if membership is None:
         raise NotFoundError(f"user id={agent_id} is not a member")
-    key = {"company_id": context.company.id, "agent_id": agent_id}
+    key = {"company_id": context.company_id, "agent_id": agent_id}
     context.session.execute(insert(CommissionShare).values(key).on_conflict_do_nothing())
     changes = apply_changes(context.session.get_one(CommissionShare, key), payload.model_dump())
     log_update(

@@ -101,7 +101,7 @@ def build_challan(context: CompanyContext, payload: RentalCreate, customer_addre
     challan = Challan(
         **payload.model_dump(exclude={"id", "lines", "deposit"}),
         id=payload.id or uuid4(),
-        company_id=context.company.id,
+        company_id=context.company_id,
         created_by_id=context.user_id,
         created_at=context.now,
         status=ChallanStatus.OPEN,

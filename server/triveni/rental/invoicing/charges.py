@@ -29,7 +29,7 @@ def load_billed_rows(context: CompanyContext, from_dates: Mapping[UUID, dt.date]
     charges = (
         select(RentalCharge.__table__)
         .join(lines, lines.c.line_id == RentalCharge.line_id)
-        .where(RentalCharge.company_id == context.company.id, IS_BILLED)
+        .where(RentalCharge.company_id == context.company_id, IS_BILLED)
     )
     unsettled_charges = charges.where(
         RentalCharge.last_day >= lines.c.from_date, RentalCharge.last_day >= min(from_dates.values())

@@ -48,7 +48,7 @@ def issue_rental_invoice(
         notes=describe_challans(groups),
     )
     invoice = issue_invoice(context, create_draft(context, draft, Account.RENTAL_INCOME).record.id)
-    shared_values = {"company_id": context.company.id, "invoice_id": invoice.id}
+    shared_values = {"company_id": context.company_id, "invoice_id": invoice.id}
     rows = [
         group.charge._asdict()
         | shared_values

@@ -56,10 +56,10 @@ def load_reopened_rows(context: CompanyContext) -> dict[UUID, list[Any]]:
     charges = select(RentalCharge.id, RentalCharge.line_id, RentalCharge.first_day)
     statement = union_all(
         charges.join(Invoice).where(
-            Invoice.company_id == context.company.id, Invoice.status == InvoiceStatus.CANCELLED
+            Invoice.company_id == context.company_id, Invoice.status == InvoiceStatus.CANCELLED
         ),
         charges.join(CreditNote).where(
-            CreditNote.company_id == context.company.id, CreditNote.cancelled_at.is_not(None)
+            CreditNote.company_id == context.company_id, CreditNote.cancelled_at.is_not(None)
         ),
     )
     rows_by_line = defaultdict(list)

@@ -3,7 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from triveni.billing.schemas import InvoiceRead
-from triveni.companies.dependencies import COMPANY_PATH, CompanyContextDep, RecordId
+from triveni.companies.context import CompanyContext
+from triveni.companies.routing import COMPANY_PATH, CompanyRoute, RecordId
 from triveni.core.pagination import Page, PageQuery
 from triveni.rental.invoicing import generation, queries, runs
 from triveni.rental.invoicing.schemas import (
@@ -17,27 +18,25 @@ from triveni.rental.invoicing.schemas import (
     RentalSummary,
 )
 
-router = APIRouter(prefix=COMPANY_PATH, tags=["rental"])
+router = APIRouter(prefix=COMPANY_PATH, tags=["rental"], route_class=CompanyRoute)
 
 
 @router.get("/pending-billing")
 def list_pending_billing(
-    context: CompanyContextDep, query: Annotated[PendingBillingQuery, Query()]
+    context: CompanyContext, query: Annotated[PendingBillingQuery, Query()]
 ) -> Page[PendingCustomer]:
     return queries.list_pending_customers(context, query)
 
 
 @router.get("/pending-billing/totals")
 def summarize_pending_billing(
-    context: CompanyContextDep, query: Annotated[PendingBillingFilter, Query()]
+    context: CompanyContext, query: Annotated[PendingBillingFilter, Query()]
 ) -> PendingBillingTotals:
     return queries.summarize_pending_billing(context, query)
 
 
 @router.post("/pending-billing/invoices", status_code=201)
-def generate_rental_invoice(
-    context: CompanyContextDep, payload: RentalInvoiceCreate, response: Response
-) -> InvoiceRead:
+def generate_rental_invoice(context: CompanyContext, payload: RentalInvoiceCreate, response: Response) -> InvoiceRead:
     """Also issues the pending credits as credit notes. With only credits, it returns 200 and the credited invoice."""
     result = generation.bill_customer(context, payload)
     response.status_code = 201 if result.is_new_invoice else 200
@@ -46,24 +45,24 @@ def generate_rental_invoice(
 
 @router.get("/challans/{id}/invoices")
 def list_challan_invoices(
-    context: CompanyContextDep, challan_id: RecordId, query: Annotated[PageQuery, Query()]
+    context: CompanyContext, challan_id: RecordId, query: Annotated[PageQuery, Query()]
 ) -> Page[InvoiceRead]:
     """The uncancelled invoices that bill days of the challan, newest first."""
     return Page[InvoiceRead].model_validate(queries.list_challan_invoices(context, challan_id, query))
 
 
 @router.post("/billing-runs", status_code=201)
-def start_billing_run(context: CompanyContextDep, payload: BillingRunCreate, response: Response) -> BillingRunRead:
+def start_billing_run(context: CompanyContext, payload: BillingRunCreate, response: Response) -> BillingRunRead:
     result = runs.start_billing_run(context, payload)
     response.status_code = result.status
     return BillingRunRead.model_validate(result.record)
 
 
 @router.get("/billing-runs/{id}")
-def get_billing_run(context: CompanyContextDep, run_id: RecordId) -> BillingRunRead:
+def get_billing_run(context: CompanyContext, run_id: RecordId) -> BillingRunRead:
     return BillingRunRead.model_validate(runs.get_billing_run(context, run_id))
 
 
 @router.get("/rental-summary")
-def get_rental_summary(context: CompanyContextDep) -> RentalSummary:
+def get_rental_summary(context: CompanyContext) -> RentalSummary:
     return queries.summarize_rentals(context)
