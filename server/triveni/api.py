@@ -100,6 +100,8 @@ ROUTERS = [
 async def manage_process(api: FastAPI) -> AsyncIterator[None]:
     # Otherwise each full collection scans every schema and route, and pauses a request for about 100 ms.
     gc.freeze()
+    # A request allocates more than the default of 700 objects, and reference counting frees nearly all of them.
+    gc.set_threshold(10_000)
     yield
     api.state.runtime.engine.dispose()
 

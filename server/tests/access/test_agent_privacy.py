@@ -26,7 +26,7 @@ def read_views(member, customer):
     return {path: read_json(member.request("GET", path.format(customer_id=customer["id"]))) for path in PATHS}
 
 
-def give_private_records(admin, owner, customer):
+def create_private_records(admin, owner, customer):
     due_at = "2026-06-15T16:00:00+05:30"
     lead = create_lead(
         admin,
@@ -48,7 +48,7 @@ def test_no_view_of_another_agent_changes(server, admin):
     customer, other_agent = create_customer(admin), server.add_member(admin, "agent")
     views_before = read_views(other_agent, customer)
 
-    give_private_records(admin, server.add_member(admin, "agent"), customer)
+    create_private_records(admin, server.add_member(admin, "agent"), customer)
 
     assert read_views(other_agent, customer) == views_before
 
@@ -57,6 +57,6 @@ def test_every_view_of_the_owner_changes(server, admin):
     customer, owner = create_customer(admin), server.add_member(admin, "agent")
     views_before = read_views(owner, customer)
 
-    give_private_records(admin, owner, customer)
+    create_private_records(admin, owner, customer)
 
     assert [path for path, view in read_views(owner, customer).items() if view == views_before[path]] == []

@@ -46,7 +46,7 @@ def list_message_records(message: Message) -> list[RecordReference]:
     ]
 
 
-def touch_conversations(
+def upsert_conversations(
     context: CompanyContext, contact_column: str, contact_ids: set[UUID], last_message_at: dt.datetime | None
 ) -> dict[UUID, UUID]:
     """Create or move up each contact's conversation, and map the contact's id to the conversation's."""
@@ -78,7 +78,7 @@ def append_messages(context: CompanyContext, messages: Sequence[Message]) -> Non
             message: getattr(message, contact_column) for message in messages if getattr(message, contact_column)
         }
         if contact_ids:
-            conversation_ids = touch_conversations(context, contact_column, set(contact_ids.values()), last_message_at)
+            conversation_ids = upsert_conversations(context, contact_column, set(contact_ids.values()), last_message_at)
             for message, contact_id in contact_ids.items():
                 message.conversation_id = conversation_ids[contact_id]
     for message in messages:
