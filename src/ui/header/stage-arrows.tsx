@@ -5,13 +5,18 @@ import { playSelectionHaptic } from '@/services/haptics';
 import { Icon } from '../icon';
 import { Column } from '../layout';
 import { Text } from '../text';
-import { MAX_FONT_SCALE, useTheme } from '../theme';
+import { MAX_FONT_SCALE, PAGE_GUTTER, useTheme } from '../theme';
 import { Touchable } from '../touchable';
 import { HeaderScroller } from './header-scroller';
+import { ARROW_OVERLAP, calculateStageWidth } from './stage-layout';
 
-const ARROW_WIDTH = 98;
 const ARROW_HEIGHT = 46;
-const ARROW_POINTS = '0,0 88,0 98,23 88,46 0,46 10,23';
+const TIP_WIDTH = 10;
+
+function buildArrowPoints({ width, height }: { width: number; height: number }): string {
+  const tipStart = width - TIP_WIDTH;
+  return `0,0 ${tipStart},0 ${width},${height / 2} ${tipStart},${height} 0,${height} ${TIP_WIDTH},${height / 2}`;
+}
 
 interface StageArrowsProps<Value> {
   stages: { value: Value; label: string; count?: number; isCompleted?: boolean }[];
@@ -25,9 +30,11 @@ export function StageArrows<Value extends string>({ stages, value, onSelect, isD
   const { colors } = useTheme();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
-  const size = { width: ARROW_WIDTH * scale, height: ARROW_HEIGHT * scale };
+  const stageWidth = calculateStageWidth(stages.length, windowWidth, scale);
+  const size = { width: stageWidth + ARROW_OVERLAP, height: ARROW_HEIGHT * scale };
+  const selectedIndex = stages.findIndex((stage) => stage.value === value);
   // Brings the selected arrow and half of the next one into view.
-  const initialOffset = (stages.findIndex((stage) => stage.value === value) + 1.5) * size.width - windowWidth;
+  const initialOffset = PAGE_GUTTER + (selectedIndex + 1.5) * stageWidth - windowWidth;
   function selectStage(stage: Value) {
     playSelectionHaptic();
     onSelect(stage);
@@ -44,8 +51,11 @@ export function StageArrows<Value extends string>({ stages, value, onSelect, isD
           onPress={() => selectStage(stage.value)}
           style={[styles.arrow, size]}
         >
-          <Svg {...size} viewBox={`0 0 ${ARROW_WIDTH} ${ARROW_HEIGHT}`} style={StyleSheet.absoluteFill}>
-            <Polygon points={ARROW_POINTS} fill={stage.value === value ? colors.primary : colors.headerFill} />
+          <Svg {...size} style={StyleSheet.absoluteFill}>
+            <Polygon
+              points={buildArrowPoints(size)}
+              fill={stage.value === value ? colors.primary : colors.headerFill}
+            />
           </Svg>
           <Column align="center">
             {stage.isCompleted && <Icon name="checkmark-circle" color="progress" size={14} />}
@@ -65,5 +75,5 @@ export function StageArrows<Value extends string>({ stages, value, onSelect, isD
 }
 
 const styles = StyleSheet.create({
-  arrow: { marginRight: -5 },
+  arrow: { marginRight: -ARROW_OVERLAP },
 });
