@@ -1,4 +1,4 @@
-import { formatCompactMoney, formatExactMoney, formatMoney, parseDecimal } from './money';
+import { formatCompactMoney, formatExactMoney, formatFigureMoney, formatMoney, parseDecimal } from './money';
 
 test.each([
   ['999', '₹999'],
@@ -20,6 +20,15 @@ test.each([
   ['25000000', '₹2.5 Cr'],
 ])('formatCompactMoney(%s) is %s', (amount, expected) => {
   expect(formatCompactMoney(amount)).toBe(expected);
+});
+
+test.each([
+  ['11800.5', '₹11,800.50'],
+  ['118000.4', '₹1,18,000'],
+  ['9999999', '₹99,99,999'],
+  ['999999999', '₹99.9 Cr'],
+])('formatFigureMoney(%s) is %s', (amount, expected) => {
+  expect(formatFigureMoney(amount)).toBe(expected);
 });
 
 test.each([

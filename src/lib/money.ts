@@ -2,6 +2,7 @@ import { Big, type BigSource } from 'big.js';
 
 const LAKH = 100_000;
 const CRORE = 10_000_000;
+const MAX_FIGURE_LENGTH = '₹99,99,999'.length;
 // Plain digits, or digits in Indian or international groups. `12,5` matches neither, so it is not read as 125.
 const NUMBER_PATTERN = /^(\d*|\d{1,3}(,\d{2,3})*,\d{3})(\.\d*)?$/;
 
@@ -39,6 +40,12 @@ export function formatCompactMoney(amount: BigSource): string {
   if (value.abs().gte(CRORE)) return `${formatUnits(CRORE)} Cr`;
   if (value.abs().gte(LAKH)) return `${formatUnits(LAKH)} L`;
   return formatMoney(value);
+}
+
+/** Formats for a narrow card, in the most exact form that fits: in full, in whole rupees, or compact. */
+export function formatFigureMoney(amount: BigSource): string {
+  const candidates = [formatMoney(amount), formatMoney(new Big(amount).round())];
+  return candidates.find((text) => text.length <= MAX_FIGURE_LENGTH) ?? formatCompactMoney(amount);
 }
 
 /** Formats a quantity or percentage without trailing zeros. */

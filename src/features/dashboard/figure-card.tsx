@@ -47,7 +47,7 @@ export function FigureCard({
           </Text>
         </Row>
         <Column>
-          <Text size={figure.length > 10 ? 18 : 22} weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+          <Text size={figure.length > 9 ? 18 : 22} weight="bold" numberOfLines={1} adjustsFontSizeToFit>
             {figure}
           </Text>
           <Text size={13} weight="medium" color={prompt ? 'info' : footnoteTone}>

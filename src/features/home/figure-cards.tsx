@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Dashboard } from '@/api/generated';
-import { formatCompactMoney, formatMoney, isZero } from '@/lib/money';
+import { formatCompactMoney, formatFigureMoney, formatMoney, isZero } from '@/lib/money';
 import { usePermission } from '@/stores/membership';
 import { FigureCard } from '../dashboard/figure-card';
 
@@ -33,7 +33,7 @@ export function DuesCard({ dashboard: { dues, hasInvoices } }: CardProps) {
       label={t('billing.toCollect')}
       icon="wallet"
       tone="warning"
-      figure={formatMoney(dues.amount)}
+      figure={formatFigureMoney(dues.amount)}
       footnote={hasOverdue ? t('home.overdue', { amount: formatMoney(dues.overdueAmount) }) : t('home.nothingOverdue')}
       footnoteTone={hasOverdue ? 'danger' : 'muted'}
       path="/invoices?view=unpaid"
@@ -64,7 +64,7 @@ export function ExpensesCard({ dashboard: { spentThisMonth, hasExpenses } }: Car
       label={t('expenses.title')}
       icon="card"
       tone="insurance"
-      figure={formatMoney(spentThisMonth)}
+      figure={formatFigureMoney(spentThisMonth)}
       footnote={t('common.ranges.thisMonth')}
       path="/expenses"
       prompt={!hasExpenses && { label: t('expenses.addFirst'), path: '/expenses/new' }}

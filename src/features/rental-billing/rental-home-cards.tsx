@@ -1,7 +1,7 @@
 import { Big } from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { RentalSummary } from '@/api/generated';
-import { formatMoney } from '@/lib/money';
+import { formatFigureMoney } from '@/lib/money';
 import { usePermission } from '@/stores/membership';
 import { Column } from '@/ui/layout';
 import { ReadFallback } from '@/ui/states/read-fallback';
@@ -21,7 +21,7 @@ function SummaryCards({ summary }: { summary: RentalSummary }) {
         label={t('rentalBilling.title')}
         icon="receipt"
         tone="warning"
-        figure={formatMoney(new Big(summary.pendingAmount).round())}
+        figure={formatFigureMoney(new Big(summary.pendingAmount).round())}
         footnote={t('rentalBilling.home.customers', { count: summary.pendingCustomerCount })}
         path="/pending-billing"
         prompt={challanPrompt}
