@@ -13,6 +13,7 @@ import {
   waitUntilStored,
 } from '../support/app-driver';
 import { pressSignOut } from '../support/flows';
+import { addPolicy, createAgency, getRelativeDate } from '../support/insurance';
 
 const PAST_TIME = '2020-03-02T05:30:00Z';
 const FUTURE_TIME = '2099-03-02T05:30:00Z';
@@ -144,4 +145,21 @@ test('offline, search finds the records on the phone', async () => {
   await fillFields({ 'Name, phone or any number': 'MEHTA' });
 
   await expectText('Rohan Mehta');
+});
+
+test('offline, search finds a claim that is on the phone', async () => {
+  const agency = await createAgency();
+  const { id: policyId } = await addPolicy(agency);
+  await agency.post('claims', { policyId, claimNo: 'CLM-20931', date: getRelativeDate(-1), amount: '20000' });
+  await launchApp({ user: agency, path: '/more' });
+  await pressControl('Claims');
+  await waitUntilStored('CLM-20931');
+  setAirplaneMode(true);
+  await pressControl('Back');
+  await pressControl('Home', 'tab');
+  await pressControl('Search');
+
+  await fillFields({ 'Name, phone or any number': 'clm20931' });
+
+  await expectText('CLM-20931');
 });

@@ -12,6 +12,7 @@ import { assetEntity } from '../assets/queries';
 import { invoiceEntity } from '../billing/entities';
 import { challanEntity } from '../challans/queries';
 import { customerEntity } from '../customers/queries';
+import { claimEntity } from '../insurance/claims/queries';
 import { policyEntity } from '../insurance/queries';
 import { leadEntity } from '../leads/queries';
 import type { RecordReference } from '../records/record-types';
@@ -61,6 +62,10 @@ const LOCAL_SOURCES = [
   createSource('policy', policyEntity, (policy) => ({
     title: policy.policyNo,
     detail: joinDetails(policy.customerName, policy.vehicleNo ?? policy.insurer),
+  })),
+  createSource('claim', claimEntity, (claim) => ({
+    title: claim.claimNo,
+    detail: joinDetails(claim.customerName, claim.policyNo),
   })),
   createSource('asset', assetEntity, ({ serial, model }) => ({ title: serial, detail: model })),
   createSource('challan', challanEntity, ({ number, customerName }) => ({ title: number, detail: customerName })),

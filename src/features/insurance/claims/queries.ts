@@ -6,7 +6,7 @@ import { hasSameFilters, useRecordList } from '@/offline/use-record-list';
 import { useCompanyPath } from '@/stores/membership';
 import { findLocalPolicy } from '../queries';
 
-const claimEntity: Entity<ClaimRead> = {
+export const claimEntity: Entity<ClaimRead> = {
   name: 'claim',
   operationIds: ['listClaims', 'getClaim'],
   listSearchValues: (claim) => [claim.claimNo, claim.customerName, claim.policyNo],
