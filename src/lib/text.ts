@@ -29,6 +29,11 @@ export function createTextMatcher(searchText: string): (lowerCaseText: string) =
     (isIdentifier && identifierPattern.test(text));
 }
 
+/** Formats with Indian grouping: 1,24,800. */
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-IN');
+}
+
 export function formatByteCount(byteCount: number): string {
   const kilobytes = Math.ceil(byteCount / 1024);
   return kilobytes < 1024 ? `${kilobytes} KB` : `${(kilobytes / 1024).toFixed(1)} MB`;

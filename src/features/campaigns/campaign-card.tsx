@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { CampaignCounts, CampaignRead, CampaignStatus } from '@/api/generated';
 import { formatInstant } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { formatCount, joinDetails } from '@/lib/text';
 import { useCompany, useToday } from '@/stores/membership';
 import { Badge } from '@/ui/badge';
 import { Icon, IconTile } from '@/ui/icon';
@@ -12,7 +12,7 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
 import { CHANNEL_STYLES } from '../messaging/channels-card';
-import { countAddressed, describeSegment, formatCount } from './display';
+import { countAddressed, describeSegment } from './display';
 
 const STATUS_TONES: Record<CampaignStatus, Tone> = {
   draft: 'muted',

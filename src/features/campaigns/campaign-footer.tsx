@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelCampaign, retryCampaign, type CampaignRead } from '@/api/generated';
+import { formatCount } from '@/lib/text';
 import { useCompanyPath } from '@/stores/membership';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/sheets/confirm-sheet';
 import { useCommand } from '@/ui/use-command';
-import { formatCount } from './display';
 
 /** The campaign's next step. */
 export function CampaignFooter({ campaign: { id, status, counts } }: { campaign: CampaignRead }) {

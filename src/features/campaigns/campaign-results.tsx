@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CampaignCounts, CampaignRead, RecipientGroup } from '@/api/generated';
-import { joinDetails } from '@/lib/text';
+import { formatCount, joinDetails } from '@/lib/text';
 import { Icon, type IconName } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -10,7 +10,7 @@ import { Text } from '@/ui/text';
 import { useTheme, type Tone } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { CountRow } from './count-row';
-import { countAddressed, formatCount } from './display';
+import { countAddressed } from './display';
 
 const TILE_STYLES = {
   sent: { icon: 'paper-plane', tone: 'info' },

@@ -1,9 +1,8 @@
-import { joinDetails } from '@/lib/text';
+import { formatCount, joinDetails } from '@/lib/text';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
-import { formatCount } from './display';
 
 /** A count that opens the people behind it. */
 export function CountRow({ label, count, onPress }: { label: string; count: number; onPress: () => void }) {

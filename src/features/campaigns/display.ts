@@ -1,11 +1,7 @@
 import { format } from 'date-fns';
 import type { CampaignCounts, Segment } from '@/api/generated';
 import { i18n } from '@/i18n';
-import { joinDetails } from '@/lib/text';
-
-export function formatCount(count: number): string {
-  return count.toLocaleString('en-IN');
-}
+import { formatCount, joinDetails } from '@/lib/text';
 
 /** `month` is 1 for January. */
 export function formatMonthName(month: number): string {

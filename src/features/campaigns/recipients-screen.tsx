@@ -9,7 +9,7 @@ import {
   type RecipientRead,
 } from '@/api/generated';
 import { formatInstant } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { formatCount, joinDetails } from '@/lib/text';
 import { usePagedList } from '@/offline/read-state';
 import { useCompany, useCompanyPath, useToday } from '@/stores/membership';
 import { Badge } from '@/ui/badge';
@@ -20,7 +20,6 @@ import { ListScreen } from '@/ui/screens/list-screen';
 import { EmptyState } from '@/ui/states/empty-state';
 import type { Tone } from '@/ui/theme';
 import { getThreadPath } from '../messaging/queries';
-import { formatCount } from './display';
 import { useCampaign } from './queries';
 
 const GROUPS: RecipientGroup[] = ['sent', 'delivered', 'read', 'failed', 'skipped', 'waiting'];

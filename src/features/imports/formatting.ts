@@ -1,13 +1,9 @@
 import type { ParseKeys } from 'i18next';
 import type { ImportRead, ImportRowRead, ImportSummary, RowProblem } from '@/api/generated';
 import { i18n } from '@/i18n';
-import { joinDetails } from '@/lib/text';
+import { formatCount, joinDetails } from '@/lib/text';
 
 const LETTER_COUNT = 26;
-
-export function formatCount(count: number): string {
-  return count.toLocaleString('en-IN');
-}
 
 /** The variables of a plural text that shows its number with Indian grouping. */
 export function buildCountValues(count: number): { count: number; total: string } {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { ImportStatus, ImportSummary } from '@/api/generated';
 import { formatInstant } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { formatCount, joinDetails } from '@/lib/text';
 import { useCompany, useToday } from '@/stores/membership';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -15,7 +15,7 @@ import { EmptyState } from '@/ui/states/empty-state';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
 import { ENTITY_DETAILS } from './entities';
-import { buildCountValues, countProcessedRows, formatCount, formatSource } from './formatting';
+import { buildCountValues, countProcessedRows, formatSource } from './formatting';
 import { useImportList } from './queries';
 
 const STATUS_TONES: Record<ImportStatus, Tone> = {

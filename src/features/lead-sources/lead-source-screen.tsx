@@ -16,9 +16,8 @@ import { useRouteId } from '@/ui/navigation';
 import { Notice } from '@/ui/notice';
 import { DetailScreen } from '@/ui/screens/detail-screen';
 import { FallbackScreen } from '@/ui/screens/screen';
-import { ConfirmSheet } from '@/ui/sheets/confirm-sheet';
+import { useConfirmation } from '@/ui/sheets/use-confirmation';
 import { UnderlineTabs } from '@/ui/underline-tabs';
-import { useCommand } from '@/ui/use-command';
 import { useMemberOptions } from '../team/queries';
 import { useDeleteAction } from '../trash/deletion';
 import { Deliveries } from './deliveries';
@@ -50,8 +49,14 @@ function LeadSourceDetail({ source }: { source: LeadSourceRead }) {
   const today = useToday();
   const path = { ...useCompanyPath(), id: source.id };
   const [tab, setTab] = useState<(typeof TABS)[number]>('setup');
-  const [isReplacing, setIsReplacing] = useState(false);
-  const replacement = useCommand(() => replaceLeadSourceUrl({ path }).then(() => setIsReplacing(false)));
+  const replacement = useConfirmation(
+    {
+      title: t('leadSources.replaceUrlTitle'),
+      message: t('leadSources.replaceUrlMessage'),
+      confirmLabel: t('leadSources.replaceUrl'),
+    },
+    () => replaceLeadSourceUrl({ path }),
+  );
   const deleteAction = useDeleteAction('lead-sources', source, { title: source.name });
   const editSource = () => router.push(`/settings/lead-sources/${source.id}/edit`);
   const { lastDeliveryAt, lastErrorAt, lastErrorCode } = source;
@@ -71,7 +76,7 @@ function LeadSourceDetail({ source }: { source: LeadSourceRead }) {
                 label: t('leadSources.replaceUrl'),
                 icon: 'refresh',
                 tone: 'warning',
-                onPress: () => setIsReplacing(true),
+                onPress: replacement.openSheet,
               },
               deleteAction,
             ]}
@@ -122,16 +127,7 @@ function LeadSourceDetail({ source }: { source: LeadSourceRead }) {
       ) : (
         <Deliveries sourceId={source.id} />
       )}
-      {isReplacing && (
-        <ConfirmSheet
-          title={t('leadSources.replaceUrlTitle')}
-          message={t('leadSources.replaceUrlMessage')}
-          confirmLabel={t('leadSources.replaceUrl')}
-          isLoading={replacement.isRunning}
-          onConfirm={replacement.run}
-          onClose={() => setIsReplacing(false)}
-        />
-      )}
+      {replacement.sheet}
     </DetailScreen>
   );
 }
