@@ -99,7 +99,7 @@ export function AuditScreen() {
       list={usePagedList(listActivitiesInfiniteOptions({ path: useCompanyPath(), query }))}
       sections={{ getTitle: (activity) => formatRelativeDay(getZonedDate(activity.createdAt, timeZone), today) }}
       renderItem={(activity) => <AuditRow activity={activity} />}
-      emptyState={<EmptyState icon="time" tone="muted" message={t('activity.empty')} />}
+      emptyState={<EmptyState icon="time" tone="muted" message={t('activity.auditEmpty')} />}
       onClearFilters={isFiltered && (() => setFilters(NO_FILTERS))}
     >
       {isFiltering && (
