@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createCompany, generateEmail, requestJson, signUp } from '../../../support/api-user';
 import type { AppPage } from '../../support/app-page';
-import type { Scene } from '../scene';
+import { pressInOrder, type Scene } from '../scene';
 
 async function requestCode(app: AppPage, email: string) {
   await app.fillFields({ 'Email or mobile number': email });
@@ -26,7 +26,7 @@ async function createInvitationPath() {
 
 export const scenes: Scene[] = [
   { name: 'auth-sign-in', path: '/sign-in', getUser: null },
-  { name: 'auth-sign-up-errors', path: '/sign-up', getUser: null, prepare: (app) => app.press('Create account') },
+  { name: 'auth-sign-up-errors', path: '/sign-up', getUser: null, prepare: pressInOrder('Create account') },
   { name: 'auth-code', path: '/one-time-code', getUser: null, prepare: (app) => requestCode(app, generateEmail()) },
   { name: 'auth-name', path: '/one-time-code', getUser: null, prepare: (app) => signInWithCode(app, generateEmail()) },
   {
@@ -37,5 +37,5 @@ export const scenes: Scene[] = [
   },
   { name: 'auth-invitation', path: createInvitationPath, getUser: signUp },
   { name: 'auth-workspace', path: '/', getUser: signUp },
-  { name: 'auth-state-sheet', path: '/', getUser: signUp, prepare: (app) => app.press('State') },
+  { name: 'auth-state-sheet', path: '/', getUser: signUp, prepare: pressInOrder('State') },
 ];

@@ -1,5 +1,5 @@
 import type { AppPage } from '../../support/app-page';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 const CROSS_SELL_PATH = '/campaigns/new?preset=crossSell';
 const locateSentCampaign = (suffix = '') => locateRecord('campaigns?q=health', `/campaigns/:id${suffix}`);
@@ -13,13 +13,9 @@ async function openScheduleStep(app: AppPage) {
 export const scenes: Scene[] = [
   { name: 'campaign-list', path: '/campaigns', hasDataStates: true },
   { name: 'campaign-audience', path: CROSS_SELL_PATH },
-  { name: 'campaign-tags-sheet', path: '/campaigns/new', prepare: (app) => app.press(/^Tags/) },
-  { name: 'campaign-skipped-sheet', path: CROSS_SELL_PATH, prepare: (app) => app.press(/^Skipped: no consent/) },
-  {
-    name: 'campaign-message',
-    path: locateSentCampaign('/duplicate'),
-    prepare: (app) => app.press('Choose the message'),
-  },
+  { name: 'campaign-tags-sheet', path: '/campaigns/new', prepare: pressInOrder(/^Tags/) },
+  { name: 'campaign-skipped-sheet', path: CROSS_SELL_PATH, prepare: pressInOrder(/^Skipped: no consent/) },
+  { name: 'campaign-message', path: locateSentCampaign('/duplicate'), prepare: pressInOrder('Choose the message') },
   {
     name: 'campaign-schedule',
     path: locateRecord('campaigns?status=scheduled', '/campaigns/:id/edit'),
@@ -34,7 +30,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'campaign-results', path: locateSentCampaign() },
-  { name: 'campaign-menu', path: locateSentCampaign(), prepare: (app) => app.press('More actions') },
+  { name: 'campaign-menu', path: locateSentCampaign(), prepare: pressInOrder('More actions') },
   { name: 'campaign-email-results', path: locateRecord('campaigns?q=renewals', '/campaigns/:id') },
   { name: 'campaign-draft', path: locateRecord('campaigns?status=draft', '/campaigns/:id') },
   { name: 'campaign-recipients', path: locateSentCampaign('/recipients') },

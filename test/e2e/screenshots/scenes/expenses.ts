@@ -1,5 +1,5 @@
 import type { AppPage } from '../../support/app-page';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 async function addExpenseOffline(app: AppPage) {
   await app.expectText('Printer paper and toner');
@@ -13,8 +13,15 @@ async function addExpenseOffline(app: AppPage) {
 
 export const scenes: Scene[] = [
   { name: 'expense-list', path: '/expenses', hasDataStates: true },
+  { name: 'expense-sort-sheet', path: '/expenses', prepare: pressInOrder('Sort') },
+  { name: 'expense-filter-sheet', path: '/expenses', prepare: pressInOrder('Filters') },
   { name: 'expense-pending', path: '/expenses', prepare: addExpenseOffline },
   { name: 'expense-detail', path: locateRecord('expenses?q=broadband', '/expenses/:id') },
+  {
+    name: 'expense-menu',
+    path: locateRecord('expenses?q=broadband', '/expenses/:id'),
+    prepare: pressInOrder('More actions'),
+  },
   { name: 'expense-form', path: '/expenses/new' },
   {
     name: 'sync',

@@ -2,7 +2,7 @@ import { utils, write } from 'xlsx';
 import { createCompany, type ApiUser } from '../../../support/api-user';
 import { POLICY_SHEET, uploadSheet } from '../../../support/imports';
 import type { AppPage } from '../../support/app-page';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 const getUser = () => createCompany({ modes: ['sales', 'insurance', 'rental'] });
 
@@ -51,8 +51,8 @@ export const scenes: Scene[] = [
   { name: 'import-new', path: '/imports/new?kind=policies' },
   { name: 'import-file-refused', path: '/imports/new?kind=invoices', getUser, prepare: pickWebPage },
   { name: 'import-mapping', path: locateUpload(''), getUser },
-  { name: 'import-field-sheet', path: locateUpload(''), getUser, prepare: (app) => app.press(/^Mobile No/) },
-  { name: 'import-sheet-choice', path: uploadMonthlySheets, getUser, prepare: (app) => app.press('Other sheets') },
+  { name: 'import-field-sheet', path: locateUpload(''), getUser, prepare: pressInOrder(/^Mobile No/) },
+  { name: 'import-sheet-choice', path: uploadMonthlySheets, getUser, prepare: pressInOrder('Other sheets') },
   { name: 'import-policy-defaults', path: locateUpload('/defaults'), getUser },
   { name: 'import-lead-defaults', path: locateUpload('/defaults', 'leads', 'Name,Mobile\nRohan,9000000001'), getUser },
   {

@@ -1,15 +1,9 @@
 import { addPredecessorOfSample, createAgency } from '../../../support/insurance';
 import type { AppPage } from '../../support/app-page';
 import { pickSampleFromGallery, readCroppedImage } from '../../support/scanning';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 const lifePolicyPath = locateRecord('policies?q=937214508', '/policies/:id');
-
-function pressInOrder(...names: (string | RegExp)[]) {
-  return async (app: AppPage) => {
-    for (const name of names) await app.press(name);
-  };
-}
 
 async function createScanningAgency() {
   const user = await createAgency();
@@ -60,8 +54,10 @@ const insuranceScenes: Scene[] = [
   { name: 'home', path: '/' },
   { name: 'policy-list', path: '/main', hasDataStates: true },
   { name: 'policy-filters', path: '/policies', prepare: pressInOrder('Filters') },
+  { name: 'policy-sort-sheet', path: '/policies', prepare: pressInOrder('Sort') },
   { name: 'policy-detail', path: locateRecord('policies?q=MH08AP2268&status=active', '/policies/:id') },
   { name: 'policy-premiums', path: lifePolicyPath, prepare: (app) => app.press('Premiums', 'tab') },
+  { name: 'policy-menu', path: lifePolicyPath, prepare: pressInOrder('More actions') },
   { name: 'policy-form', path: '/policies/new' },
   { name: 'old-policy-form', path: '/policies/new', prepare: startOldPolicy },
   { name: 'policy-renew', path: locateRecord('policies?q=MH12AB1234', '/policies/:id/renew') },
@@ -85,12 +81,19 @@ const insuranceScenes: Scene[] = [
     path: locateRecord('claims?status=approved', '/claims/:id'),
     prepare: pressInOrder('Mark settled'),
   },
+  { name: 'claim-menu', path: locateRecord('claims', '/claims/:id'), prepare: pressInOrder('More actions') },
   { name: 'claim-form', path: '/claims/new' },
   { name: 'claim-policy-sheet', path: '/claims/new', prepare: pressInOrder('Policy') },
   { name: 'commissions', path: '/commissions', hasDataStates: true },
+  { name: 'commission-month-sheet', path: '/commissions', prepare: pressInOrder(/^Month · /) },
   { name: 'commission-share', path: '/commissions', prepare: pressInOrder('Set share') },
   { name: 'commission-list', path: '/commissions/list', hasDataStates: true },
   { name: 'commission-sheet', path: '/commissions/list?view=short', prepare: pressInOrder(/^Vidya/) },
+  {
+    name: 'commission-reverse-sheet',
+    path: '/commissions/list?view=short',
+    prepare: pressInOrder(/^Vidya/, 'Reverse receipt'),
+  },
   { name: 'opening-commission', path: lifePolicyPath, prepare: pressInOrder(/^First premium/) },
   { name: 'single-receipt', path: '/commissions/list', prepare: pressInOrder(/^Nimbus/, 'Record receipt') },
   {

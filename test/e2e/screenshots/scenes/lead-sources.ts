@@ -1,5 +1,5 @@
 import { createCompany, type ApiUser } from '../../../support/api-user';
-import type { Scene } from '../scene';
+import { pressInOrder, type Scene } from '../scene';
 
 function locateSource(kind: string, pathSuffix = '') {
   return async (user: ApiUser) => {
@@ -15,8 +15,14 @@ async function createMetaSource() {
 }
 
 export const scenes: Scene[] = [
-  { name: 'lead-source-add-sheet', path: '/settings/integrations', prepare: (app) => app.press('Add lead source') },
+  { name: 'lead-source-add-sheet', path: '/settings/integrations', prepare: pressInOrder('Add lead source') },
   { name: 'lead-source-setup', path: locateSource('indiamart') },
+  { name: 'lead-source-menu', path: locateSource('indiamart'), prepare: pressInOrder('More actions') },
+  {
+    name: 'lead-source-replace-sheet',
+    path: locateSource('indiamart'),
+    prepare: pressInOrder('More actions', 'Replace link'),
+  },
   { name: 'lead-source-meta', getUser: createMetaSource, path: locateSource('meta') },
   { name: 'lead-source-deliveries', path: locateSource('indiamart'), prepare: (app) => app.press('Received', 'tab') },
   {

@@ -12,13 +12,13 @@ async function createLeadWithSharedPhone() {
 
 export const scenes: Scene[] = [
   { name: 'lead-list', path: '/main', hasDataStates: true },
-  { name: 'lead-filter-sheet', path: '/leads', prepare: (app) => app.press('Filters') },
-  { name: 'lead-sort-sheet', path: '/leads', prepare: (app) => app.press('Sort') },
-  { name: 'lead-stage-list', path: '/', prepare: (app) => app.press(/^Won · /) },
+  { name: 'lead-filter-sheet', path: '/leads', prepare: pressInOrder('Filters') },
+  { name: 'lead-sort-sheet', path: '/leads', prepare: pressInOrder('Sort') },
+  { name: 'lead-stage-list', path: '/', prepare: pressInOrder(/^Won · /) },
   { name: 'lead-detail', path: leadPath },
   { name: 'lead-activity', path: leadPath, prepare: (app) => app.press('Activity', 'tab') },
-  { name: 'lead-menu', path: leadPath, prepare: (app) => app.press('More actions') },
-  { name: 'lead-assign-sheet', path: leadPath, prepare: (app) => app.press('Assign') },
+  { name: 'lead-menu', path: leadPath, prepare: pressInOrder('More actions') },
+  { name: 'lead-assign-sheet', path: leadPath, prepare: pressInOrder('Assign') },
   {
     name: 'lead-bulk-assign-sheet',
     path: '/main',
@@ -28,7 +28,7 @@ export const scenes: Scene[] = [
     name: 'lead-match-sheet',
     path: locateRecord('leads', '/leads/:id'),
     getUser: createLeadWithSharedPhone,
-    prepare: (app) => app.press('Convert to customer'),
+    prepare: pressInOrder('Convert to customer'),
   },
   { name: 'lead-new', path: '/leads/new' },
   {
@@ -39,7 +39,7 @@ export const scenes: Scene[] = [
       await app.press('Fill from contacts');
     },
   },
-  { name: 'lead-follow-up-sheet', path: leadPath, prepare: (app) => app.press('Follow-up') },
+  { name: 'lead-follow-up-sheet', path: leadPath, prepare: pressInOrder('Follow-up') },
   { name: 'lead-lost-sheet', path: leadPath, prepare: (app) => app.press('Lost', 'radio') },
   {
     name: 'lead-call-sheet',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { TemplateRead } from '@/api/generated';
 import { createCompany, type ApiUser } from '../../../support/api-user';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 /** The demo company's threads end in whichever reminders the time of day has sent. */
 async function createThread(user: ApiUser) {
@@ -37,23 +37,26 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'chat-failed', path: locateRecord('customers?q=patel', '/chats/customer/:id') },
+  {
+    name: 'chat-menu',
+    path: locateRecord('customers?q=patel', '/chats/customer/:id'),
+    prepare: pressInOrder('More actions'),
+  },
   { name: 'chat-no-consent', path: locateRecord('customers?q=anand', '/chats/customer/:id') },
   {
     name: 'chat-template-picker',
     path: locateRecord('leads?q=priya', '/chats/lead/:id'),
-    prepare: (app) => app.press('Templates'),
+    prepare: pressInOrder('Templates'),
   },
   {
     name: 'chat-template-sheet',
     path: locateRecord('leads?q=priya', '/chats/lead/:id'),
-    async prepare(app) {
-      await app.press('Templates');
-      await app.press(/^Greeting/);
-    },
+    prepare: pressInOrder('Templates', /^Greeting/),
   },
   { name: 'chat-template-list', path: '/templates' },
   { name: 'chat-template-form', path: locateRecord('templates', '/templates/:id') },
   { name: 'settings-integrations', path: '/settings/integrations' },
+  { name: 'settings-sender-sheet', path: '/settings/integrations', prepare: pressInOrder('Edit') },
   { name: 'settings-notifications', path: '/settings/notifications' },
   { name: 'notifications', path: '/notifications', hasDataStates: true },
 ];

@@ -1,7 +1,7 @@
 import { signInToDemo, type ApiUser } from '../../../support/api-user';
 import { addCustomer, createRentalCompany, rentOut } from '../../../support/rentals';
 import type { AppPage } from '../../support/app-page';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 const challanPath = locateRecord('challans?q=sahyadri', '/challans/:id');
 const contractPath = locateRecord('challans?isEnding=true', '/challans/:id');
@@ -21,9 +21,14 @@ async function startBillingRun(user: ApiUser) {
 export const scenes: Scene[] = [
   { name: 'rental-home', path: '/', mode: 'rental', hasDataStates: true },
   { name: 'rental-asset-list', path: '/main', mode: 'rental', hasDataStates: true },
-  { name: 'rental-asset-filters', path: '/equipment', prepare: (app) => app.press('Filters') },
-  { name: 'rental-scanner', path: '/equipment', prepare: (app) => app.press('Scan barcode') },
+  { name: 'rental-asset-filters', path: '/equipment', prepare: pressInOrder('Filters') },
+  { name: 'rental-scanner', path: '/equipment', prepare: pressInOrder('Scan barcode') },
   { name: 'rental-asset-detail', path: locateRecord('assets?serial=PF3K14', '/equipment/:id') },
+  {
+    name: 'rental-asset-menu',
+    path: locateRecord('assets?status=available', '/equipment/:id'),
+    prepare: pressInOrder('More actions'),
+  },
   { name: 'rental-asset-in-repair', path: locateRecord('assets?status=repair', '/equipment/:id') },
   { name: 'rental-asset-edit', path: locateRecord('assets?serial=PF3K14', '/equipment/:id/edit') },
   { name: 'rental-asset-form', path: '/equipment/new' },
@@ -33,7 +38,7 @@ export const scenes: Scene[] = [
     path: locateRecord('customers?q=nimbus', '/challans/new?customerId=:id'),
     prepare: fillChallan,
   },
-  { name: 'rental-asset-picker', path: '/challans/new', prepare: (app) => app.press('Choose assets') },
+  { name: 'rental-asset-picker', path: '/challans/new', prepare: pressInOrder('Choose assets') },
   {
     name: 'rental-line-terms-sheet',
     path: '/challans/new',
@@ -61,11 +66,9 @@ export const scenes: Scene[] = [
       await rentOut(user);
       return user;
     },
-    async prepare(app) {
-      await app.press('More actions');
-      await app.press('Cancel challan');
-    },
+    prepare: pressInOrder('More actions', 'Cancel challan'),
   },
+  { name: 'rental-challan-menu', path: challanPath, prepare: pressInOrder('More actions') },
   { name: 'rental-challan-invoices', path: challanPath, prepare: (app) => app.press('Invoices', 'tab') },
   {
     name: 'rental-challan-no-invoices',
@@ -73,15 +76,16 @@ export const scenes: Scene[] = [
     prepare: (app) => app.press('Invoices', 'tab'),
   },
   { name: 'rental-challan-history', path: challanPath, prepare: (app) => app.press('History', 'tab') },
-  { name: 'rental-challan-facts', path: challanPath, prepare: (app) => app.press('Details', 'tab') },
   {
-    name: 'rental-challan-edit-sheet',
+    name: 'rental-challan-undo-sheet',
     path: challanPath,
     async prepare(app) {
-      await app.press('More actions');
-      await app.press('Edit');
+      await app.press('History', 'tab');
+      await app.press('Undo');
     },
   },
+  { name: 'rental-challan-facts', path: challanPath, prepare: (app) => app.press('Details', 'tab') },
+  { name: 'rental-challan-edit-sheet', path: challanPath, prepare: pressInOrder('More actions', 'Edit') },
   {
     name: 'rental-replace-sheet',
     path: challanPath,
@@ -98,12 +102,12 @@ export const scenes: Scene[] = [
     prepare: (app) => app.press(/7HXQ/, 'checkbox'),
   },
   { name: 'rental-contract', path: contractPath },
-  { name: 'rental-extend-sheet', path: contractPath, prepare: (app) => app.press('Extend') },
+  { name: 'rental-extend-sheet', path: contractPath, prepare: pressInOrder('Extend') },
   { name: 'rental-pending-billing', path: '/pending-billing', hasDataStates: true },
-  { name: 'rental-period-sheet', path: '/pending-billing', prepare: (app) => app.press(/^Up to/) },
-  { name: 'rental-export-sheet', path: '/pending-billing', prepare: (app) => app.press('Export') },
-  { name: 'rental-billing-selection', path: '/pending-billing', prepare: (app) => app.press('Select several') },
-  { name: 'rental-run-sheet', path: '/pending-billing', prepare: (app) => app.press(/^Bill \d+ customers/) },
+  { name: 'rental-period-sheet', path: '/pending-billing', prepare: pressInOrder(/^Up to/) },
+  { name: 'rental-export-sheet', path: '/pending-billing', prepare: pressInOrder('Export') },
+  { name: 'rental-billing-selection', path: '/pending-billing', prepare: pressInOrder('Select several') },
+  { name: 'rental-run-sheet', path: '/pending-billing', prepare: pressInOrder(/^Bill \d+ customers/) },
   { name: 'rental-billing-run', path: startBillingRun, getUser: createRentalCompany },
   { name: 'rental-equipment-report', path: '/equipment/report', hasDataStates: true },
   { name: 'rental-equipment-report-agent', path: '/equipment/report', getUser: () => signInToDemo('agent') },

@@ -1,6 +1,6 @@
 import { createCompany, type ApiUser } from '../../../support/api-user';
 import type { AppPage } from '../../support/app-page';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 async function createCompanyWithLeads(): Promise<ApiUser> {
   const user = await createCompany();
@@ -27,13 +27,9 @@ export const scenes: Scene[] = [
   { name: 'report-months', path: '/reports/sales_by_month', hasDataStates: true },
   { name: 'report-rate', path: '/reports/conversion_by_source' },
   { name: 'report-saved', path: locateRecord('saved-reports', '/reports/:id') },
-  {
-    name: 'report-menu',
-    path: locateRecord('saved-reports', '/reports/:id'),
-    prepare: (app) => app.press('More actions'),
-  },
+  { name: 'report-menu', path: locateRecord('saved-reports', '/reports/:id'), prepare: pressInOrder('More actions') },
   { name: 'report-missing', path: '/reports/unknown' },
-  { name: 'report-records', path: '/reports/rent_by_category', prepare: (app) => app.press(/^Laptop/) },
+  { name: 'report-records', path: '/reports/rent_by_category', prepare: pressInOrder(/^Laptop/) },
   { name: 'report-new', path: '/reports/new' },
   { name: 'report-edit', path: locateRecord('saved-reports', '/reports/:id/edit') },
   { name: 'report-copy', path: '/reports/sales_by_month/copy' },
@@ -45,6 +41,8 @@ export const scenes: Scene[] = [
       await app.press('Choose dates', 'radio');
     },
   },
+  { name: 'report-grouping-sheet', path: '/reports/new', prepare: pressInOrder(/^Group by/) },
+  { name: 'report-filter-field-sheet', path: '/reports/new', prepare: pressInOrder('Add filter') },
   { name: 'report-value-filter', path: '/reports/new', prepare: (app) => openFilter(app, 'Source') },
   { name: 'report-range-filter', path: '/reports/new', prepare: (app) => openFilter(app, 'Expected value') },
   { name: 'home-layout', path: '/home-layout' },
@@ -67,7 +65,7 @@ export const scenes: Scene[] = [
       await app.expectText('Facebook');
     },
   },
-  { name: 'export-sheet', path: '/leads', prepare: (app) => app.press('Export to Excel') },
+  { name: 'export-sheet', path: '/leads', prepare: pressInOrder('Export to Excel') },
   {
     name: 'export-sheet-ready',
     path: '/leads',

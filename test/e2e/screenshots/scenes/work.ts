@@ -1,5 +1,5 @@
 import { signInToDemo } from '../../../support/api-user';
-import { locateRecord, type Scene } from '../scene';
+import { locateRecord, pressInOrder, type Scene } from '../scene';
 
 const SEARCH_LABEL = 'Name, phone or any number';
 const ticketPath = locateRecord('tickets?q=address', '/tickets/:id');
@@ -25,7 +25,7 @@ export const scenes: Scene[] = [
   },
   { name: 'task-list', path: '/tasks', hasDataStates: true },
   { name: 'task-detail', path: locateRecord('tasks?q=switches', '/tasks/:id') },
-  { name: 'task-menu', path: locateRecord('tasks', '/tasks/:id'), prepare: (app) => app.press('More actions') },
+  { name: 'task-menu', path: locateRecord('tasks', '/tasks/:id'), prepare: pressInOrder('More actions') },
   { name: 'task-form', path: locateRecord('tasks?q=switches', '/tasks/:id/edit') },
   {
     name: 'task-link-sheet',
@@ -38,23 +38,19 @@ export const scenes: Scene[] = [
   },
   { name: 'project-list', path: '/projects', hasDataStates: true },
   { name: 'project-detail', path: locateRecord('projects?q=nimbus', '/projects/:id') },
-  {
-    name: 'project-menu',
-    path: locateRecord('projects', '/projects/:id'),
-    prepare: (app) => app.press('More actions'),
-  },
+  { name: 'project-menu', path: locateRecord('projects', '/projects/:id'), prepare: pressInOrder('More actions') },
   { name: 'project-form', path: '/projects/new' },
   { name: 'ticket-list', path: '/tickets', hasDataStates: true },
   { name: 'ticket-tab', path: '/main', getUser: () => signInToDemo('support') },
-  { name: 'ticket-filter-sheet', path: '/tickets', prepare: (app) => app.press('Filters') },
-  { name: 'ticket-sort-sheet', path: '/tickets', prepare: (app) => app.press('Sort') },
+  { name: 'ticket-filter-sheet', path: '/tickets', prepare: pressInOrder('Filters') },
+  { name: 'ticket-sort-sheet', path: '/tickets', prepare: pressInOrder('Sort') },
   { name: 'ticket-detail', path: ticketPath },
-  { name: 'ticket-menu', path: ticketPath, prepare: (app) => app.press('More actions') },
+  { name: 'ticket-menu', path: ticketPath, prepare: pressInOrder('More actions') },
   {
     name: 'ticket-link-sheet',
     path: locateRecord('customers?q=sunita', '/tickets/new?customerId=:id'),
-    prepare: (app) => app.press('Linked to'),
+    prepare: pressInOrder('Linked to'),
   },
-  { name: 'ticket-comment-sheet', path: ticketPath, prepare: (app) => app.press('Add comment') },
+  { name: 'ticket-comment-sheet', path: ticketPath, prepare: pressInOrder('Add comment') },
   { name: 'ticket-form', path: locateRecord('tickets?q=address', '/tickets/:id/edit') },
 ];
