@@ -15,7 +15,6 @@ const fixedColors = {
   headerDisc: 'rgba(59, 130, 246, 0.14)',
   headerFill: 'rgba(255, 255, 255, 0.11)',
   headerBorder: 'rgba(255, 255, 255, 0.2)',
-  backdrop: 'rgba(11, 22, 43, 0.55)',
   shadow: 'rgba(11, 30, 61, 0.14)',
   logoTeal: '#14B8A6',
   logoAmber: '#F59E0B',
@@ -23,6 +22,7 @@ const fixedColors = {
 
 const lightColors = {
   ...fixedColors,
+  backdrop: 'rgba(11, 22, 43, 0.55)',
   page: '#F8FAFC',
   card: '#FFFFFF',
   border: '#E2E8F0',
@@ -66,6 +66,7 @@ export const darkTheme: Theme = {
   colorScheme: 'dark',
   colors: {
     ...fixedColors,
+    backdrop: 'rgba(0, 0, 0, 0.65)',
     page: '#121212',
     card: '#181818',
     border: '#2E2E2E',

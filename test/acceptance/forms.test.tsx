@@ -48,6 +48,17 @@ test('an invoice line shows a bad rate inline and keeps the typed values', async
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Service');
 });
 
+test('typing in a sheet does not remount its submit button', async () => {
+  await launchApp({ user, path: '/invoices/new' });
+  await pressControl('Add item');
+  await expectText('Save item');
+  const submitButton = screen.getByRole('button', { name: 'Save item' });
+
+  await fillFields({ Description: 'Service' });
+
+  expect(submitButton).toBeOnTheScreen();
+});
+
 test("the server's refusal shows in the form and keeps the typed values", async () => {
   const invoice = await user.issueInvoice();
   await launchApp({ user, path: `/payments/new?invoiceId=${invoice.id}` });

@@ -7,7 +7,7 @@ import { joinDetails } from '@/lib/text';
 import { useIsOnline } from '@/stores/connection';
 import { Button } from '@/ui/button';
 import { CheckRow } from '@/ui/check-row';
-import { Input } from '@/ui/form/input';
+import { SearchInput } from '@/ui/form/input';
 import { useSearch } from '@/ui/header/search-bar';
 import { Column, Row } from '@/ui/layout';
 import { DividedList, ListRow } from '@/ui/list-row';
@@ -96,6 +96,20 @@ export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProp
     );
   }
 
+  const footer = selection && (
+    <Row align="stretch">
+      <Button
+        grow
+        variant="outline"
+        label={
+          availableAssets?.length ? t('assets.selectAll', { total: availableAssets.length }) : t('selection.selectAll')
+        }
+        isDisabled={!availableAssets?.length}
+        onPress={() => onPick(availableAssets ?? [])}
+      />
+      <Button grow label={t('common.done')} onPress={onClose} />
+    </Row>
+  );
   return (
     <Sheet
       isFullHeight
@@ -103,31 +117,10 @@ export function AssetPickerSheet({ selection, onPick, onClose }: AssetPickerProp
       subtitle={selection && t('assets.selectedCount', { total: selection.ids.length })}
       icon="laptop-outline"
       tone="rental"
+      footer={footer}
       onClose={onClose}
     >
-      <Input
-        label={t('assets.searchPlaceholder')}
-        placeholder={t('assets.searchPlaceholder')}
-        onChangeText={search.setText}
-        autoCorrect={false}
-        maxLength={200}
-      />
-      {selection && (
-        <Row align="stretch">
-          <Button
-            grow
-            variant="outline"
-            label={
-              availableAssets?.length
-                ? t('assets.selectAll', { total: availableAssets.length })
-                : t('selection.selectAll')
-            }
-            isDisabled={!availableAssets?.length}
-            onPress={() => onPick(availableAssets ?? [])}
-          />
-          <Button grow label={t('common.done')} onPress={onClose} />
-        </Row>
-      )}
+      <SearchInput label={t('assets.searchPlaceholder')} onChangeText={search.setText} />
       <InlineList
         list={search.query ? list : { ...list, data: availableAssets }}
         emptyState={

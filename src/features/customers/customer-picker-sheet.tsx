@@ -6,7 +6,7 @@ import { joinDetails } from '@/lib/text';
 import { useSave } from '@/offline/use-save';
 import { SyncBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
-import { Input } from '@/ui/form/input';
+import { SearchInput } from '@/ui/form/input';
 import { getStateName } from '@/ui/form/state-field';
 import { useRecordId } from '@/ui/form/use-app-form';
 import { useSearch } from '@/ui/header/search-bar';
@@ -76,13 +76,7 @@ export function CustomerPickerSheet({
     return <NewCustomerSheet searchText={search.text || newCustomerName} onPick={pickCustomer} onClose={onClose} />;
   return (
     <Sheet isFullHeight title={t('customers.choose')} icon="people-outline" tone="rental" onClose={onClose}>
-      <Input
-        label={t('customers.searchPlaceholder')}
-        placeholder={t('customers.searchPlaceholder')}
-        onChangeText={search.setText}
-        autoCorrect={false}
-        maxLength={200}
-      />
+      <SearchInput label={t('customers.searchPlaceholder')} onChangeText={search.setText} />
       <Button variant="tinted" icon="add" label={t('customers.new')} onPress={() => setIsCreating(true)} />
       {!customers.data && <ReadFallback state={customers} />}
       {customers.data?.length === 0 && search.query ? <NoResults /> : null}

@@ -4,7 +4,7 @@ import type { RecordType, SearchResult } from '@/api/generated';
 import { groupItems } from '@/lib/collections';
 import { ClearableInput } from '@/ui/form/clearable-input';
 import { Field } from '@/ui/form/field';
-import { Input, PickerBox } from '@/ui/form/input';
+import { PickerBox, SearchInput } from '@/ui/form/input';
 import { useSearch } from '@/ui/header/search-bar';
 import { Column } from '@/ui/layout';
 import { DividedList } from '@/ui/list-row';
@@ -26,13 +26,7 @@ function RecordPickerSheet({ onPick, onClose }: { onPick: (result: SearchResult)
 
   return (
     <Sheet isFullHeight title={t('fields.recordId')} icon="link-outline" onClose={onClose}>
-      <Input
-        label={t('search.placeholder')}
-        placeholder={t('search.placeholder')}
-        onChangeText={search.setText}
-        autoCorrect={false}
-        maxLength={200}
-      />
+      <SearchInput label={t('search.placeholder')} onChangeText={search.setText} />
       {!items && <ReadFallback state={results} />}
       {items?.length === 0 && (search.query ? <NoResults /> : <EmptyState icon="link" message={t('tasks.linkHint')} />)}
       {[...groupItems(items ?? [], (result) => t(`records.types.${result.type}`))].map(([title, typeResults]) => (

@@ -71,13 +71,13 @@ export function InstantField<Values extends FieldValues, Output>({
           />
         </Column>
         {value ? (
-          <Column grow style={{ minWidth: isClearable ? 164 : 120 }}>
+          <Column grow style={{ minWidth: isClearable ? 176 : 132 }}>
             <ClearableInput label={fieldProps.label} canClear={Boolean(isClearable)} onClear={() => onChange('')}>
               <PickerBox
                 label={t('common.time')}
                 text={formatTime(value, timeZone)}
                 placeholder=""
-                icon="time-outline"
+                icon={null}
                 onPress={() => setIsPickingTime(true)}
               />
             </ClearableInput>

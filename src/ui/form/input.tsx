@@ -64,11 +64,17 @@ export function Input({ label, tone, prefix, trailing, growsFromOneLine, onBlur,
   );
 }
 
+/** The search box above a list in a sheet or card. */
+export function SearchInput(props: Pick<InputProps, 'label' | 'onChangeText' | 'autoCapitalize'>) {
+  return <Input {...props} placeholder={props.label} autoCorrect={false} maxLength={200} />;
+}
+
 interface PickerBoxProps {
   label: string;
   text: string | undefined;
   placeholder: string;
-  icon?: IconName;
+  /** Null leaves the whole width to the text. */
+  icon?: IconName | null;
   /** Replaces the icon. */
   trailing?: ReactNode;
   tone?: Tone;
@@ -90,7 +96,7 @@ export function PickerBox({
       <Text grow size={16} color={text ? 'text' : 'muted'} numberOfLines={1}>
         {text || placeholder}
       </Text>
-      {trailing ?? <Icon name={icon} size={18} />}
+      {trailing ?? (icon && <Icon name={icon} size={18} />)}
     </Touchable>
   );
 }

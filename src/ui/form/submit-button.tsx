@@ -1,5 +1,7 @@
+import type { ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { Button } from '../button';
+import { Column, Row } from '../layout';
 import { Notice } from '../notice';
 
 interface FormPartProps<Values extends FieldValues, Output> {
@@ -36,5 +38,29 @@ export function SubmitButton<Values extends FieldValues, Output>({
       needsConnection={needsConnection}
       onPress={onSubmit}
     />
+  );
+}
+
+export interface FormActionProps extends SubmitProps {
+  /** A button to the left of the submit button. */
+  secondaryButton?: ReactNode;
+}
+
+/** The content of a form's footer. */
+export function FormActions<Values extends FieldValues, Output>({
+  control,
+  secondaryButton,
+  ...submit
+}: FormPartProps<Values, Output> & FormActionProps) {
+  return (
+    <>
+      <FormError control={control} />
+      <Row align="stretch">
+        {secondaryButton}
+        <Column grow>
+          <SubmitButton control={control} {...submit} />
+        </Column>
+      </Row>
+    </>
   );
 }

@@ -1,6 +1,6 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -8,22 +8,18 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscardGuard } from '../form/discard-guard';
-import { ScrollToViewContext } from '../form/field';
-import { FocusOrderProvider } from '../form/focus-order';
+import { FormContent } from '../form/form-content';
 import { SubmissionGuard } from '../form/submission-guard';
-import { FormError, SubmitButton, type SubmitProps } from '../form/submit-button';
+import { FormActions, type FormActionProps } from '../form/submit-button';
 import { Header, type HeaderProps } from '../header/header';
-import { Column, Row } from '../layout';
 import { PAGE_GUTTER } from '../theme';
 import { Footer, Screen } from './screen';
 
 // Room under the focused field for its error text.
 const FIELD_CLEARANCE = 48;
 
-interface FormScreenProps<Values extends FieldValues, Output> extends HeaderProps, SubmitProps {
+interface FormScreenProps<Values extends FieldValues, Output> extends HeaderProps, FormActionProps {
   control: Control<Values, unknown, Output>;
-  /** A button to the left of the submit button. */
-  secondaryButton?: ReactNode;
   children: ReactNode;
 }
 
@@ -32,19 +28,12 @@ export function FormScreen<Values extends FieldValues, Output>({
   subtitle,
   actions,
   control,
-  secondaryButton,
   children,
-  ...submit
+  ...actionProps
 }: FormScreenProps<Values, Output>) {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
-
-  const scrollToView = useCallback((view: View) => {
-    if (contentRef.current)
-      view.measureLayout(contentRef.current, (_left, top) => scrollRef.current?.scrollTo({ y: top - PAGE_GUTTER }));
-  }, []);
 
   return (
     <Screen header={<Header title={title} subtitle={subtitle} actions={actions} />}>
@@ -53,24 +42,16 @@ export function FormScreen<Values extends FieldValues, Output>({
         bottomOffset={footerHeight - insets.bottom + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
-        <View ref={contentRef} collapsable={false} style={styles.content}>
-          <ScrollToViewContext value={scrollToView}>
-            <FocusOrderProvider>{children}</FocusOrderProvider>
-          </ScrollToViewContext>
-        </View>
+        <FormContent scrollRef={scrollRef} style={styles.content}>
+          {children}
+        </FormContent>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         <Footer>
-          <FormError control={control} />
-          <Row align="stretch">
-            {secondaryButton}
-            <Column grow>
-              <SubmitButton control={control} {...submit} />
-            </Column>
-          </Row>
+          <FormActions control={control} {...actionProps} />
         </Footer>
       </KeyboardStickyView>
       <DiscardGuard control={control} />

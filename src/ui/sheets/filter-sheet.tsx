@@ -29,13 +29,15 @@ export function FilterSheet<Filters>({
     onApply(newFilters);
     onClose();
   }
+  const footer = (
+    <Row align="stretch">
+      <Button variant="outline" label={t('common.reset')} onPress={() => applyFilters(defaultFilters)} />
+      <Button grow label={t('common.apply')} onPress={() => applyFilters(draft)} />
+    </Row>
+  );
   return (
-    <Sheet title={t('common.filters')} icon="funnel-outline" onClose={onClose}>
+    <Sheet title={t('common.filters')} icon="funnel-outline" footer={footer} onClose={onClose}>
       {children(draft, (changes) => setDraft({ ...draft, ...changes }))}
-      <Row>
-        <Button variant="outline" label={t('common.reset')} onPress={() => applyFilters(defaultFilters)} />
-        <Button grow label={t('common.apply')} onPress={() => applyFilters(draft)} />
-      </Row>
     </Sheet>
   );
 }

@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { DiscardSheet } from '../form/discard-guard';
-import { FormError, SubmitButton, type SubmitProps } from '../form/submit-button';
-import { Column, Row } from '../layout';
+import { FormActions, type FormActionProps } from '../form/submit-button';
 import { Sheet, type SheetProps } from './sheet';
 
-interface FormSheetProps<Values extends FieldValues, Output> extends SheetProps, SubmitProps {
+interface FormSheetProps<Values extends FieldValues, Output> extends SheetProps, FormActionProps {
   control: Control<Values, unknown, Output>;
-  /** A button to the left of the submit button. */
-  secondaryButton?: ReactNode;
   children: ReactNode;
 }
 
@@ -20,9 +17,8 @@ export function FormSheet<Values extends FieldValues, Output>({
   tone,
   onClose,
   control,
-  secondaryButton,
   children,
-  ...submit
+  ...actionProps
 }: FormSheetProps<Values, Output>) {
   const { isDirty } = useFormState({ control });
   const [isConfirming, setIsConfirming] = useState(false);
@@ -33,17 +29,11 @@ export function FormSheet<Values extends FieldValues, Output>({
         subtitle={subtitle}
         icon={icon}
         tone={tone}
+        footer={<FormActions control={control} {...actionProps} />}
         isSwipeDisabled={isDirty}
         onClose={isDirty ? () => setIsConfirming(true) : onClose}
       >
         {children}
-        <FormError control={control} />
-        <Row align="stretch">
-          {secondaryButton}
-          <Column grow>
-            <SubmitButton control={control} {...submit} />
-          </Column>
-        </Row>
       </Sheet>
       {isConfirming && <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirming(false)} />}
     </>

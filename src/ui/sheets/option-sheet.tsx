@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { createTextMatcher } from '@/lib/text';
 import { playSelectionHaptic } from '@/services/haptics';
 import type { SingleChoiceProps } from '../chips';
-import { Input } from '../form/input';
+import { SearchInput } from '../form/input';
 import { Icon } from '../icon';
 import { Column } from '../layout';
 import { NoResults } from '../states/empty-state';
@@ -37,15 +37,7 @@ export function OptionSheet<Value extends string>({
 
   return (
     <Sheet {...sheet} isFullHeight={isSearchable}>
-      {isSearchable && (
-        <Input
-          label={t('common.search')}
-          placeholder={t('common.search')}
-          defaultValue=""
-          onChangeText={setSearchText}
-          autoCorrect={false}
-        />
-      )}
+      {isSearchable && <SearchInput label={t('common.search')} onChangeText={setSearchText} />}
       {matchingOptions.length === 0 && <NoResults />}
       <Column role="radiogroup">
         {matchingOptions.map((option) => {

@@ -3,18 +3,21 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../button';
-import { FocusOrderProvider } from '../form/focus-order';
+import { FormContent } from '../form/form-content';
 import { IsInSheetContext } from '../form/input';
 import { Icon, type IconName } from '../icon';
 import { Column, Row } from '../layout';
 import { Text } from '../text';
 import { PAGE_GUTTER, RADII, useTheme, type Tone } from '../theme';
+import { useSheetFrame } from './sheet-frame';
 
 const MAX_HEIGHT_FRACTION = 0.9;
 const FULL_HEIGHT_SNAP_POINTS = ['90%'];
@@ -80,14 +83,23 @@ interface SheetContentProps {
   isFullHeight?: boolean;
   /** Leaves only the close and back buttons, whose `onClose` can then ask before it unmounts the sheet. */
   isSwipeDisabled?: boolean;
+  /** Buttons that stay in view, above the keyboard, while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`. */
-export function Sheet({ isFullHeight, isSwipeDisabled, children, ...band }: SheetProps & SheetContentProps) {
+export function Sheet({ isFullHeight, isSwipeDisabled, footer, children, ...band }: SheetProps & SheetContentProps) {
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const { modalProps, footerHeight } = useSheetFrame({ title: band.title, footer });
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // Replaces `enableFooterMarginAdjustment`, whose padding the dynamic sizing sometimes misses in a browser.
+  const paddingBottom = PAGE_GUTTER + footerHeight + insets.bottom;
+  // The system scrolls a focused input into the scroll view's bounds, so those must end above the footer.
+  const marginBottom = isKeyboardVisible ? footerHeight : 0;
 
   const handleBackPress = useEffectEvent(() => {
     band.onClose();
@@ -108,6 +120,7 @@ export function Sheet({ isFullHeight, isSwipeDisabled, children, ...band }: Shee
 
   return (
     <BottomSheetModal
+      {...modalProps}
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
@@ -125,20 +138,17 @@ export function Sheet({ isFullHeight, isSwipeDisabled, children, ...band }: Shee
       backgroundComponent={Background}
     >
       <BottomSheetScrollView
-        role="dialog"
-        aria-modal
-        aria-label={band.title}
+        ref={scrollRef}
+        style={{ marginBottom }}
         stickyHeaderIndices={[0]}
         keyboardShouldPersistTaps="handled"
       >
         <View>
           <TitleBand {...band} />
         </View>
-        <Column gap={14} style={{ padding: PAGE_GUTTER, paddingBottom: insets.bottom + PAGE_GUTTER }}>
-          <IsInSheetContext value={true}>
-            <FocusOrderProvider>{children}</FocusOrderProvider>
-          </IsInSheetContext>
-        </Column>
+        <FormContent scrollRef={scrollRef} style={[styles.content, { paddingBottom }]}>
+          <IsInSheetContext value={true}>{children}</IsInSheetContext>
+        </FormContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -147,5 +157,6 @@ export function Sheet({ isFullHeight, isSwipeDisabled, children, ...band }: Shee
 const styles = StyleSheet.create({
   topCorners: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   band: { padding: PAGE_GUTTER, paddingRight: 8 },
+  content: { padding: PAGE_GUTTER, gap: 14 },
   bandIcon: { width: 44, height: 44, borderRadius: RADII.button },
 });

@@ -43,10 +43,10 @@ export function TagsField({ control }: Pick<CampaignForm, 'control'>) {
           title={label}
           subtitle={t('campaigns.tagsHint')}
           icon="pricetags-outline"
+          footer={<Button label={t('common.done')} onPress={() => setIsOpen(false)} />}
           onClose={() => setIsOpen(false)}
         >
           <TagChips values={value} onChange={onChange} />
-          <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
         </Sheet>
       )}
     </Field>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Basis, ChallanLineRead, ChallanRead } from '@/api/generated';
 import { createTextMatcher, joinDetails } from '@/lib/text';
 import { usePermission, useToday } from '@/stores/membership';
-import { Input } from '@/ui/form/input';
+import { SearchInput } from '@/ui/form/input';
 import { GrowingList } from '@/ui/growing-list';
 import { Column, Inset } from '@/ui/layout';
 import { ListCard } from '@/ui/list-row';
@@ -69,12 +69,7 @@ export function ChallanLines({ challan }: { challan: ChallanRead }) {
   return (
     <Column gap={8}>
       {challan.lines.length >= MIN_SEARCHABLE_LINE_COUNT && (
-        <Input
-          label={t('assets.searchPlaceholder')}
-          placeholder={t('assets.searchPlaceholder')}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-        />
+        <SearchInput label={t('assets.searchPlaceholder')} onChangeText={setSearchText} />
       )}
       {canWrite && openLines.length > 0 && (
         <Text size={13} color="muted">

@@ -6,7 +6,7 @@ import { parseDecimal } from '@/lib/money';
 import { createTextMatcher } from '@/lib/text';
 import { Button } from '@/ui/button';
 import { MultiChipGroup } from '@/ui/chips';
-import { Input } from '@/ui/form/input';
+import { SearchInput } from '@/ui/form/input';
 import { allowBlank, createTextSchema } from '@/ui/form/schemas';
 import { TextField } from '@/ui/form/text-field';
 import { useAppForm } from '@/ui/form/use-app-form';
@@ -112,32 +112,27 @@ export function ValueFilterSheet({
     );
   }
 
+  const footer = (
+    <Button
+      label={t('common.apply')}
+      onPress={() => onApply(selectedKeys.map((value) => ({ fieldKey: field.key, operator: 'is', value })))}
+    />
+  );
   return (
     <Sheet
       title={getFieldLabel(field)}
       icon="funnel-outline"
       isFullHeight={options.length > MAX_CHIP_COUNT}
+      footer={footer}
       onClose={onClose}
     >
-      {options.length > MAX_CHIP_COUNT && (
-        <Input
-          label={t('common.search')}
-          placeholder={t('common.search')}
-          defaultValue=""
-          onChangeText={setSearchText}
-          autoCorrect={false}
-        />
-      )}
+      {options.length > MAX_CHIP_COUNT && <SearchInput label={t('common.search')} onChangeText={setSearchText} />}
       {renderOptions()}
       {matchingOptions.length > MAX_CHIP_COUNT && (
         <Text size={13} color="muted">
           {t('common.searchForMore')}
         </Text>
       )}
-      <Button
-        label={t('common.apply')}
-        onPress={() => onApply(selectedKeys.map((value) => ({ fieldKey: field.key, operator: 'is', value })))}
-      />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { PolicyRead } from '@/api/generated';
 import { joinDetails } from '@/lib/text';
-import { Input } from '@/ui/form/input';
+import { SearchInput } from '@/ui/form/input';
 import { useSearch } from '@/ui/header/search-bar';
 import { IconTile } from '@/ui/icon';
 import { DividedList, ListRow } from '@/ui/list-row';
@@ -31,13 +31,7 @@ export function PolicyPickerSheet({ onPick, onClose }: { onPick: (policy: Policy
       tone="insurance"
       onClose={onClose}
     >
-      <Input
-        label={t('insurance.searchPlaceholder')}
-        placeholder={t('insurance.searchPlaceholder')}
-        onChangeText={search.setText}
-        autoCorrect={false}
-        maxLength={200}
-      />
+      <SearchInput label={t('insurance.searchPlaceholder')} onChangeText={search.setText} />
       {!policies.data && <ReadFallback state={policies} />}
       {policies.data?.length === 0 &&
         (search.query ? (

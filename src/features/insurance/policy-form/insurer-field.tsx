@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createTextMatcher } from '@/lib/text';
 import { Button } from '@/ui/button';
-import { Input } from '@/ui/form/input';
+import { SearchInput } from '@/ui/form/input';
 import { Avatar } from '@/ui/icon';
 import { DividedList, ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheets/sheet';
@@ -22,14 +22,7 @@ function InsurerSheet({ onPick, onClose }: { onPick: (name: string) => void; onC
   const isNewName = typedName !== '' && !names.some((name) => name.toLowerCase() === typedName.toLowerCase());
   return (
     <Sheet isFullHeight title={t('fields.insurer')} icon="business-outline" tone="insurance" onClose={onClose}>
-      <Input
-        label={t('insurance.searchInsurer')}
-        placeholder={t('insurance.searchInsurer')}
-        onChangeText={setSearchText}
-        autoCapitalize="words"
-        autoCorrect={false}
-        maxLength={200}
-      />
+      <SearchInput label={t('insurance.searchInsurer')} onChangeText={setSearchText} autoCapitalize="words" />
       <DividedList>
         {names.map((name) => (
           <ListRow key={name} leading={<Avatar name={name} size={36} />} title={name} onPress={() => onPick(name)} />
