@@ -144,3 +144,12 @@ test('an invoice is cancelled after a confirmation', async () => {
 
   await expectText('Cancelled');
 });
+
+test('an open sheet hides the screen from a screen reader', async () => {
+  await launchApp({ user, path: '/invoices/new' });
+
+  await pressControl('Add item');
+
+  await expectText('Save item');
+  expect(screen.queryByRole('button', { name: 'Add item' })).toBeNull();
+});

@@ -5,6 +5,7 @@ import { client } from '@/api/generated/client.gen';
 import { claims, help } from '@/i18n/en';
 import { createCompany, requestJson, type ApiUser } from '../support/api-user';
 import {
+  expectNoText,
   expectOnServer,
   expectText,
   fillFields,
@@ -91,6 +92,7 @@ describe('the first commission of a typed policy', () => {
 
     await pressControl('Save policy');
 
+    await expectNoText('New policy');
     await expectOnServer(() => user.listItems('commissions'), [{ received }]);
   });
 
@@ -100,6 +102,7 @@ describe('the first commission of a typed policy', () => {
     await setSwitch('First commission received', false);
     await pressControl('Save policy');
 
+    await expectNoText('New policy');
     await expectOnServer(() => user.listItems('commissions'), [{ received: false }]);
   });
 });
@@ -138,6 +141,7 @@ test("without a gateway, Send next opens the phone's messenger and records the r
 
   await pressControl('Send 1 reminder from this phone');
   await pressControl('Send next');
+  await pressControl('Close');
 
   await expectText('Opened in messenger today');
   expect(Linking.openURL).toHaveBeenCalledWith('whatsapp://send?phone=919000000005&text=Renew%20now');

@@ -25,7 +25,12 @@ const postSpy = jest.spyOn(client, 'post');
 const patchSpy = jest.spyOn(client, 'patch');
 
 // A save that is answered after its test has ended would navigate in the next test's app.
-afterEach(() => Promise.allSettled([...postSpy.mock.results, ...patchSpy.mock.results].map(({ value }) => value)));
+afterEach(async () => {
+  const replaceSpy = jest.spyOn(router, 'replace').mockImplementation();
+  await Promise.allSettled([...postSpy.mock.results, ...patchSpy.mock.results].map(({ value }) => value));
+  await new Promise(setImmediate);
+  replaceSpy.mockRestore();
+});
 
 interface LaunchOptions {
   /** Starts with this user's session stored on the phone. */

@@ -7,6 +7,7 @@ import { MemberContext, type Member } from '@/stores/membership';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 import { Column } from '@/ui/layout';
+import { SheetUnderlay } from '@/ui/sheets/sheet-frame';
 import { useTheme } from '@/ui/theme';
 import { CallOutcomeHost } from '../calls/call-outcome-sheet';
 import { useNotificationLinks, usePushRegistration } from '../notifications/use-push';
@@ -32,7 +33,9 @@ function CompanyStack() {
   return (
     // Sheets render at their provider, so this one gives them the member.
     <BottomSheetModalProvider>
-      <Stack screenOptions={useStackOptions()} />
+      <SheetUnderlay>
+        <Stack screenOptions={useStackOptions()} />
+      </SheetUnderlay>
       <CallOutcomeHost />
       <DeviceReminders />
     </BottomSheetModalProvider>

@@ -1,8 +1,8 @@
 import { BottomSheetFooter, type BottomSheetFooterProps, type BottomSheetModalProps } from '@gorhom/bottom-sheet';
-import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useId, useLayoutEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, useStore } from 'zustand';
+import { create, createStore, useStore } from 'zustand';
 import { Column } from '../layout';
 import { PAGE_GUTTER, useTheme } from '../theme';
 
@@ -42,13 +42,39 @@ function SheetFooter({ onHeightChange, children, ...props }: SheetFooterProps) {
   );
 }
 
-function createFrame(initialContent: FrameContent, onFooterHeightChange: (height: number) => void) {
+/** The open sheets, topmost last. A sheet leaves this list before its closing animation. */
+const useSheetStack = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
+
+/** Returns the function that removes the sheet again. */
+function pushSheet(sheetId: string): () => void {
+  useSheetStack.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+  return () => useSheetStack.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
+}
+
+/** Hides the screens from a screen reader while a sheet covers them. Android ignores `aria-modal`. */
+export function SheetUnderlay({ children }: PropsWithChildren) {
+  const hasOpenSheet = useSheetStack(({ sheetIds }) => sheetIds.length > 0);
+  return (
+    <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.underlay}>
+      {children}
+    </View>
+  );
+}
+
+function createFrame(sheetId: string, initialContent: FrameContent, onFooterHeightChange: (height: number) => void) {
   const store = createStore(() => initialContent);
 
   function Container({ children }: PropsWithChildren) {
     const title = useStore(store, (content) => content.title);
+    const isTopmost = useSheetStack(({ sheetIds }) => sheetIds.at(-1) === sheetId);
     return (
-      <View role="dialog" aria-label={title} style={[StyleSheet.absoluteFill, styles.container]}>
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
+        style={[StyleSheet.absoluteFill, styles.container]}
+      >
         {children}
       </View>
     );
@@ -74,13 +100,16 @@ function createFrame(initialContent: FrameContent, onFooterHeightChange: (height
  */
 export function useSheetFrame({ title, footer }: FrameContent): SheetFrame {
   const [footerHeight, setFooterHeight] = useState(0);
-  const [{ store, Container, Footer }] = useState(() => createFrame({ title, footer }, setFooterHeight));
+  const sheetId = useId();
+  const [{ store, Container, Footer }] = useState(() => createFrame(sheetId, { title, footer }, setFooterHeight));
+  useLayoutEffect(() => pushSheet(sheetId), [sheetId]);
   useLayoutEffect(() => store.setState({ title, footer }), [store, title, footer]);
   if (!footer) return { modalProps: { containerComponent: Container }, footerHeight: 0 };
   return { modalProps: { containerComponent: Container, footerComponent: Footer }, footerHeight };
 }
 
 const styles = StyleSheet.create({
+  underlay: { flex: 1 },
   container: { pointerEvents: 'box-none' },
   footer: { borderTopWidth: 1, paddingHorizontal: PAGE_GUTTER, paddingTop: FOOTER_PADDING },
 });
