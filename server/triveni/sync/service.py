@@ -13,6 +13,9 @@ from triveni.core.errors import ApiError, ErrorCode, UnauthorizedError
 from triveni.runtime.resources import Runtime
 from triveni.sync.models import AppliedMutation
 from triveni.sync.schemas import MutationEnvelope, MutationResult, SyncRequest
+from triveni.sync.statistics import analyze_doubled_tables
+
+LARGE_BATCH_SIZE = 50
 
 # Every mutation runs these statements, so they are built once and bypass the ORM.
 SELECT_APPLIED_STATUS = select(AppliedMutation.status).filter_by(
@@ -35,6 +38,8 @@ def apply_batch(runtime: Runtime, claims: AccessClaims, request: SyncRequest) ->
             results.append(build_failure(envelope, error))
         else:
             results.append(commit_mutation(runtime, claims, envelope))
+    if len(results) >= LARGE_BATCH_SIZE:
+        analyze_doubled_tables(runtime)
     return results
 
 
