@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
+import { routingQueue } from 'expo-router/build/global-state/routing';
 import { getMockContext } from 'expo-router/testing-library';
 import { DeviceEventEmitter } from 'react-native';
 import { client } from '@/api/generated/client.gen';
@@ -24,12 +25,10 @@ beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
 const postSpy = jest.spyOn(client, 'post');
 const patchSpy = jest.spyOn(client, 'patch');
 
-// A save that is answered after its test has ended would navigate in the next test's app.
+// A save that is answered after its test has ended still navigates. It must do so before the next app launches.
 afterEach(async () => {
-  const replaceSpy = jest.spyOn(router, 'replace').mockImplementation();
   await Promise.allSettled([...postSpy.mock.results, ...patchSpy.mock.results].map(({ value }) => value));
   await new Promise(setImmediate);
-  replaceSpy.mockRestore();
 });
 
 interface LaunchOptions {
@@ -50,6 +49,8 @@ export async function launchApp({
     await services.tokenStorage.writeTokens(JSON.stringify(user.tokens));
     await AsyncStorage.setItem('account', JSON.stringify(await user.get('/me')));
   }
+  // The router's queue is global, and would replay an unmounted app's last navigation in this one.
+  routingQueue.queue = [];
   // expo-router's renderRouter is not used, because it forces fake timers.
   render(
     <AppProviders apiUrl={apiUrl ?? process.env.REAL_API_URL!} services={services}>
