@@ -10,6 +10,8 @@ const ACK_TIMEOUT_MS = 2000;
 
 interface SocketHandlers {
   onEvent: (event: ServerEvent) => void;
+  /** Refetches what was loaded before the first connection, because events until then were not delivered. */
+  onFirstConnect: () => void;
   /** Fetches what was missed since the given time. If it rejects, the socket reconnects and asks again. */
   onReconnect: (since: string) => Promise<void>;
 }
@@ -100,6 +102,7 @@ export class LiveSocket {
   private async catchUp(nextSince: string): Promise<void> {
     const missedSince = readySocket === this ? undefined : this.since;
     readySocket = this;
+    if (!this.since) this.handlers.onFirstConnect();
     try {
       if (missedSince) await this.handlers.onReconnect(missedSince);
       this.since = nextSince;

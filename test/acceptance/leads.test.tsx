@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addMember, createCompany, type ApiUser } from '../support/api-user';
 import {
+  delayNextPost,
   expectNoText,
   expectOnServer,
   expectText,
@@ -34,6 +35,18 @@ test("a lead posted to a webhook appears on the assigned agent's open list", asy
   await runBesideApp(postToSource(source, '{"name": "Mahesh Pawar", "phone": "9000000051"}'));
 
   await expectText('Mahesh Pawar', 'Webhook · 90000 00051');
+});
+
+test('a lead that arrives after the list has loaded, but before the socket opens, appears', async () => {
+  const agent = await addMember(admin, 'agent');
+  const releaseSocketToken = delayNextPost('/auth/socket-token');
+  await launchApp({ user: agent, path: '/main' });
+  await expectText(/No open leads/);
+  await runBesideApp(createLead({ assigneeId: agent.tokens.userId }));
+
+  releaseSocketToken();
+
+  await expectText('Rohan Mehta');
 });
 
 test("a converted lead's note, follow-up and chat are in the customer's view", async () => {

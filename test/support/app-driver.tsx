@@ -74,6 +74,20 @@ export function pressHardwareBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+/** Holds back the app's next POST, which must be to `url`, until the returned function is called. */
+export function delayNextPost(url: string) {
+  let sendRequest = () => {};
+  let delayedUrl: string | undefined;
+  postSpy.mockImplementationOnce((options) => {
+    delayedUrl = options.url;
+    return new Promise((resolve) => (sendRequest = () => resolve(client.post(options))));
+  });
+  return () => {
+    expect(delayedUrl).toBe(url);
+    sendRequest();
+  };
+}
+
 export function setAirplaneMode(isOn: boolean) {
   act(() => setNetworkConnected(!isOn));
 }
@@ -89,14 +103,23 @@ const WAIT_OPTIONS = {
   },
 };
 
-/** Presses the last enabled match, which is the one in the topmost screen or sheet. */
+type Element = ReturnType<typeof screen.getByText>;
+
+/** Returns the last match, which is the one in the topmost screen or sheet. */
+async function findTopmostElement(getElements: () => Element[]): Promise<Element> {
+  const element = (await waitFor(getElements, WAIT_OPTIONS)).at(-1)!;
+  // `waitFor` yields to the event loop before it resolves, and a response can then replace the element.
+  const isMounted = screen.UNSAFE_root.findAll((node) => node === element).length > 0;
+  return isMounted ? element : findTopmostElement(getElements);
+}
+
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false }, WAIT_OPTIONS)).at(-1)!);
+  fireEvent.press(await findTopmostElement(() => screen.getAllByRole(role, { name, disabled: false })));
 }
 
 export async function fillFields(valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    fireEvent.changeText((await screen.findAllByLabelText(label, {}, WAIT_OPTIONS)).at(-1)!, value);
+    fireEvent.changeText(await findTopmostElement(() => screen.getAllByLabelText(label)), value);
   }
 }
 
@@ -110,7 +133,7 @@ export async function setSwitch(label: string, value: boolean) {
 }
 
 export async function expectText(...texts: (string | RegExp)[]) {
-  for (const text of texts) expect((await screen.findAllByText(text, {}, WAIT_OPTIONS))[0]).toBeOnTheScreen();
+  for (const text of texts) expect(await findTopmostElement(() => screen.getAllByText(text))).toBeOnTheScreen();
 }
 
 export async function expectNoText(text: string | RegExp) {

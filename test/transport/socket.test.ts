@@ -16,7 +16,7 @@ let onReconnect: jest.Mock;
 beforeEach(async () => {
   user = await startTransport();
   onReconnect = jest.fn();
-  socket = new LiveSocket({ onEvent: jest.fn(), onReconnect });
+  socket = new LiveSocket({ onEvent: jest.fn(), onFirstConnect: jest.fn(), onReconnect });
   await waitFor(
     async () =>
       expect(await sendOverSocket({ ...MESSAGE, type: 'message.send', clientId: randomUUID() })).not.toBeNull(),

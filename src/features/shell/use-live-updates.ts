@@ -42,7 +42,11 @@ export function useLiveUpdates(): void {
       void refetchScreen();
     }
 
-    const socket = new LiveSocket({ onEvent: handleEvent, onReconnect: handleReconnect });
+    const socket = new LiveSocket({
+      onEvent: handleEvent,
+      onFirstConnect: refetchScreen,
+      onReconnect: handleReconnect,
+    });
     const unsubscribe = useConnectionStore.subscribe((state, previous) => {
       if (selectIsOnline(state) && !selectIsOnline(previous)) socket.reconnectNow();
     });
