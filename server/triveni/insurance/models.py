@@ -109,6 +109,7 @@ class Policy(CustomizableRecord):
         Index(None, "company_id", "next_premium_date", "id", postgresql_where=text("next_premium_date IS NOT NULL")),
         build_summary_index("ix_policies_statuses", ["status"], []),
         build_summary_index("ix_policies_insurers", ["insurer"], []),
+        build_summary_index("ix_policies_served_customers", ["agent_id", "customer_id"], []),
         Index("ix_policies_insurer_key", "company_id", text("lower(insurer)")),
         build_summary_index(
             "ix_policies_renewable",

@@ -45,6 +45,7 @@ class Lead(Contact):
         Index(None, "company_id", "sort_follow_up", "id"),
         Index(None, "customer_id"),
         build_summary_index("ix_leads_pipeline", ["stage"], ["value"]),
+        build_summary_index("ix_leads_served_customers", ["assignee_id", "customer_id"], [], "customer_id IS NOT NULL"),
         Index(None, "pending_reminder_at", postgresql_where=text("pending_reminder_at IS NOT NULL")),
     )
 

@@ -284,6 +284,8 @@ class BillingRunItem(Base):
         build_company_foreign_key("run_id", "billing_runs"),
         build_company_foreign_key("customer_id", "customers"),
         build_company_foreign_key("invoice_id", "invoices"),
+        Index(None, "run_id", "has_no_error", "item_index"),
+        Index("ix_billing_run_items_waiting", "run_id", "item_index", postgresql_where=text("NOT is_done")),
     )
 
     run_id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -297,6 +299,7 @@ class BillingRunItem(Base):
     # Before GST, and net of credits.
     amount: Mapped[Decimal | None]
     error_code: Mapped[str | None]
+    has_no_error: Mapped[bool] = mapped_column(Computed("error_code IS NULL", persisted=True))
 
 
 class BillingRun(CompanyRecord):
@@ -306,5 +309,3 @@ class BillingRun(CompanyRecord):
     __table_args__ = (UniqueConstraint("id", "company_id"),)
 
     period_end: Mapped[dt.date]
-
-    items: Mapped[list[BillingRunItem]] = relationship(lazy="raise", order_by=BillingRunItem.item_index)

@@ -1,12 +1,9 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BillingRunItemRead } from '@/api/generated';
-import { invalidateServerData } from '@/api/query-client';
+import type { BillingRunItemRead, BillingRunRead } from '@/api/generated';
 import { formatDate } from '@/lib/dates';
-import { formatMoney, sumAmounts } from '@/lib/money';
+import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-import { toListState } from '@/offline/read-state';
 import { Button } from '@/ui/button';
 import { HeaderAmount } from '@/ui/header/header-parts';
 import { Avatar } from '@/ui/icon';
@@ -36,22 +33,18 @@ function RunItemRow({ item: { customerName, isDone, invoiceId, amount, errorCode
   );
 }
 
-function RunProgress({ items }: { items: BillingRunItemRead[] }) {
+function RunProgress({ run: { customerCount, waitingCount, failedCount, amount } }: { run: BillingRunRead }) {
   const { t } = useTranslation();
-  const doneCount = items.filter((item) => item.isDone).length;
-  const failedCount = items.filter((item) => item.errorCode).length;
+  const doneCount = customerCount - waitingCount;
   return (
     <>
-      <HeaderAmount
-        label={t('rentalBilling.billedBeforeGst')}
-        amount={formatMoney(sumAmounts(items.map((item) => item.amount ?? 0)))}
-      />
-      <ProgressBar fraction={doneCount / items.length} trackColor="headerFill" />
+      <HeaderAmount label={t('rentalBilling.billedBeforeGst')} amount={formatMoney(amount)} />
+      <ProgressBar fraction={doneCount / customerCount} trackColor="headerFill" />
       <Text aria-live="polite" size={13} color="headerMuted">
         {joinDetails(
-          t('rentalBilling.progress', { billedCount: doneCount - failedCount, total: items.length }),
+          t('rentalBilling.progress', { billedCount: doneCount - failedCount, total: customerCount }),
           failedCount > 0 && t('rentalBilling.failedCount', { total: failedCount }),
-          doneCount < items.length && t('rentalBilling.canLeave'),
+          waitingCount > 0 && t('rentalBilling.canLeave'),
         )}
       </Text>
     </>
@@ -60,22 +53,14 @@ function RunProgress({ items }: { items: BillingRunItemRead[] }) {
 
 export function BillingRunScreen() {
   const { t } = useTranslation();
-  const run = useBillingRun(useRouteId());
-  const items = run.data?.items
-    .map((item) => ({ ...item, id: item.customerId }))
-    .sort((left, right) => Number(!left.errorCode) - Number(!right.errorCode));
-  const isFinished = items?.every((item) => item.isDone);
-
-  useEffect(() => {
-    if (isFinished) void invalidateServerData();
-  }, [isFinished]);
-
+  const { run, items } = useBillingRun(useRouteId());
+  const isFinished = run?.waitingCount === 0;
   return (
     <ListScreen
       title={t(isFinished ? 'rentalBilling.runFinished' : 'rentalBilling.runTitle')}
-      subtitle={run.data && t('rentalBilling.upTo', { date: formatDate(run.data.periodEnd) })}
-      headerContent={items && <RunProgress items={items} />}
-      list={toListState({ ...run, data: items })}
+      subtitle={run && t('rentalBilling.upTo', { date: formatDate(run.periodEnd) })}
+      headerContent={run && <RunProgress run={run} />}
+      list={items}
       renderItem={(item) => <RunItemRow item={item} />}
       emptyState={null}
       footer={isFinished && <Button label={t('common.done')} onPress={goBack} />}

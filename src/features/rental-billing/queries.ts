@@ -1,14 +1,18 @@
+import { useEffect } from 'react';
 import {
   getBillingRunOptions,
   getRentalSummaryOptions,
+  listBillingRunItemsInfiniteOptions,
   listPendingBillingInfiniteOptions,
   summarizePendingBillingOptions,
+  type BillingRunItemRead,
   type BillingRunRead,
   type PendingBillingTotals,
   type PendingCustomer,
   type RentalSummary,
   type SummarizePendingBillingData,
 } from '@/api/generated';
+import { invalidateServerData, refreshServerData } from '@/api/query-client';
 import type { Identified } from '@/offline/entity';
 import { usePagedList, useRead, type ListState, type ReadState } from '@/offline/read-state';
 import { useCompanyPath } from '@/stores/membership';
@@ -35,10 +39,30 @@ export function useRentalSummary(): ReadState<RentalSummary> {
   return useRead(getRentalSummaryOptions({ path: useCompanyPath() }));
 }
 
-/** Polls until the run has finished. */
-export function useBillingRun(id: string): ReadState<BillingRunRead> {
-  return useRead({
-    ...getBillingRunOptions({ path: { ...useCompanyPath(), id } }),
-    refetchInterval: ({ state }) => (state.data?.items.some((item) => !item.isDone) ? POLL_INTERVAL_MS : false),
+/** Polls the run until it has finished, and refetches its items whenever it has advanced. */
+export function useBillingRun(id: string): {
+  run: BillingRunRead | undefined;
+  items: ListState<BillingRunItemRead & Identified>;
+} {
+  const path = { ...useCompanyPath(), id };
+  const run = useRead({
+    ...getBillingRunOptions({ path }),
+    refetchInterval: ({ state }) => (state.data?.waitingCount ? POLL_INTERVAL_MS : false),
   });
+  const list = usePagedList(listBillingRunItemsInfiniteOptions({ path }));
+  const waitingCount = run.data?.waitingCount;
+
+  useEffect(() => {
+    if (waitingCount === 0) void invalidateServerData();
+    else if (waitingCount) void refreshServerData({ queryKey: [{ _id: 'listBillingRunItems' }] });
+  }, [waitingCount]);
+
+  return {
+    run: run.data,
+    items: {
+      ...list,
+      data: list.data?.map((item) => ({ ...item, id: item.customerId })),
+      refetch: () => Promise.all([run.refetch(), list.refetch()]),
+    },
+  };
 }

@@ -9,6 +9,7 @@ from triveni.core.pagination import Page, PageQuery
 from triveni.rental.invoicing import generation, queries, runs
 from triveni.rental.invoicing.schemas import (
     BillingRunCreate,
+    BillingRunItemRead,
     BillingRunRead,
     PendingBillingFilter,
     PendingBillingQuery,
@@ -55,12 +56,20 @@ def list_challan_invoices(
 def start_billing_run(context: CompanyContext, payload: BillingRunCreate, response: Response) -> BillingRunRead:
     result = runs.start_billing_run(context, payload)
     response.status_code = result.status
-    return BillingRunRead.model_validate(result.record)
+    return runs.summarize_billing_run(context, result.record)
 
 
 @router.get("/billing-runs/{id}")
 def get_billing_run(context: CompanyContext, run_id: RecordId) -> BillingRunRead:
-    return BillingRunRead.model_validate(runs.get_billing_run(context, run_id))
+    return runs.summarize_billing_run(context, runs.get_billing_run(context, run_id))
+
+
+@router.get("/billing-runs/{id}/items")
+def list_billing_run_items(
+    context: CompanyContext, run_id: RecordId, query: Annotated[PageQuery, Query()]
+) -> Page[BillingRunItemRead]:
+    """The run's customers by name, with the refused ones first."""
+    return Page[BillingRunItemRead].model_validate(runs.list_run_items(context, run_id, query))
 
 
 @router.get("/rental-summary")

@@ -85,7 +85,10 @@ class BillingRunItemRead(Schema):
 class BillingRunRead(Schema):
     id: UUID
     period_end: dt.date
-    items: list[BillingRunItemRead]
+    customer_count: int
+    waiting_count: int = Field(description="0 once the run has finished.")
+    failed_count: int
+    amount: Decimal = Field(description="Billed so far, before GST and net of credits.")
 
 
 class RentalSummary(Schema):
