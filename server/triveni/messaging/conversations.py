@@ -10,6 +10,7 @@ from triveni.core.bulk_sql import match_ids
 from triveni.core.pagination import Page, SortOrder, build_page, count_rows, select_page
 from triveni.customers.models import Customer
 from triveni.customers.search import match_contact_search
+from triveni.customers.visibility import match_permitted_customer
 from triveni.leads.models import Lead
 from triveni.messaging.models import Conversation, Direction, Message, MessageStatus
 from triveni.messaging.queries import NEWEST_FIRST, list_thread_conversation_ids
@@ -52,6 +53,8 @@ def select_conversation_rows(context: CompanyContext, query: ConversationQuery) 
         )
         .join_from(Conversation, last_message, true())
         .where(Conversation.company_id == context.company_id, Conversation.last_message_at.is_not(None))
+        # Implied by `last_message`, but tested once for a conversation and not for each of its messages.
+        .where(or_(Conversation.lead_id.is_not(None), match_permitted_customer(context, Conversation.customer_id)))
     )
     if query.q:
         has_customer = match_contact_search(context, Customer, Conversation.customer_id, query.q)
