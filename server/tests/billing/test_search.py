@@ -7,7 +7,7 @@ from tests.support.records import build_line, create_customer, create_lead, issu
 
 @pytest.fixture(autouse=True, params=[1000, 0], ids=["rare term", "common term"])
 def max_rare_match_count(request, monkeypatch):
-    monkeypatch.setattr("triveni.billing.search.MAX_RARE_MATCH_COUNT", request.param)
+    monkeypatch.setattr("triveni.core.text_search.MAX_RARE_MATCH_COUNT", request.param)
 
 
 def create_documents(member, customer_name):

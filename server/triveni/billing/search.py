@@ -9,7 +9,7 @@ from triveni.billing.models import Invoice, InvoiceKind
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_sql import match_ids
 from triveni.core.records import has_row
-from triveni.core.text_search import MAX_RARE_MATCH_COUNT, TRIGRAM_LENGTH, match_words_or_identifier
+from triveni.core.text_search import TRIGRAM_LENGTH, find_rare_matches, match_words_or_identifier
 from triveni.customers.models import Customer
 from triveni.customers.search import select_contact_ids
 from triveni.leads.models import Lead
@@ -32,8 +32,8 @@ def build_invoice_search(context: CompanyContext, kind: InvoiceKind, search_text
     )
     # One or two digits occur in most numbers, and the trigram index cannot find them.
     if not (search_text.isdigit() and len(search_text) < TRIGRAM_LENGTH):
-        matching_ids = context.session.scalars(matches.limit(MAX_RARE_MATCH_COUNT + 1)).all()
-        if len(matching_ids) <= MAX_RARE_MATCH_COUNT:
+        matching_ids = find_rare_matches(context.session, matches)
+        if matching_ids is not None:
             return InvoiceSearch(
                 or_(*(match_ids(column, matching_ids) for column in [Invoice.id, *buyers])), is_rare=True
             )

@@ -1,4 +1,5 @@
 import re
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import (
@@ -10,6 +11,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     and_,
+    func,
     or_,
     select,
 )
@@ -81,6 +83,14 @@ def match_words_or_identifier(lowercase_column: SQLColumnExpression[str], search
     return or_(has_words, match_substring(lowercase_column, identifier))
 
 
+def find_rare_matches(session: Session, matching_ids: Select[UUID] | CompoundSelect[UUID]) -> Sequence[UUID] | None:
+    """Return the ids, or None if there are more than `MAX_RARE_MATCH_COUNT`."""
+    first_matches = matching_ids.limit(MAX_RARE_MATCH_COUNT + 1).subquery()
+    id_array = select(func.array_agg(first_matches.c.id)).having(func.count() <= MAX_RARE_MATCH_COUNT)
+    row = session.execute(id_array).first()
+    return None if row is None else row[0] or []
+
+
 def match_search_results(
     session: Session, id_column: SQLColumnExpression[UUID | None], matching_ids: Select[UUID] | CompoundSelect[UUID]
 ) -> ColumnElement[bool]:
@@ -88,8 +98,8 @@ def match_search_results(
 
     A rare term's rows are fetched by id. A common term is tested on each row in turn, until the page is full.
     """
+    rare_ids = find_rare_matches(session, matching_ids)
+    if rare_ids is not None:
+        return match_ids(id_column, rare_ids)
     matches = matching_ids.subquery()
-    first_ids = session.scalars(select(matches.c.id).limit(MAX_RARE_MATCH_COUNT + 1)).all()
-    if len(first_ids) <= MAX_RARE_MATCH_COUNT:
-        return match_ids(id_column, first_ids)
     return has_row(select(matches.c.id).where(matches.c.id == id_column))

@@ -16,14 +16,15 @@ from triveni.rental.visibility import select_visible_challans, select_visible_li
 
 CHALLAN_SORT_ORDER = SortOrder(Challan.date, Challan.number, descending=True)
 CONTRACT_WARNING_PERIOD = dt.timedelta(days=30)
+CHALLAN_LOAD_OPTIONS = (
+    selectinload(Challan.lines).joinedload(ChallanLine.asset, innerjoin=True),
+    selectinload(Challan.actions),
+    joinedload(Challan.deposit),
+)
 
 
 def select_challans_with_lines(context: CompanyContext) -> Select[Challan]:
-    return select_visible_challans(context).options(
-        selectinload(Challan.lines).joinedload(ChallanLine.asset, innerjoin=True),
-        selectinload(Challan.actions),
-        joinedload(Challan.deposit),
-    )
+    return select_visible_challans(context).options(*CHALLAN_LOAD_OPTIONS)
 
 
 def load_challan(context: CompanyContext, challan_id: UUID) -> Challan:

@@ -3,10 +3,11 @@
 import datetime as dt
 from collections import defaultdict
 from collections.abc import Mapping
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Uuid, func, literal, select, union
+from sqlalchemy import CompoundSelect, Date, Uuid, bindparam, func, select, union
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from triveni.companies.context import CompanyContext
@@ -17,26 +18,36 @@ from triveni.rental.rules.reconciliation import find_owed_cycle, reassign_charge
 from triveni.rental.tariffs import build_open_tariff, build_tariff, read_charge
 
 
-def load_billed_rows(context: CompanyContext, from_dates: Mapping[UUID, dt.date]) -> dict[UUID, list[Any]]:
-    """Map each line id to its billed charges that reach its date in `from_dates` or have a `rounding`."""
-    if not from_dates:
-        return {}
+@cache
+def select_billed_rows() -> CompoundSelect[Any]:
     lines = (
-        func.unnest(literal(list(from_dates), ARRAY(Uuid)), literal(list(from_dates.values()), ARRAY(Date)))
+        func.unnest(bindparam("line_ids", type_=ARRAY(Uuid)), bindparam("from_dates", type_=ARRAY(Date)))
         .table_valued("line_id", "from_date")
         .render_derived()
     )
     charges = (
         select(RentalCharge.__table__)
         .join(lines, lines.c.line_id == RentalCharge.line_id)
-        .where(RentalCharge.company_id == context.company_id, IS_BILLED)
+        .where(RentalCharge.company_id == bindparam("company_id"), IS_BILLED)
     )
     unsettled_charges = charges.where(
-        RentalCharge.last_day >= lines.c.from_date, RentalCharge.last_day >= min(from_dates.values())
+        RentalCharge.last_day >= lines.c.from_date, RentalCharge.last_day >= bindparam("earliest_from_date")
     )
+    return union(unsettled_charges, charges.where(HAS_ROUNDING)).order_by("first_day", "last_day")
+
+
+def load_billed_rows(context: CompanyContext, from_dates: Mapping[UUID, dt.date]) -> dict[UUID, list[Any]]:
+    """Map each line id to its billed charges that reach its date in `from_dates` or have a `rounding`."""
+    if not from_dates:
+        return {}
+    parameters = {
+        "company_id": context.company_id,
+        "line_ids": list(from_dates),
+        "from_dates": list(from_dates.values()),
+        "earliest_from_date": min(from_dates.values()),
+    }
     rows_by_line = defaultdict(list)
-    statement = union(unsettled_charges, charges.where(HAS_ROUNDING)).order_by("first_day", "last_day")
-    for row in context.session.execute(statement):
+    for row in context.session.execute(select_billed_rows(), parameters):
         rows_by_line[row.line_id].append(row)
     return rows_by_line
 

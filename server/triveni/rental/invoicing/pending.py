@@ -7,7 +7,7 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, or_, select, union_all, update
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select, union_all, update
 
 from triveni.billing.models import CreditNote, Invoice, InvoiceStatus
 from triveni.companies.context import CompanyContext
@@ -39,6 +39,15 @@ LINE_COLUMNS: tuple[Any, ...] = (
     Asset.serial,
     Asset.sac,
 )
+SELECT_CHARGE_STARTS = select(RentalCharge.id, RentalCharge.line_id, RentalCharge.first_day)
+SELECT_REOPENED_CHARGES = union_all(
+    SELECT_CHARGE_STARTS.join(Invoice).where(
+        Invoice.company_id == bindparam("company_id"), Invoice.status == InvoiceStatus.CANCELLED
+    ),
+    SELECT_CHARGE_STARTS.join(CreditNote).where(
+        CreditNote.company_id == bindparam("company_id"), CreditNote.cancelled_at.is_not(None)
+    ),
+)
 
 
 class PendingLine(NamedTuple):
@@ -53,17 +62,8 @@ class PendingLine(NamedTuple):
 
 def load_reopened_rows(context: CompanyContext) -> dict[UUID, list[Any]]:
     """Map line ids to their charges on cancelled documents. `billing` cancels without telling this package."""
-    charges = select(RentalCharge.id, RentalCharge.line_id, RentalCharge.first_day)
-    statement = union_all(
-        charges.join(Invoice).where(
-            Invoice.company_id == context.company_id, Invoice.status == InvoiceStatus.CANCELLED
-        ),
-        charges.join(CreditNote).where(
-            CreditNote.company_id == context.company_id, CreditNote.cancelled_at.is_not(None)
-        ),
-    )
     rows_by_line = defaultdict(list)
-    for row in context.session.execute(statement):
+    for row in context.session.execute(SELECT_REOPENED_CHARGES, {"company_id": context.company_id}):
         rows_by_line[row.line_id].append(row)
     return rows_by_line
 
@@ -119,6 +119,7 @@ def close_settled_lines(context: CompanyContext, challan_id: UUID, date: dt.date
         for pending in reconcile_lines(context, date, Challan.id == challan_id, ChallanLine.end_date <= date)
         if not pending.result.is_pending and pending.result.next_unbilled_day is None
     ]
-    context.session.execute(
-        update(ChallanLine).where(match_ids(ChallanLine.id, settled_ids)).values(unsettled_from=None)
-    )
+    if settled_ids:
+        context.session.execute(
+            update(ChallanLine).where(match_ids(ChallanLine.id, settled_ids)).values(unsettled_from=None)
+        )

@@ -2,6 +2,7 @@
 
 import datetime as dt
 from decimal import Decimal
+from functools import lru_cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -17,26 +18,26 @@ from triveni.rental.invoicing.pending import (
     select_unsettled_lines,
 )
 from triveni.rental.models import Challan, ChallanLine
-from triveni.rental.rules.cycles import MAX_CYCLE_DAY_COUNT
-from triveni.rental.rules.reconciliation import Reconciliation, reconcile_line
+from triveni.rental.rules.cycles import MAX_CYCLE_DAY_COUNT, Tariff
+from triveni.rental.rules.reconciliation import reconcile_line
 from triveni.rental.tariffs import build_tariff
 
+# The columns that differ most often come first, which shortens the comparisons of the sort that groups them.
 TERM_COLUMNS: tuple[Any, ...] = (
-    ChallanLine.basis,
+    ChallanLine.unsettled_from,
     ChallanLine.rate,
+    ChallanLine.basis,
     ChallanLine.contract_shares,
     # Every start before the first unsettled cycle gives the same price.
     func.greatest(ChallanLine.start_date, ChallanLine.unsettled_from - MAX_CYCLE_DAY_COUNT).label("start_date"),
     ChallanLine.end_date,
     ChallanLine.end_reason,
     ChallanLine.opening_billed_up_to,
-    ChallanLine.unsettled_from,
 )
 
 
 class LineGroup(NamedTuple):
-    # The result of each line of the group.
-    result: Reconciliation
+    line_amount: Decimal
     # One item per line.
     customer_ids: list[UUID]
 
@@ -53,32 +54,39 @@ def select_line_groups(context: CompanyContext, *conditions: ColumnElement[bool]
     lines = (
         select_unsettled_lines(context, reopened_line_ids)
         .where(*conditions)
-        .with_only_columns(Challan.customer_id, adjusted_line_id.label("adjusted_line_id"), *TERM_COLUMNS)
+        .with_only_columns(Challan.customer_id, *TERM_COLUMNS, adjusted_line_id.label("adjusted_line_id"))
         .subquery()
     )
     customer_id, *key_columns = lines.c
     return select(func.array_agg(customer_id).label("customer_ids"), *key_columns).group_by(*key_columns)
 
 
-def reconcile_line_groups(
+# Every member's Home prices the same terms all day.
+@lru_cache(maxsize=4096)
+def price_unbilled_days(tariff: Tariff, from_date: dt.date, period_end: dt.date) -> Decimal:
+    return reconcile_line(tariff, [], from_date, period_end).amount
+
+
+def list_pending_groups(
     context: CompanyContext, period_end: dt.date, *conditions: ColumnElement[bool]
 ) -> list[LineGroup]:
-    rows = context.session.execute(select_line_groups(context, *conditions)).all()
-    groups = [
-        LineGroup(reconcile_line(build_tariff(row), [], row.unsettled_from, period_end), row.customer_ids)
-        for row in rows
-        if not row.adjusted_line_id
-    ]
-    if adjusted_line_ids := [row.adjusted_line_id for row in rows if row.adjusted_line_id]:
-        adjusted_lines = reconcile_lines(context, period_end, match_ids(ChallanLine.id, adjusted_line_ids))
-        groups += [LineGroup(pending.result, [pending.line.customer_id]) for pending in adjusted_lines]
+    groups, adjusted_line_ids = [], []
+    for row in context.session.execute(select_line_groups(context, *conditions)):
+        if row.adjusted_line_id:
+            adjusted_line_ids.append(row.adjusted_line_id)
+        elif amount := price_unbilled_days(build_tariff(row), row.unsettled_from, period_end):
+            groups.append(LineGroup(amount, row.customer_ids))
+    if adjusted_line_ids:
+        for line, *_, result in reconcile_lines(context, period_end, match_ids(ChallanLine.id, adjusted_line_ids)):
+            if result.is_pending:
+                groups.append(LineGroup(result.amount, [line.customer_id]))
     return groups
 
 
 def sum_pending_billing(context: CompanyContext, period_end: dt.date, *conditions: ColumnElement[bool]) -> PendingTotal:
     """Sum the visible lines that match `conditions`."""
-    groups = [group for group in reconcile_line_groups(context, period_end, *conditions) if group.result.is_pending]
+    groups = list_pending_groups(context, period_end, *conditions)
     return PendingTotal(
-        amount=sum((group.result.amount * len(group.customer_ids) for group in groups), ZERO),
+        amount=sum((group.line_amount * len(group.customer_ids) for group in groups), ZERO),
         customer_ids={customer_id for group in groups for customer_id in group.customer_ids},
     )
