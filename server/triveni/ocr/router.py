@@ -10,7 +10,6 @@ from triveni.auth.dependencies import ClaimsDep
 from triveni.auth.sessions import get_session_user
 from triveni.core.errors import RateLimitError
 from triveni.core.uploads import read_upload
-from triveni.ocr import service
 from triveni.ocr.schemas import IdCardScan, PolicyScan
 from triveni.runtime.dependencies import RuntimeDep, run_with_connection
 
@@ -34,6 +33,19 @@ async def authorize_scan(request: Request, claims: ClaimsDep, runtime: RuntimeDe
     await run_with_connection(request, check_session)
 
 
+# `service` loads NumPy and PDFium, whose memory a process saves until its first scan.
+def read_policy(content: bytes) -> PolicyScan:
+    from triveni.ocr import service
+
+    return service.scan_policy(content)
+
+
+def read_id_card(content: bytes) -> IdCardScan:
+    from triveni.ocr import service
+
+    return service.scan_id_card(content)
+
+
 async def run_scan(scan: Callable[[bytes], ScanT], file: UploadFile) -> ScanT:
     if scan_limiter.statistics().tasks_waiting >= MAX_WAITING_SCAN_COUNT:
         raise RateLimitError(f"{MAX_WAITING_SCAN_COUNT} waiting scans", RETRY_AFTER_SECONDS)
@@ -47,10 +59,10 @@ router = APIRouter(prefix="/ocr", tags=["ocr"], dependencies=[Depends(authorize_
 @router.post("")
 async def scan_policy(file: UploadFile) -> PolicyScan:
     """Read a policy schedule from a JPEG, PNG, WebP or PDF file. Nothing is stored."""
-    return await run_scan(service.scan_policy, file)
+    return await run_scan(read_policy, file)
 
 
 @router.post("/id-card")
 async def scan_id_card(file: UploadFile) -> IdCardScan:
     """Read a PAN or Aadhaar card. Nothing is stored."""
-    return await run_scan(service.scan_id_card, file)
+    return await run_scan(read_id_card, file)
