@@ -1,6 +1,7 @@
 import asyncio
 import gc
 from collections.abc import AsyncIterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
@@ -102,6 +103,9 @@ async def manage_process(api: FastAPI) -> AsyncIterator[None]:
     gc.freeze()
     # A request allocates more than the default of 700 objects, and reference counting frees nearly all of them.
     gc.set_threshold(10_000)
+    # `run_with_connection` needs one thread for each database connection.
+    thread_count = api.state.runtime.settings.database_pool_size
+    asyncio.get_running_loop().set_default_executor(ThreadPoolExecutor(thread_count))
     yield
     api.state.runtime.engine.dispose()
 

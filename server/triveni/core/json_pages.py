@@ -1,7 +1,7 @@
 """Pages whose items PostgreSQL encodes as JSON, which is faster than building ORM objects and schemas."""
 
 from functools import cache, lru_cache
-from typing import Any
+from typing import Any, NamedTuple
 
 from pydantic_core import to_json
 from sqlalchemy import (
@@ -10,6 +10,7 @@ from sqlalchemy import (
     Numeric,
     Select,
     Text,
+    any_,
     bindparam,
     cast,
     func,
@@ -20,10 +21,12 @@ from sqlalchemy import (
 from sqlalchemy.dialects import postgresql
 from sqlalchemy.orm import Session
 
-from triveni.core.pagination import PageQuery, RowPage, SortOrder, build_page
+from triveni.core.pagination import PageQuery, RowPage, SearchQuery, SortOrder, build_page
 from triveni.core.records import get_selected_model
 from triveni.core.schemas import Schema
+from triveni.core.text_search import build_search_patterns, match_search_patterns
 
+PAGING_FIELD_NAMES = {"limit", "cursor", "sort"}
 INSTANT_FORMAT: ColumnElement[str] = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
 
 
@@ -39,41 +42,60 @@ def format_json_value(column: ColumnElement[Any]) -> ColumnElement[Any]:
 @cache
 def build_json_object(model: type, schema: type[Schema]) -> ColumnElement[Any]:
     """Each field of `schema` must name a column of `model`."""
-    arguments: list[ColumnElement[Any]] = []
-    for name, field in schema.model_fields.items():
-        arguments += [literal_column(f"'{field.alias}'"), format_json_value(getattr(model, name))]
-    statement = select(func.json_build_object(*arguments).label("item"))
+    columns = [
+        format_json_value(getattr(model, name)).label(field.alias) for name, field in schema.model_fields.items()
+    ]
     # As text, the expression is one node of each statement's cache key instead of dozens.
-    sql = str(statement.compile(dialect=postgresql.dialect()))  # type: ignore[no-untyped-call]
-    return literal_column(sql.removeprefix("SELECT ").rpartition(" AS item")[0])
+    sql = str(select(*columns).compile(dialect=postgresql.dialect()))  # type: ignore[no-untyped-call]
+    select_clause = sql.rpartition("FROM")[0]
+    return literal_column(f"(SELECT row_to_json(item) FROM ({select_clause}) AS item)")
 
 
-# Keyed by the identity of `statement`. A list with no filter passes the same one in every request.
+class PageShape(NamedTuple):
+    """The parts of a request that change the statement, and not only its parameters."""
+
+    row_count: int
+    has_cursor: bool
+    is_filtered: bool
+    search_pattern_names: tuple[str, ...]
+
+
+# Keyed by the identity of `statement`. A list with no filter but a search passes the same one in every request.
 @lru_cache(maxsize=128)
-def select_json_rows(
-    statement: Select[Any], order: SortOrder, json_object: ColumnElement[Any], has_cursor: bool
+def select_json_page(
+    statement: Select[Any], order: SortOrder, json_object: ColumnElement[Any], shape: PageShape
 ) -> Select[*tuple[Any, ...]]:
-    if has_cursor:
+    model = get_selected_model(statement)
+    rows = statement.order_by(*order.clauses)
+    if shape.has_cursor:
         last_values = tuple_(*(bindparam(f"last_{column.key}", type_=column.type) for column in order.columns))
-        statement = statement.where(order.match_rows_after(last_values))
-    table_name = get_selected_model(statement).__tablename__
-    rows: Select[Any] = statement.with_only_columns(literal_column(f"{table_name}.*"), maintain_column_froms=True)
-    # Only the page is encoded, not every row that is sorted. `json_object` refers to the subquery by `table_name`.
-    page_rows = rows.order_by(*order.clauses).limit(bindparam("row_count")).subquery(table_name)
-    sort_columns = [literal_column(column.key, column.type) for column in order.columns]
-    sort_clauses = [column.desc() if order.descending else column.asc() for column in sort_columns]
-    return select(cast(json_object, Text), *sort_columns).select_from(page_rows).order_by(*sort_clauses)
+        rows = rows.where(order.match_rows_after(last_values))
+    if shape.search_pattern_names:
+        rows = rows.where(
+            match_search_patterns(model.search_text, {name: bindparam(name) for name in shape.search_pattern_names})
+        )
+    columns = (cast(json_object, Text), *order.columns)
+    if not shape.is_filtered:
+        # A literal limit lets PostgreSQL reuse its plan. A filter's best plan depends on the filter's value.
+        return rows.with_only_columns(*columns).limit(literal_column(f"{shape.row_count:d}"))
+    # An index alone can give the ids, and only the page is encoded, not every row that is sorted.
+    page_ids = func.array(rows.with_only_columns(model.id).limit(shape.row_count).correlate(None).scalar_subquery())
+    return select(*columns).where(model.id == any_(page_ids)).order_by(*order.clauses)
 
 
 def fetch_json_page(
     session: Session, statement: Select[Any], order: SortOrder, query: PageQuery, json_object: ColumnElement[Any]
 ) -> RowPage[str]:
-    parameters = {"row_count": query.limit + 1}
+    """Also applies the `q` of a `SearchQuery`, to the model's `search_text`."""
+    patterns = build_search_patterns(query.q) if isinstance(query, SearchQuery) and query.q else {}
+    parameters = dict(patterns)
     if query.cursor:
         last_values = zip(order.columns, order.decode_cursor(query.cursor), strict=True)
         parameters |= {f"last_{column.key}": value for column, value in last_values}
-    json_rows = select_json_rows(statement, order, json_object, bool(query.cursor))
-    page = build_page(session.connection().execute(json_rows, parameters).all(), order, query)
+    is_filtered = not query.model_fields_set <= PAGING_FIELD_NAMES
+    shape = PageShape(query.limit + 1, bool(query.cursor), is_filtered, tuple(patterns))
+    json_page = select_json_page(statement, order, json_object, shape)
+    page = build_page(session.connection().execute(json_page, parameters).all(), order, query)
     return RowPage([row[0] for row in page.items], page.next_cursor)
 
 

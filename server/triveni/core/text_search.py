@@ -1,8 +1,9 @@
 import re
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import (
+    BindParameter,
     ColumnElement,
     CompoundSelect,
     Computed,
@@ -46,32 +47,45 @@ def escape_wildcards(text: str) -> str:
     return re.sub(r"([\\%_])", r"\\\1", text)
 
 
-def match_substring(column: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
-    return column.like(f"%{escape_wildcards(text)}%")
-
-
 def match_compact_name(column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
     """`rajkumar` matches Raj Kumar. A prefix, because as a substring `asha` would match Pooja Shah."""
     return column.like(f"{escape_wildcards(search_text.lower().replace(' ', ''))}%")
 
 
-def match_word(lowercase_column: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
-    """One or two letters match the start of a word, which the trigram index can find. Anything else is a substring."""
-    if len(word) < TRIGRAM_LENGTH and word.isalpha():
-        return lowercase_column.regexp_match(rf"(^|[ .]){word}")
-    return match_substring(lowercase_column, word)
-
-
-def match_search_text(lowercase_column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
-    """Match rows that contain every word of `search_text`, or the phone number that it spells."""
-    has_every_word = and_(*(match_word(lowercase_column, word) for word in search_text.lower().split()))
+def build_search_patterns(search_text: str) -> dict[str, str]:
+    """Return a pattern for each word of `search_text`, and one for the phone number that it spells, by name."""
+    patterns = {}
+    for index, word in enumerate(search_text.lower().split()):
+        # One or two letters match the start of a word, which the trigram index can find.
+        if len(word) < TRIGRAM_LENGTH and word.isalpha():
+            patterns[f"regex_{index}"] = rf"(^|[ .]){word}"
+        else:
+            patterns[f"substring_{index}"] = f"%{escape_wildcards(word)}%"
     digits = re.sub(r"[^0-9]", "", search_text).removeprefix("0")
     is_formatted_phone = PHONE_FRAGMENT_PATTERN.fullmatch(search_text) and digits != search_text
     if is_formatted_phone and len(digits) >= MIN_PHONE_DIGIT_COUNT:
         # A leading 0 is the trunk prefix, which the stored form has as +91.
-        phone_fragment = f"+91{digits}" if search_text.startswith("0") else digits
-        return or_(has_every_word, match_substring(lowercase_column, phone_fragment))
-    return has_every_word
+        patterns["phone_number"] = f"%+91{digits}%" if search_text.startswith("0") else f"%{digits}%"
+    return patterns
+
+
+def match_search_patterns(
+    lowercase_column: SQLColumnExpression[str], patterns: Mapping[str, str | BindParameter[str]]
+) -> ColumnElement[bool]:
+    """`patterns` has the names of `build_search_patterns`."""
+    word_conditions = [
+        lowercase_column.regexp_match(pattern) if name.startswith("regex") else lowercase_column.like(pattern)
+        for name, pattern in patterns.items()
+        if name != "phone_number"
+    ]
+    if "phone_number" in patterns:
+        return or_(and_(*word_conditions), lowercase_column.like(patterns["phone_number"]))
+    return and_(*word_conditions)
+
+
+def match_search_text(lowercase_column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
+    """Match rows that contain every word of `search_text`, or the phone number that it spells."""
+    return match_search_patterns(lowercase_column, build_search_patterns(search_text))
 
 
 def match_words_or_identifier(lowercase_column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
@@ -80,7 +94,7 @@ def match_words_or_identifier(lowercase_column: SQLColumnExpression[str], search
     identifier = re.sub(r"[^a-z0-9]", "", search_text.lower()) if search_text.isascii() else ""
     if len(identifier) < TRIGRAM_LENGTH or identifier == search_text.lower():
         return has_words
-    return or_(has_words, match_substring(lowercase_column, identifier))
+    return or_(has_words, lowercase_column.like(f"%{identifier}%"))
 
 
 def find_rare_matches(session: Session, matching_ids: Select[UUID] | CompoundSelect[UUID]) -> Sequence[UUID] | None:

@@ -8,7 +8,7 @@ from triveni.activity.service import Subject, log_activity, log_update
 from triveni.companies.context import CompanyContext
 from triveni.core.gstin import check_gstin_state
 from triveni.core.json_pages import build_json_object, encode_json_page, fetch_json_page
-from triveni.core.pagination import SortOrder, select_page
+from triveni.core.pagination import SortOrder
 from triveni.core.records import CreateResult, apply_changes, find_replay, get_record, lock_record
 from triveni.core.text_search import match_search_text
 from triveni.custom_fields.models import CustomEntity
@@ -41,12 +41,11 @@ def resolve_state_code(payload: CustomerFields, default_state_code: str) -> str:
     return payload.state_code or (payload.gstin[:2] if payload.gstin else default_state_code)
 
 
-def select_listed_customers(context: CompanyContext, query: CustomerQuery) -> Select[Customer]:
+def select_filtered_customers(context: CompanyContext, query: CustomerQuery) -> Select[Customer]:
+    """Apply every filter of `query` except `q`."""
     customers = select_visible_customers(context)
     if query.custom:
         customers = customers.where(*match_custom_filters(context, CustomEntity.CUSTOMER, Customer, query.custom))
-    if query.q:
-        customers = customers.where(match_search_text(Customer.search_text, query.q))
     if query.phone:
         customers = customers.where(Customer.phone == query.phone)
     if query.tag:
@@ -56,12 +55,13 @@ def select_listed_customers(context: CompanyContext, query: CustomerQuery) -> Se
     return customers
 
 
+def select_listed_customers(context: CompanyContext, query: CustomerQuery) -> Select[Customer]:
+    customers = select_filtered_customers(context, query)
+    return customers.where(match_search_text(Customer.search_text, query.q)) if query.q else customers
+
+
 def list_customers_as_json(context: CompanyContext, query: CustomerQuery) -> str:
-    customers, order = select_listed_customers(context, query), SORT_ORDERS[query.sort]
-    if query.q:
-        # The name index includes `search_text`, so the page's ids are found without reading the table.
-        page_ids = select_page(customers.with_only_columns(Customer.id), order, query).correlate(None)
-        customers = select(Customer).where(Customer.id.in_(page_ids))
+    customers, order = select_filtered_customers(context, query), SORT_ORDERS[query.sort]
     json_object = build_json_object(Customer, CustomerRead)
     return encode_json_page(fetch_json_page(context.session, customers, order, query, json_object))
 

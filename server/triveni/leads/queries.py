@@ -40,13 +40,12 @@ def list_customer_lead_ids(context: CompanyContext, customer_id: UUID) -> Sequen
     return context.session.scalars(leads.with_only_columns(Lead.id)).all()
 
 
-def select_listed_leads(context: CompanyContext, query: LeadQuery) -> Select[Lead]:
+def select_filtered_leads(context: CompanyContext, query: LeadQuery) -> Select[Lead]:
+    """Apply every filter of `query` except `q`."""
     context.require_permission(Permission.LEAD_ACCESS)
     leads = select_visible_leads(context)
     if query.custom:
         leads = leads.where(*match_custom_filters(context, CustomEntity.LEAD, Lead, query.custom))
-    if query.q:
-        leads = leads.where(match_search_text(Lead.search_text, query.q))
     if query.stage:
         leads = leads.where(Lead.stage.in_(query.stage))
     if query.source:
@@ -63,8 +62,13 @@ def select_listed_leads(context: CompanyContext, query: LeadQuery) -> Select[Lea
     return leads
 
 
+def select_listed_leads(context: CompanyContext, query: LeadQuery) -> Select[Lead]:
+    leads = select_filtered_leads(context, query)
+    return leads.where(match_search_text(Lead.search_text, query.q)) if query.q else leads
+
+
 def list_leads_as_json(context: CompanyContext, query: LeadQuery) -> str:
-    leads, json_object = select_listed_leads(context, query), build_json_object(Lead, LeadRead)
+    leads, json_object = select_filtered_leads(context, query), build_json_object(Lead, LeadRead)
     return encode_json_page(fetch_json_page(context.session, leads, SORT_ORDERS[query.sort], query, json_object))
 
 

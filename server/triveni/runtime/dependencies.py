@@ -1,5 +1,6 @@
 """FastAPI dependencies. Those that do not block are `async`, which saves a thread switch each."""
 
+import asyncio
 from collections.abc import AsyncIterator, Callable
 from typing import Annotated, TypeVar
 
@@ -30,7 +31,7 @@ async def reserve_connection(request: Request) -> AsyncIterator[Runtime]:
 async def run_with_connection(client: HTTPConnection, function: Callable[[], ResultT]) -> ResultT:
     """Call `function` in a thread once a database connection is free. It must use one connection at a time."""
     async with client.app.state.connection_semaphore:
-        return await run_in_threadpool(function)
+        return await asyncio.to_thread(function)
 
 
 async def read_raw_body(request: Request) -> bytes:
