@@ -8,7 +8,7 @@ from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from dev.environment import DevEnvironment
-from triveni.core.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
+from triveni.core.engine import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from triveni.core.schema_migration import migrate_database
 
 

@@ -5,7 +5,8 @@ from pathlib import Path
 from alembic import context
 
 import triveni.core.outbox
-from triveni.core.database import Base, create_database_engine
+from triveni.core.database import Base
+from triveni.core.engine import create_database_engine
 
 for models_path in Path(triveni.__file__).parent.glob("*/models.py"):
     importlib.import_module(f"triveni.{models_path.parent.name}.models")

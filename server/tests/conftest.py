@@ -7,7 +7,7 @@ from dev.isolation import create_isolated_environment
 from tests.support.server import Server, build_test_gateways
 from triveni.api import create_api
 from triveni.auth.passwords import password_hasher
-from triveni.core.database import create_database_engine
+from triveni.core.engine import create_database_engine
 from triveni.runtime.resources import Runtime
 
 password_hasher.update(bcrypt_sha256__rounds=4)

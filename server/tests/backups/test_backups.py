@@ -8,7 +8,8 @@ from tests.support.records import issue_invoice, post_payment, upload_attachment
 from triveni.backups.jobs import create_nightly_backup
 from triveni.backups.models import Backup
 from triveni.cli import main
-from triveni.core.database import Base, create_database_engine
+from triveni.core.database import Base
+from triveni.core.engine import create_database_engine
 
 
 def run_command(*arguments):

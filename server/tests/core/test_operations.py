@@ -7,7 +7,7 @@ from sqlalchemy.exc import OperationalError
 
 from dev.isolation import find_free_port
 from tests.support.records import pick_fields
-from triveni.core.database import create_database_engine
+from triveni.core.engine import create_database_engine
 from triveni.core.json_logging import JsonFormatter
 
 

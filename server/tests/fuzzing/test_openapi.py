@@ -15,7 +15,8 @@ from dev.demo.team import DEMO_PASSWORD, get_demo_email
 from dev.environment import SERVER_DIRECTORY
 from dev.isolation import create_isolated_environment
 from tests.support.processes import run_dev_process
-from triveni.core.database import Base, create_database_engine
+from triveni.core.database import Base
+from triveni.core.engine import create_database_engine
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 4))
 

@@ -11,7 +11,7 @@ import pyrage
 from sqlalchemy import inspect
 
 from triveni.backups.postgres_tools import run_postgres_tool
-from triveni.core.database import create_database_engine
+from triveni.core.engine import create_database_engine
 from triveni.exports.models import EXPORT_KEY_PREFIX
 from triveni.gateways.protocols import FileStorage
 

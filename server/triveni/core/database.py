@@ -1,16 +1,11 @@
 import datetime as dt
 import enum
-import select
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-import psycopg
-from pydantic_core import from_json
 from sqlalchemy import (
-    URL,
     ColumnElement,
     DateTime,
-    Engine,
     Enum,
     ForeignKey,
     ForeignKeyConstraint,
@@ -18,25 +13,11 @@ from sqlalchemy import (
     MetaData,
     Numeric,
     Text,
-    create_engine,
-    event,
-    make_url,
     text,
 )
-from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
-CONNECT_TIMEOUT_SECONDS = 5
 RESTORE_PERIOD = dt.timedelta(days=30)
-SESSION_SETTINGS = {
-    "timezone": "UTC",
-    # JIT compilation takes longer than any of this server's statements.
-    "jit": "off",
-    # The default of 4 is for spinning disks, and prefers table scans to indexes.
-    "random_page_cost": "1.1",
-    # The planner underestimates a search's matches, and would compare each row with all of them.
-    "enable_material": "off",
-}
 
 
 def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -105,35 +86,3 @@ def build_company_foreign_key(column_name: str, table_name: str, ondelete: str |
     return ForeignKeyConstraint(
         [column_name, "company_id"], [f"{table_name}.id", f"{table_name}.company_id"], ondelete=ondelete
     )
-
-
-def parse_database_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
-
-
-def discard_closed_connection(connection: psycopg.Connection, *_: object) -> None:
-    """Does the job of `pool_pre_ping` without its round trip: an idle socket is readable only once it is closed."""
-    poller = select.poll()
-    poller.register(connection, select.POLLIN)
-    if poller.poll(0):
-        raise DisconnectionError("PostgreSQL closed the pooled connection")
-
-
-def create_database_engine(database_url: str, pool_size: int = 1, statement_timeout_seconds: float = 0) -> Engine:
-    """A `statement_timeout_seconds` of 0 means no limit."""
-    settings = SESSION_SETTINGS | {"statement_timeout": str(round(statement_timeout_seconds * 1000))}
-    options = " ".join(f"-c {name}={value}" for name, value in settings.items())
-    engine = create_engine(
-        parse_database_url(database_url),
-        pool_size=pool_size,
-        max_overflow=0,
-        pool_use_lifo=True,
-        query_cache_size=1500,
-        skip_autocommit_rollback=True,
-        hide_parameters=True,
-        # Several times faster than the standard library's, which was a fifth of a list request.
-        json_deserializer=from_json,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "keepalives_idle": 60, "options": options},
-    )
-    event.listen(engine, "checkout", discard_closed_connection)
-    return engine

@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 from triveni.attachments.models import Attachment
 from triveni.companies.context import CompanyContext
 from triveni.companies.models import Company
-from triveni.core.database import create_database_engine
+from triveni.core.engine import create_database_engine
 from triveni.exports.company_tables import list_exported_tables, select_table_rows
 from triveni.exports.csv_file import write_csv
 from triveni.exports.workbook import write_workbook

@@ -10,7 +10,7 @@ from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from triveni.core.context import Context
-from triveni.core.database import create_database_engine
+from triveni.core.engine import create_database_engine
 from triveni.core.live_events import LiveEnvelope, get_event_channel, get_pending_envelopes
 from triveni.core.outbox import get_enqueued_jobs
 from triveni.core.rate_limiter import RateLimiter
