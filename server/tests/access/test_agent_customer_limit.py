@@ -31,18 +31,30 @@ def test_agent_sees_only_the_billing_records_of_their_customers(admin, agent, co
     assert agent.list_values(collection, "customerName") == ["Own"]
 
 
-@pytest.mark.parametrize("query", [{}, {"q": "sharma"}])
-def test_agent_sees_only_the_conversations_of_their_customers_and_leads(admin, agent, query):
+@pytest.fixture
+def conversations(admin, agent):
     chat = {"consentChannels": ["chat"]}
     contacts = [
         {"customerId": create_customer(admin, name="Hidden Sharma", **chat)["id"]},
         {"customerId": create_customer(agent, name="Customer Sharma", **chat)["id"]},
+        {"customerId": create_customer(agent, name="Customer Verma", **chat)["id"]},
         {"leadId": create_lead(agent, name="Lead Sharma", **chat)["id"]},
     ]
     for contact in contacts:
         admin.post("messages", channel="chat", body="Hello", **contact)
 
-    assert sorted(agent.list_values("conversations", "contactName", **query)) == ["Customer Sharma", "Lead Sharma"]
+
+def test_agent_sees_only_the_conversations_of_their_customers_and_leads(agent, conversations):
+    names = agent.list_values("conversations", "contactName")
+
+    assert sorted(names) == ["Customer Sharma", "Customer Verma", "Lead Sharma"]
+
+
+@pytest.mark.parametrize("max_rare_match_count", [1000, 0], ids=["rare term", "common term"])
+def test_agent_finds_only_their_conversations(agent, conversations, monkeypatch, max_rare_match_count):
+    monkeypatch.setattr("triveni.core.text_search.MAX_RARE_MATCH_COUNT", max_rare_match_count)
+
+    assert sorted(agent.list_values("conversations", "contactName", q="sharma")) == ["Customer Sharma", "Lead Sharma"]
 
 
 def test_agent_finds_only_their_customers_in_the_global_search(admin, agent):

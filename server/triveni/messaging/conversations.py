@@ -8,10 +8,8 @@ from sqlalchemy.orm import joinedload
 from triveni.companies.context import CompanyContext
 from triveni.core.bulk_sql import match_ids
 from triveni.core.pagination import Page, SortOrder, build_page, count_rows, select_page
-from triveni.customers.models import Customer
-from triveni.customers.search import match_contact_search
+from triveni.customers.search import match_customer_or_lead_search
 from triveni.customers.visibility import match_permitted_customer
-from triveni.leads.models import Lead
 from triveni.messaging.models import Conversation, Direction, Message, MessageStatus
 from triveni.messaging.queries import NEWEST_FIRST, list_thread_conversation_ids
 from triveni.messaging.schemas import ContactReference, ConversationQuery, ConversationRead
@@ -57,9 +55,9 @@ def select_conversation_rows(context: CompanyContext, query: ConversationQuery) 
         .where(or_(Conversation.lead_id.is_not(None), match_permitted_customer(context, Conversation.customer_id)))
     )
     if query.q:
-        has_customer = match_contact_search(context, Customer, Conversation.customer_id, query.q)
-        has_lead = match_contact_search(context, Lead, Conversation.lead_id, query.q)
-        rows = rows.where(or_(has_customer, and_(Conversation.lead_id.is_not(None), has_lead)))
+        rows = rows.where(
+            match_customer_or_lead_search(context, Conversation.customer_id, Conversation.lead_id, query.q)
+        )
     if query.unread:
         unread_conversation_ids = visible_messages.with_only_columns(Message.conversation_id).where(IS_UNREAD)
         rows = rows.where(Conversation.id.in_(unread_conversation_ids))
