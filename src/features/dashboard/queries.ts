@@ -30,5 +30,8 @@ export function useHomeLayout(): ReadState<HomeLayout> {
 
 export async function saveHomeCards(path: { companyId: string }, cards: HomeCard[]): Promise<void> {
   const { data: layout } = await saveHomeLayout({ path, body: { cards } });
-  queryClient.setQueryData(getHomeLayoutOptions({ path }).queryKey, layout);
+  const { queryKey } = getHomeLayoutOptions({ path });
+  // A response that is in flight would restore the old layout.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, layout);
 }
