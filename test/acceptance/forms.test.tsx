@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createCompany, SERVICE_LINE, type ApiUser } from '../support/api-user';
 import {
+  delaySocket,
   expectOnServer,
   expectText,
   fillFields,
@@ -60,6 +61,7 @@ test('typing in a sheet does not remount its submit button', async () => {
 });
 
 test("the server's refusal shows in the form and keeps the typed values", async () => {
+  delaySocket();
   const invoice = await user.issueInvoice();
   await launchApp({ user, path: `/payments/new?invoiceId=${invoice.id}` });
   await fillFields({ 'Amount received': '1000' });

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { addMember, createCompany, type ApiUser } from '../support/api-user';
 import {
-  delayNextPost,
+  delaySocket,
   expectNoText,
   expectOnServer,
   expectText,
   fillFields,
   launchApp,
+  openSocket,
   pressControl,
   runBesideApp,
   setSwitch,
@@ -39,12 +40,12 @@ test("a lead posted to a webhook appears on the assigned agent's open list", asy
 
 test('a lead that arrives after the list has loaded, but before the socket opens, appears', async () => {
   const agent = await addMember(admin, 'agent');
-  const releaseSocketToken = delayNextPost('/auth/socket-token');
+  delaySocket();
   await launchApp({ user: agent, path: '/main' });
   await expectText(/No open leads/);
   await runBesideApp(createLead({ assigneeId: agent.tokens.userId }));
 
-  releaseSocketToken();
+  openSocket();
 
   await expectText('Rohan Mehta');
 });

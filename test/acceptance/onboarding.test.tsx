@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createCompany, requestJson, type ApiUser } from '../support/api-user';
 import {
   expectNoText,
@@ -45,7 +45,7 @@ test('a moved card changes position on Home', async () => {
   await pressControl('Save');
 
   await expectText('1 of 4');
-  expect(screen.getAllByText(/^(Today|Set up your business)$/)[0]).toHaveTextContent('Today');
+  await waitFor(() => expect(screen.getAllByText(/^(Today|Set up your business)$/)[0]).toHaveTextContent('Today'));
 });
 
 test('a guide opens offline and leads to its screen', async () => {

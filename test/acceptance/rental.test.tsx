@@ -3,6 +3,7 @@ import { client } from '@/api/generated/client.gen';
 import { help } from '@/i18n/en';
 import { addMember, type ApiUser } from '../support/api-user';
 import {
+  delaySocket,
   expectNoText,
   expectOnServer,
   expectText,
@@ -155,6 +156,7 @@ test('a return of many assets records the missing accessory', async () => {
 });
 
 test('a saved return does not request its bill preview again', async () => {
+  delaySocket();
   await openLineSheet(await createRentalCompany());
   await expectText(/less$|^No change$/);
   const postSpy = jest.spyOn(client, 'post').mockClear();

@@ -25,8 +25,24 @@ beforeEach(() => usePreferences.setState(usePreferences.getInitialState()));
 const postSpy = jest.spyOn(client, 'post');
 const patchSpy = jest.spyOn(client, 'patch');
 
+let sendSocketTokenRequest: (() => void) | undefined;
+
+/** Call it before `launchApp`. The app refetches its screen when the socket opens, which then waits for `openSocket`. */
+export function delaySocket() {
+  postSpy.mockImplementationOnce((options) => {
+    expect(options.url).toBe('/auth/socket-token');
+    return new Promise((resolve) => (sendSocketTokenRequest = () => resolve(client.post(options))));
+  });
+}
+
+export function openSocket() {
+  sendSocketTokenRequest?.();
+  sendSocketTokenRequest = undefined;
+}
+
 // A save that is answered after its test has ended still navigates. It must do so before the next app launches.
 afterEach(async () => {
+  openSocket();
   await Promise.allSettled([...postSpy.mock.results, ...patchSpy.mock.results].map(({ value }) => value));
   await new Promise(setImmediate);
 });
@@ -72,20 +88,6 @@ export function openPath(path: string) {
 
 export function pressHardwareBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-}
-
-/** Holds back the app's next POST, which must be to `url`, until the returned function is called. */
-export function delayNextPost(url: string) {
-  let sendRequest = () => {};
-  let delayedUrl: string | undefined;
-  postSpy.mockImplementationOnce((options) => {
-    delayedUrl = options.url;
-    return new Promise((resolve) => (sendRequest = () => resolve(client.post(options))));
-  });
-  return () => {
-    expect(delayedUrl).toBe(url);
-    sendRequest();
-  };
 }
 
 export function setAirplaneMode(isOn: boolean) {
