@@ -118,6 +118,8 @@ def create_api(settings: Settings, gateways: Gateways) -> FastAPI:
         # The generated client takes its function names from the operation ids.
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody}},
+        # `RequestLoggingMiddleware` does this job, without the exception messages that can quote personal data.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     api.state.runtime = Runtime(settings, gateways, settings.request_statement_timeout_seconds)
     api.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)

@@ -1,12 +1,10 @@
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from functools import cached_property
 
 from redis import Redis, RedisError
 from redis.backoff import NoBackoff
 from redis.retry import Retry
-from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from triveni.core.context import Context
@@ -37,10 +35,6 @@ class Runtime:
             settings.redis_url, socket_timeout=1, socket_connect_timeout=1, retry=Retry(NoBackoff(), 1)
         )
 
-    @cached_property
-    def read_engine(self) -> Engine:
-        return self.engine.execution_options(isolation_level="AUTOCOMMIT")
-
     def create_context(self) -> Context:
         # With `close_resets_only`, a query after the commit would take a connection that nothing releases.
         session = Session(self.engine, expire_on_commit=False, close_resets_only=False)
@@ -70,5 +64,8 @@ class Runtime:
     @contextmanager
     def begin_read(self) -> Iterator[Context]:
         """For work that writes nothing. It saves the BEGIN and COMMIT, which give READ COMMITTED reads nothing."""
-        with Session(self.read_engine, close_resets_only=False) as session:
+        with (
+            self.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection,
+            Session(connection, close_resets_only=False) as session,
+        ):
             yield Context(session, self.settings, self.gateways.clock.get_current_time())
